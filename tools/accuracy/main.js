@@ -1,0 +1,17 @@
+import { parseArgs } from 'node:util';
+
+const REPORTS = ['grid', 'survey', 'descriptions'];
+
+const { values, positionals } = parseArgs({
+  options: { only: { type: 'string' } },
+  allowPositionals: true,
+});
+if (positionals.length !== 1 || (values.only && !REPORTS.includes(values.only))) {
+  console.error(`Usage: npm run accuracy -- REFERENCE_FOLDER [--only ${REPORTS.join('|')}]`);
+  process.exit(2);
+}
+
+for (const name of values.only ? [values.only] : REPORTS) {
+  const { report } = await import(`./${name}.js`);
+  await report(positionals[0]);
+}
