@@ -1,0 +1,60 @@
+import PropTypes from 'prop-types';
+import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { styles } from '../../styles/common/Screen.styles';
+
+/**
+ * A page that keeps clear of the status bar and the keyboard. `accessory` sits beside the title,
+ * and `footer` stays in view under the content. Outside the tabs, add 'bottom' to `edges`.
+ */
+export default function Screen({
+  title,
+  accessory,
+  footer,
+  scroll = true,
+  scrollRef,
+  edges = ['top', 'left', 'right'],
+  children,
+}) {
+  const content = (
+    <>
+      {Boolean(title) && (
+        <View style={styles.header}>
+          <Text role="heading" style={styles.title}>
+            {title}
+          </Text>
+          {accessory}
+        </View>
+      )}
+      {children}
+    </>
+  );
+  return (
+    <SafeAreaView edges={edges} style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.scrolled]}
+          >
+            {content}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{content}</View>
+        )}
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+Screen.propTypes = {
+  title: PropTypes.string,
+  accessory: PropTypes.node,
+  footer: PropTypes.node,
+  scroll: PropTypes.bool,
+  scrollRef: PropTypes.object,
+  edges: PropTypes.arrayOf(PropTypes.string),
+  children: PropTypes.node,
+};

@@ -1,0 +1,28 @@
+import { Snackbar } from 'react-native-paper';
+import { dismissToast, useToastStore } from '../../stores/toastStore';
+import { styles } from '../../styles/common/Toast.styles';
+
+const READING_TIME_MS = 2500;
+const UNDO_TIME_MS = 7000;
+
+/** Shows what `showToast` was last given. Mounted once, above the navigator. */
+export default function Toast() {
+  const toast = useToastStore((state) => state.toast);
+  if (!toast) return null;
+  const action = toast.actionLabel
+    ? { label: toast.actionLabel, onPress: toast.onAction, contentStyle: styles.action }
+    : undefined;
+  return (
+    <Snackbar
+      key={toast.id}
+      visible
+      duration={action ? UNDO_TIME_MS : READING_TIME_MS}
+      action={action}
+      onDismiss={dismissToast}
+      wrapperStyle={styles.wrapper}
+      style={styles.toast}
+    >
+      {toast.message}
+    </Snackbar>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './navigationTheme';
+export * from './paperTheme';
+export * from './spacing';
+export * from './typography';
