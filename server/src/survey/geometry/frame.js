@@ -1,0 +1,77 @@
+import { metresPerDegree, sectionCell } from '#plss';
+import { between, sideCorners } from './sideCorners.js';
+import { cornerPositions, wholeSquare } from './wholeSquare.js';
+
+/** Where the line from `a` to `b` meets the line from `c` to `d`. */
+function crossing(a, b, c, d) {
+  const [runX, runY] = [d[0] - c[0], d[1] - c[1]];
+  const share =
+    ((c[0] - a[0]) * runY - (c[1] - a[1]) * runX) / ((b[0] - a[0]) * runY - (b[1] - a[1]) * runX);
+  return between(a, b, share);
+}
+
+/** How far along from the first corner to the last the middle one lies, on one axis. */
+const shareOf = (side, index, axis) =>
+  (side[index][axis] - side[index - 1][axis]) / (side[index + 1][axis] - side[index - 1][axis]);
+
+/**
+ * The surveyors' rule: lines between opposite quarter corners meet at the centre, and each
+ * quarter is then divided in the same way.
+ */
+function fillLattice({ south, north, west, east }) {
+  const lattice = south.map((corner, column) => [corner, null, null, null, north[column]]);
+  lattice[0] = west;
+  lattice[4] = east;
+  lattice[2][2] = crossing(south[2], north[2], west[2], east[2]);
+  for (const odd of [1, 3]) {
+    const eastward = (shareOf(south, odd, 0) + shareOf(north, odd, 0)) / 2;
+    const northward = (shareOf(west, odd, 1) + shareOf(east, odd, 1)) / 2;
+    lattice[odd][2] = between(lattice[odd - 1][2], lattice[odd + 1][2], eastward);
+    lattice[2][odd] = between(lattice[2][odd - 1], lattice[2][odd + 1], northward);
+  }
+  for (const column of [1, 3]) {
+    for (const row of [1, 3]) {
+      lattice[column][row] = crossing(
+        lattice[column][row - 1],
+        lattice[column][row + 1],
+        lattice[column - 1][row],
+        lattice[column + 1][row],
+      );
+    }
+  }
+  return lattice;
+}
+
+function pinToForty(lattice, { box, polygons }) {
+  const corners = cornerPositions(polygons);
+  lattice[box.west * 4][box.south * 4] = corners.SW;
+  lattice[box.east * 4][box.south * 4] = corners.SE;
+  lattice[box.west * 4][box.north * 4] = corners.NW;
+  lattice[box.east * 4][box.north * 4] = corners.NE;
+}
+
+/**
+ * The 25 corners of a section's sixteen forties, as `lattice[column][row]` from the south-west.
+ * `forties` are the surveyed ones, whose corners win. Null when the section's lines cannot be placed.
+ */
+export function frameSection({ polygons, section, forties = [], hasNeighbourAt }) {
+  const scale = metresPerDegree(polygons[0][0][0][1]);
+  const metres = [scale.lon, scale.lat];
+  const square = wholeSquare({ polygons, section, forties, hasNeighbourAt, metres });
+  if (!square) return null;
+
+  const { NE, NW, SE, SW } = square.corners;
+  const cell = sectionCell(section);
+  // The vertices of a meander are not corners.
+  const vertices = square.isFractional ? [] : polygons.flatMap(([outer]) => outer);
+  const northward = { vertices, scale, closing: cell.row === 5 };
+  const westward = { vertices, scale, closing: cell.column === 0 && section <= 36 };
+  const lattice = fillLattice({
+    south: sideCorners(SE, SW, westward).reverse(),
+    north: sideCorners(NE, NW, westward).reverse(),
+    west: sideCorners(SW, NW, northward),
+    east: sideCorners(SE, NE, northward),
+  });
+  for (const forty of forties) pinToForty(lattice, forty);
+  return { lattice, polygons, scale, isFractional: square.isFractional };
+}
