@@ -1,0 +1,71 @@
+import { statSync } from 'node:fs';
+import { STATE_CODES } from '#plss';
+import { OperatorError } from '../../operatorError.js';
+import { openSnapshot } from './snapshot.js';
+import { surveyPath } from './surveyFile.js';
+
+export { coverageLine } from './coverage.js';
+
+const CHECK_INTERVAL_MS = 200;
+const NOTHING_STORED = { complete: false, sections: 0, subdivisions: 0 };
+
+function statOf(file) {
+  try {
+    return statSync(file, { throwIfNoEntry: false });
+  } catch (error) {
+    throw new OperatorError(`Cannot read the survey file ${file} (${error.code}). Check DATA_DIR.`);
+  }
+}
+
+const versionOf = (stat) => stat && `${stat.ino} ${stat.size} ${stat.ctimeMs}`;
+
+/** Reads the survey file under `dataDir`, and moves to a new one when an import replaces it. */
+export function openSurveyStore(dataDir) {
+  const file = surveyPath(dataDir);
+  let stat = statOf(file);
+  let snapshot = openSnapshot(stat ? file : null);
+  let lastSeen = versionOf(stat);
+  let checkedAt = performance.now();
+
+  function followFile() {
+    const latest = statOf(file);
+    if (versionOf(latest) === lastSeen) return;
+    lastSeen = versionOf(latest);
+    const next = openSnapshot(latest ? file : null);
+    snapshot.close();
+    snapshot = next;
+    stat = latest;
+  }
+
+  function current() {
+    if (performance.now() - checkedAt < CHECK_INTERVAL_MS) return snapshot;
+    try {
+      followFile();
+    } catch (error) {
+      if (!(error instanceof OperatorError)) throw error;
+      process.emitWarning(`${error.message} Still answering from the previous survey data.`);
+    }
+    checkedAt = performance.now();
+    return snapshot;
+  }
+
+  return {
+    findSections: (tract) => current().findSections(tract),
+    sectionsAt: (lon, lat) => current().sectionsAt(lon, lat),
+    sectionsIn: (bounds, limit) => current().sectionsIn(bounds, limit),
+    subdivisionsOf: (tract) => current().subdivisionsOf(tract),
+    isComplete: (state) => current().states[state]?.complete ?? false,
+    counties: () => current().counties(),
+    status() {
+      const { states } = current();
+      return {
+        file: stat ? { path: file, bytes: stat.size, changedAt: stat.mtime.toISOString() } : null,
+        states: STATE_CODES.map((state) => ({ state, ...NOTHING_STORED, ...states[state] })),
+      };
+    },
+    close() {
+      checkedAt = Infinity;
+      snapshot.close();
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import { boundsOf, STATE_CODES } from '#plss';
+import { OperatorError } from '../../operatorError.js';
+import { stateOfKey } from './keys.js';
+import { bundleSize, decodeBundle, decodeShape, encodeBundle, encodeShape } from './shapes.js';
+import { spatialIndexBuilder } from './spatialIndex.js';
+import { EXTRAS } from './surveyFile.js';
+
+/** Walks two key-ordered sequences together, as `[key, stored, staged]`. */
+function* pairByKey(storedRecords, stagedRecords) {
+  const staged = stagedRecords[Symbol.iterator]();
+  try {
+    let next = staged.next();
+    for (const [key, stored] of storedRecords) {
+      for (; !next.done && next.value[0] < key; next = staged.next()) {
+        yield [next.value[0], undefined, next.value[1]];
+      }
+      const isPaired = !next.done && next.value[0] === key;
+      yield [key, stored, isPaired ? next.value[1] : undefined];
+      if (isPaired) next = staged.next();
+    }
+    for (; !next.done; next = staged.next()) yield [next.value[0], undefined, next.value[1]];
+  } finally {
+    staged.return?.();
+  }
+}
+
+const isSame = (stored, record) => stored === record || Boolean(record && stored?.equals(record));
+
+const encodeCounties = (counties) =>
+  encodeBundle(
+    new Map(counties.map(({ state, name, polygons }) => [state + name, encodeShape(polygons)])),
+  );
+
+/**
+ * Writes the stored tables, with a change applied, to the next file. The change may have:
+ * `staging`, whose records replace those with the same id; `replace: {state, table}`, whose records
+ * are dropped unless staged; `complete`, the states to mark so; and `counties`.
+ */
+export function mergeChange(stored, next, { staging, replace, complete = [], counties }) {
+  const outcome = { changed: false, sections: 0, subdivisions: 0, removedSections: 0 };
+  const states = Object.fromEntries(
+    STATE_CODES.map((state) => {
+      const isComplete = complete.includes(state) || Boolean(stored.states[state]?.complete);
+      return [state, { complete: isComplete, sections: 0, subdivisions: 0 }];
+    }),
+  );
+  const pairsOf = (table) => pairByKey(stored[table].inOrder(), staging?.inOrder(table) ?? []);
+  const isReplaced = (table, key) => replace?.table === table && replace.state === stateOfKey(key);
+  function write(table, key, storedRecord, record) {
+    outcome.changed ||= !isSame(storedRecord, record);
+    if (record) next[table].add(key, record);
+  }
+
+  const index = spatialIndexBuilder();
+  const removed = new Set();
+  for (const [key, storedShape, staged] of pairsOf('sections')) {
+    const shape = staged?.get('') ?? (isReplaced('sections', key) ? undefined : storedShape);
+    write('sections', key, storedShape, shape);
+    if (staged) outcome.sections += 1;
+    if (shape) {
+      states[stateOfKey(key)].sections += 1;
+      index.add(key, boundsOf(decodeShape(shape)));
+    } else removed.add(key);
+  }
+  outcome.removedSections = removed.size;
+
+  const empty = complete.filter((state) => states[state].sections === 0);
+  if (empty.length > 0) {
+    throw new OperatorError(
+      `Cannot mark ${empty.join(', ')} complete: the store would hold no sections there. Nothing was changed.`,
+    );
+  }
+
+  for (const [key, storedBundle, staged] of pairsOf('subdivisions')) {
+    let bundle = isReplaced('subdivisions', key) || removed.has(key) ? undefined : storedBundle;
+    if (staged) {
+      bundle = encodeBundle(bundle ? new Map([...decodeBundle(bundle), ...staged]) : staged);
+      outcome.subdivisions += staged.size;
+    }
+    write('subdivisions', key, storedBundle, bundle);
+    if (bundle) states[stateOfKey(key)].subdivisions += bundleSize(bundle);
+  }
+
+  const writeExtra = (key, record) => write('extras', key, stored.extras.get(key), record);
+  const builtIndex = index.finish();
+  writeExtra(EXTRAS.states, Buffer.from(JSON.stringify(states)));
+  writeExtra(
+    EXTRAS.counties,
+    counties ? encodeCounties(counties) : stored.extras.get(EXTRAS.counties),
+  );
+  writeExtra(EXTRAS.indexTree, builtIndex?.tree);
+  writeExtra(EXTRAS.indexKeys, builtIndex?.keys);
+  return outcome;
+}
