@@ -1,0 +1,59 @@
+import { getOAuthProviderApi } from '@better-auth/oauth-provider';
+import { APIError, createAuthMiddleware } from 'better-auth/api';
+import { SCOPES } from './clients.js';
+
+const refusal = (error, description) =>
+  new APIError('BAD_REQUEST', { error, error_description: description });
+const signedOut = () => refusal('invalid_grant', 'This sign-in has ended');
+
+function requiredField(ctx, name) {
+  const value = ctx.body?.[name];
+  if (typeof value !== 'string' || !value) throw refusal('invalid_request', `${name} is required`);
+  return value;
+}
+
+/**
+ * Answers refresh and revocation in the provider's place. Its own rotation spends a token as the
+ * reply leaves, and takes a repeated refresh or revocation for theft, signing out every device of
+ * the account. On a weak signal repeats are normal, so here a token lasts until its successor is
+ * used.
+ */
+export function tokenHook(provider, signIns) {
+  async function identifyClient(ctx) {
+    const api = getOAuthProviderApi(ctx, provider.options, 'refresh_token');
+    const { client } = await api.authenticateClient({ requireCredentials: false });
+    return { api, client };
+  }
+
+  async function refresh(ctx) {
+    const token = requiredField(ctx, 'refresh_token');
+    const { api, client } = await identifyClient(ctx);
+    const presented = await signIns.findRefreshToken(token, client.clientId);
+    if (!presented) throw signedOut();
+
+    await signIns.markUsed(presented);
+    const tokens = await api.issueTokens({
+      client,
+      scopes: SCOPES,
+      user: await ctx.context.internalAdapter.findUserById(presented.userId),
+      authorizationCodeId: presented.authorizationCodeId,
+    });
+    // The sign-in may have been ended while these were being made.
+    if (await signIns.findRefreshToken(token, client.clientId)) return tokens;
+    await signIns.discardRefreshToken(tokens.refresh_token);
+    throw signedOut();
+  }
+
+  async function revoke(ctx) {
+    const token = requiredField(ctx, 'token');
+    const { client } = await identifyClient(ctx);
+    await signIns.end(token, client.clientId);
+    return ctx.json({});
+  }
+
+  return createAuthMiddleware(async (ctx) => {
+    if (ctx.path === '/oauth2/revoke') return revoke(ctx);
+    const isRefresh = ctx.path === '/oauth2/token' && ctx.body?.grant_type === 'refresh_token';
+    return isRefresh ? refresh(ctx) : undefined;
+  });
+}

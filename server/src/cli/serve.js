@@ -1,0 +1,17 @@
+async function serve() {
+  const { serverSettings } = await import('../serverSettings.js');
+  const settings = serverSettings();
+  const { startServer } = await import('../server.js');
+  const server = await startServer(settings);
+
+  // A terminal and npm each send a signal; only the first may start the shutdown.
+  let closing;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => (closing ??= server.close()));
+  }
+  console.log(`${server.coverage}\nLand Description Locator is running at ${server.url}`);
+}
+
+export function addServeCommand(program) {
+  program.command('serve').description('run the backend and the web app').action(serve);
+}

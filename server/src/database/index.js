@@ -1,0 +1,26 @@
+import { OperatorError } from '../operatorError.js';
+import { migrate } from './migrate.js';
+
+/**
+ * Opens the accounts database and brings its format up to date. The result has:
+ * - `db`, a Kysely instance, and `type`, its dialect's name;
+ * - `prepare(query)`, which turns a Kysely query with one parameter into a function from that
+ *   parameter to the first row, compiled once, for the path that every request takes;
+ * - `close()`.
+ */
+export async function openDatabase({ databaseUrl, dataDir }) {
+  const { connect } = await (databaseUrl ? import('./postgres.js') : import('./sqlite.js'));
+  const connection = connect({ databaseUrl, dataDir });
+  try {
+    await connection.check();
+    await migrate(connection);
+    await connection.tune?.();
+  } catch (error) {
+    await connection.close();
+    throw new OperatorError(
+      `Cannot use ${connection.name}: ${error.message || error.code}. It has not been changed.`,
+      { cause: error },
+    );
+  }
+  return connection;
+}

@@ -1,0 +1,105 @@
+import { hash } from 'node:crypto';
+import { isoNow } from '../database/times.js';
+
+// A sign-in is every token that descends from one authorization code: one device.
+const TOKEN_TABLES = ['oauthRefreshToken', 'oauthAccessToken'];
+
+/** Tokens are stored only in this form. */
+export const hashToken = (token) => hash('sha256', token, 'base64url');
+
+export function createSignIns({ db, prepare }) {
+  const liveTokens = (table, tokenHash) =>
+    db
+      .selectFrom(`${table} as issued`)
+      .innerJoin('user', 'user.id', 'issued.userId')
+      .where('issued.token', '=', tokenHash)
+      .where('issued.revoked', 'is', null)
+      .where('user.deletionRequestedAt', 'is', null);
+
+  const findBearer = prepare(
+    liveTokens('oauthAccessToken', '').select([
+      'issued.expiresAt',
+      'user.id',
+      'user.subscriptionStatus',
+      'user.trialEndsAt',
+    ]),
+  );
+
+  // A refresh under way adds its token and then looks for the old one. If it finds it, the first
+  // pass had not finished, so the second pass takes what it added.
+  async function deleteTokens(column, value) {
+    for (const table of [...TOKEN_TABLES, ...TOKEN_TABLES]) {
+      await db.deleteFrom(table).where(column, '=', value).execute();
+    }
+  }
+
+  const forgetResetLinks = (userId) =>
+    db.deleteFrom('verification').where('value', '=', userId).execute();
+
+  return {
+    forgetResetLinks,
+
+    /** Who holds an access token. Never cached, so every server sees a change at once. */
+    async bearerOf(accessToken) {
+      const bearer = await findBearer(hashToken(accessToken));
+      return bearer && new Date(bearer.expiresAt).getTime() > Date.now() ? bearer : undefined;
+    },
+
+    findRefreshToken: (token, clientId) =>
+      liveTokens('oauthRefreshToken', hashToken(token))
+        .select(['issued.id', 'issued.userId', 'issued.authorizationCodeId'])
+        .where('issued.clientId', '=', clientId)
+        .where('issued.expiresAt', '>', isoNow())
+        .executeTakeFirst(),
+
+    /**
+     * The first use of a refresh token proves that it reached the device, so only then do the
+     * sign-in's earlier tokens go. Later uses repeat a lost reply, and remove nothing.
+     */
+    async markUsed({ id, authorizationCodeId }) {
+      await db.transaction().execute(async (trx) => {
+        const { numUpdatedRows } = await trx
+          .updateTable('oauthRefreshToken')
+          .set({ rotatedAt: isoNow() })
+          .where('id', '=', id)
+          .where('rotatedAt', 'is', null)
+          .executeTakeFirst();
+        if (numUpdatedRows === 0n) return;
+        await trx
+          .deleteFrom('oauthRefreshToken')
+          .where('authorizationCodeId', '=', authorizationCodeId)
+          .where('id', '!=', id)
+          .execute();
+      });
+    },
+
+    discardRefreshToken: (token) =>
+      db.deleteFrom('oauthRefreshToken').where('token', '=', hashToken(token)).execute(),
+
+    /** Ends the sign-in of an access or refresh token, leaving the user's other devices alone. */
+    async end(token, clientId) {
+      for (const table of TOKEN_TABLES) {
+        const issued = await db
+          .selectFrom(table)
+          .select('authorizationCodeId')
+          .where('token', '=', hashToken(token))
+          .where('clientId', '=', clientId)
+          .executeTakeFirst();
+        if (issued) await deleteTokens('authorizationCodeId', issued.authorizationCodeId);
+      }
+    },
+
+    async endAll(userId) {
+      // A code that has not been exchanged yet dies with its session.
+      await db.deleteFrom('session').where('userId', '=', userId).execute();
+      await deleteTokens('userId', userId);
+      await forgetResetLinks(userId);
+    },
+
+    async deleteExpired() {
+      for (const table of [...TOKEN_TABLES, 'session', 'verification']) {
+        await db.deleteFrom(table).where('expiresAt', '<', isoNow()).execute();
+      }
+    },
+  };
+}
