@@ -1,5 +1,6 @@
 const TERMINAL_INTERVAL_MS = 250;
 const LOG_INTERVAL_MS = 15_000;
+const STEADY_RATE_MS = 2000;
 const CLEAR_LINE = '\r\x1b[K';
 
 export const formatCount = (count) => count.toLocaleString('en-US');
@@ -20,7 +21,7 @@ export function describeProgress({ task, done, resumed = 0, total, unit }, elaps
       ? `${formatMegabytes(done)} of ${formatMegabytes(total)}`
       : `${formatCount(done)} of ${formatCount(total)} ${unit} in all`;
   const line = `${task}: ${amounts} (${Math.min(100, Math.floor((100 * done) / total))}%)`;
-  if (done <= resumed || done >= total) return line;
+  if (done <= resumed || done >= total || elapsedMs < STEADY_RATE_MS) return line;
   return `${line}, about ${formatDuration((elapsedMs * (total - done)) / (done - resumed))} left`;
 }
 

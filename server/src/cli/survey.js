@@ -3,6 +3,7 @@ import { coverageLine, coverageOf } from '../survey/store/coverage.js';
 import { describeSkips } from '../survey/import/skips.js';
 import { createProgress, formatCount, formatMegabytes } from './progress.js';
 
+const counted = (count, one, many) => count && `${formatCount(count)} ${count > 1 ? many : one}`;
 const skipLines = (skipped) => describeSkips(skipped).map((phrase) => `  skipped ${phrase}`);
 
 async function readingStore(read) {
@@ -34,7 +35,7 @@ async function download(states, { sectionsOnly }) {
     },
     onSaved({ task, count, removedSections, skipped }) {
       progress.clear();
-      console.log([`Saved ${formatCount(count)} ${task}.`, ...skipLines(skipped)].join('\n'));
+      console.log([`${task}: saved ${formatCount(count)}.`, ...skipLines(skipped)].join('\n'));
       if (removedSections) console.log(`  removed ${formatCount(removedSections)} that BLM lacks`);
     },
   }).finally(progress.clear);
@@ -50,12 +51,16 @@ async function runImport(files, { complete }) {
     onProgress: progress.update,
   }).finally(progress.clear);
   for (const { file, rows, skipped } of report.files) {
-    console.log([`${file}: read ${formatCount(rows)} rows.`, ...skipLines(skipped)].join('\n'));
+    console.log(
+      [`${file}: took ${counted(rows, 'row', 'rows')}.`, ...skipLines(skipped)].join('\n'),
+    );
   }
-  const counties = report.counties ? `, ${formatCount(report.counties)} counties` : '';
-  console.log(
-    `Imported ${formatCount(report.sections)} sections, ${formatCount(report.subdivisions)} forties and lots${counties}.`,
-  );
+  const amounts = [
+    counted(report.sections, 'section', 'sections'),
+    counted(report.subdivisions, 'forty or lot', 'forties and lots'),
+    counted(report.counties, 'county', 'counties'),
+  ].filter(Boolean);
+  console.log(`Imported ${new Intl.ListFormat('en-GB').format(amounts)}.`);
   if (!report.changed) console.log('The store already held all of this; nothing changed.');
   await printCoverage();
 }

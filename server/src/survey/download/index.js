@@ -55,10 +55,12 @@ async function downloadLayers(
 }
 
 async function downloadCounties({ request, countiesUrl, dataDir, onProgress, onSaved }) {
-  const task = 'county boundaries';
+  const task = 'County boundaries';
   onProgress?.({ task: 'Fetching county boundaries' });
-  const zipBytes = await request(countiesUrl, { read: (response) => response.arrayBuffer() });
-  const counties = await readCensusCounties(new Uint8Array(zipBytes), countiesUrl);
+  const counties = await request(countiesUrl, {
+    read: async (response) =>
+      readCensusCounties(new Uint8Array(await response.arrayBuffer()), 'the reply'),
+  });
   onSaved?.({ task, count: counties.length, skipped: {}, ...updateStore(dataDir, { counties }) });
 }
 

@@ -58,6 +58,6 @@ export function createRequester({ patience, onRetry, signal }) {
         return true;
       },
     }).catch((error) => {
-      throw new OperatorError(`${url} failed: ${error.message}.`);
+      throw new OperatorError(`${url} failed: ${error.message.replace(/\.$/, '')}.`);
     });
 }

@@ -64,7 +64,7 @@ const isSameSection = (first, second) =>
 export function parseSubdivisionId(id, sectionId, sectionNumber) {
   const section = sectionId ? parseSectionId(sectionId, sectionNumber).tract : undefined;
   const startsWithDuplicate = (rest) =>
-    section ? rest[0] === section.sectionDup : PLAIN_SUBDIVISION.test(rest.slice(1));
+    rest[0] === section?.sectionDup || PLAIN_SUBDIVISION.test(rest.slice(1));
   const parsed = parseId(id, { sectionNumber, startsWithDuplicate });
   if (parsed.skip) return parsed;
   if (section && !isSameSection(section, parsed.tract)) return { skip: 'conflictingIds' };

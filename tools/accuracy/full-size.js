@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { startSurveyCommand } from '../../server/__tests__/support/surveyCommand.js';
+import { startSurveyStandIn } from '../../server/__tests__/support/surveyStandIn.js';
+import { fullSizeSections } from '../full-size/generate.js';
+import { inScratchFolder, measureCommand } from '../full-size/measure.js';
+
+const DOWNLOAD = ['download', '--sections-only'];
+const KILLS = 8;
+
+/** Kills each run at a random moment, late enough in all to reach most of the download. */
+async function killRepeatedly(options, unbrokenMs) {
+  const moments = [];
+  while (moments.length < KILLS) {
+    const afterMs = Math.random() * unbrokenMs * 0.3;
+    const { child, finished } = startSurveyCommand(DOWNLOAD, options);
+    const timer = setTimeout(() => child.kill('SIGKILL'), afterMs);
+    const { code, signal, stderr } = await finished;
+    clearTimeout(timer);
+    if (code === 0) break;
+    if (!signal) throw new Error(`A resumed download failed:\n${stderr}`);
+    moments.push((afterMs / 1000).toFixed(1));
+  }
+  return moments;
+}
+
+export async function report() {
+  console.log('\nFull size: sections made from the grid, served by a stand-in for BLM');
+  const standIn = await startSurveyStandIn({ sections: fullSizeSections() });
+  try {
+    await inScratchFolder(async (folder) => {
+      const into = (name) => ({ dataDir: path.join(folder, name), standIn });
+      const unbroken = await measureCommand('Unbroken download', DOWNLOAD, into('unbroken'));
+      const moments = await killRepeatedly(into('killed'), unbroken.elapsedMs);
+      console.log(
+        `Killed ${moments.length} runs of another download, after ${moments.join(', ')} s`,
+      );
+      const resumed = await measureCommand('Its last run', DOWNLOAD, into('killed'));
+      const isSame = readFileSync(unbroken.file).equals(readFileSync(resumed.file));
+      console.log(`The two survey files are ${isSame ? 'the same, byte for byte' : 'DIFFERENT'}`);
+      if (!isSame) process.exitCode = 1;
+    });
+  } finally {
+    standIn.close();
+  }
+}

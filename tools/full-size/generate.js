@@ -1,0 +1,110 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { loadGrid } from '../../server/src/survey/grid/index.js';
+
+/** Real quarter corners lie a metre or so off the straight line, which costs bytes to store. */
+const BEND_DEGREES = 1e-5;
+const FEATURES_PER_WRITE = 500;
+
+/** The sixteen forties, from the south-west corner eastward and then northward. */
+const FORTIES =
+  'SWSW SESW SWSE SESE NWSW NESW NWSE NESE SWNW SENW SWNE SENE NWNW NENW NWNE NENE'.split(' ');
+
+/** BLM has almost no forties in these states. */
+const UNDIVIDED_STATES = ['KS', 'NE'];
+
+const padded = (number, width) => String(Math.floor(number)).padStart(width, '0');
+const lineCode = (number, direction) => `${padded(number, 3)}${(number % 1) * 4}${direction}`;
+
+function sectionIdOf(tract) {
+  const { state, meridian, township, townshipDir, range, rangeDir, section } = tract;
+  const lines = lineCode(township, townshipDir) + lineCode(range, rangeDir);
+  const [townshipDup, sectionDup] = [tract.townshipDup ?? 0, tract.sectionDup ?? 0];
+  return `${state}${padded(meridian, 2)}${lines}${townshipDup}SN${padded(section, 2)}${sectionDup}`;
+}
+
+/** The point `east` and `north` quarters of the way across. Neighbours get the same point. */
+function pointIn([southWest, southEast, northEast, northWest], east, north) {
+  const between = (from, to, quarters) => (from * (4 - quarters) + to * quarters) / 4;
+  const [lon, lat] = [0, 1].map((axis) =>
+    between(
+      between(southWest[axis], southEast[axis], east),
+      between(northWest[axis], northEast[axis], east),
+      north,
+    ),
+  );
+  const phase = lon * 9001 + lat * 7001;
+  const bent = [lon + Math.sin(phase) * BEND_DEGREES, lat + Math.cos(phase) * BEND_DEGREES];
+  return bent.map((degrees) => Math.round(degrees * 1e6) / 1e6);
+}
+
+/** The ring of a square that is `size` quarters wide, with a vertex at each quarter. */
+function ringIn(corners, west, south, size) {
+  const steps = Array.from({ length: size }, (_, step) => step);
+  return [
+    ...steps.map((step) => [west + step, south]),
+    ...steps.map((step) => [west + size, south + step]),
+    ...steps.map((step) => [west + size - step, south + size]),
+    ...steps.map((step) => [west, south + size - step]),
+    [west, south],
+  ].map(([east, north]) => pointIn(corners, east, north));
+}
+
+/** A row of BLM's section layer. Its ring is made on demand, to save a gigabyte of memory. */
+class SectionRow {
+  constructor({ tract, polygons }) {
+    this.FRSTDIVID = sectionIdOf(tract);
+    this.PLSSID = this.FRSTDIVID.slice(0, 15);
+    this.corners = polygons[0][0];
+  }
+
+  get polygons() {
+    return [[ringIn(this.corners, 0, 0, 4)]];
+  }
+}
+
+/** The first `share` of the grid's sections, with 17 vertices each. */
+export function fullSizeSections({ share = 1 } = {}) {
+  const rows = Array.from(loadGrid().allSections(), (record) => new SectionRow(record));
+  return rows.slice(0, Math.round(rows.length * share));
+}
+
+function* geoJsonText(features) {
+  let text = '{"type":"FeatureCollection","features":[';
+  let count = 0;
+  for (const [properties, coordinates] of features) {
+    const feature = { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates } };
+    text += `${count > 0 ? ',' : ''}\n${JSON.stringify(feature)}`;
+    count += 1;
+    if (count % FEATURES_PER_WRITE === 0) {
+      yield text;
+      text = '';
+    }
+  }
+  yield `${text}\n]}\n`;
+}
+
+export async function writeFullSizeSections(file, options) {
+  function* features() {
+    for (const { PLSSID, FRSTDIVID, polygons } of fullSizeSections(options)) {
+      yield [{ PLSSID, FRSTDIVID }, polygons[0]];
+    }
+  }
+  await pipeline(geoJsonText(features()), createWriteStream(file));
+}
+
+/** Writes the forties in a hard order: those of one section lie as far apart as they can. */
+export async function writeFullSizeForties(file, options) {
+  const sections = fullSizeSections(options).filter(
+    ({ PLSSID }) => !UNDIVIDED_STATES.includes(PLSSID.slice(0, 2)),
+  );
+  function* features() {
+    for (const [place, label] of FORTIES.entries()) {
+      for (const { FRSTDIVID, corners } of sections) {
+        const ring = ringIn(corners, place % 4, Math.floor(place / 4), 1);
+        yield [{ FRSTDIVID, SECDIVID: `${FRSTDIVID}A${label}` }, [ring]];
+      }
+    }
+  }
+  await pipeline(geoJsonText(features()), createWriteStream(file));
+}
