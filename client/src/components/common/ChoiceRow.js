@@ -5,7 +5,16 @@ import FieldFrame from './FieldFrame';
 import Tappable from './Tappable';
 
 /** One choice from a few, all in view. An option's `name` is what screen readers say for it. */
-export default function ChoiceRow({ label, hideLabel, options, value, onChange, error, style }) {
+export default function ChoiceRow({
+  label,
+  hideLabel,
+  options,
+  value,
+  onChange,
+  error,
+  style,
+  optionStyle,
+}) {
   return (
     <FieldFrame label={hideLabel ? undefined : label} error={error} style={style}>
       <View role="radiogroup" aria-label={label} style={styles.row}>
@@ -18,7 +27,7 @@ export default function ChoiceRow({ label, hideLabel, options, value, onChange, 
               aria-checked={checked}
               aria-label={option.name ?? option.label}
               onPress={() => onChange(option.value)}
-              style={[styles.option, checked && styles.checked]}
+              style={[styles.option, optionStyle, checked && styles.checked]}
             >
               <Text style={[styles.label, checked && styles.checkedLabel]}>{option.label}</Text>
             </Tappable>
@@ -45,4 +54,5 @@ ChoiceRow.propTypes = {
   onChange: PropTypes.func.isRequired,
   error: PropTypes.string,
   style: PropTypes.any,
+  optionStyle: PropTypes.any,
 };

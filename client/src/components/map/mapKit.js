@@ -1,0 +1,148 @@
+import Constants from 'expo-constants';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
+import MapView, { Circle, Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
+import { useFitting } from '../../hooks/useFitting';
+import { styles } from '../../styles/map/mapKit.styles';
+import { middleOf } from '../../utils/mapBounds';
+import EmptyState from '../common/EmptyState';
+import { canvasPropTypes, circlePropTypes, markPropTypes, shapePropTypes } from './mapPropTypes';
+
+/** Whether the map brings its own roads, borders and satellite pictures. */
+export const HAS_BASE_MAP = true;
+
+const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+const MARK_DRAWING_MS = 500;
+
+const toLatLng = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
+const toPath = (ring) => ring.map(([lon, lat]) => toLatLng({ lat, lon }));
+
+const toRegion = (bounds) => ({
+  ...toLatLng(middleOf(bounds)),
+  longitudeDelta: bounds[2] - bounds[0],
+  latitudeDelta: bounds[3] - bounds[1],
+});
+
+const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => [
+  longitude - longitudeDelta / 2,
+  latitude - latitudeDelta / 2,
+  longitude + longitudeDelta / 2,
+  latitude + latitudeDelta / 2,
+];
+
+const paint = (look) => ({
+  testID: look.name,
+  strokeColor: look.stroke,
+  strokeWidth: look.width,
+  fillColor: look.fill,
+  zIndex: look.level,
+});
+
+function GoogleCanvas({ ref, frame, insets, satellite, onViewChange, children }) {
+  const map = useRef(null);
+  const fitting = useFitting(frame, insets);
+  const [started, setStarted] = useState(false);
+  const [laidOut, setLaidOut] = useState(false);
+  // On Android, padding or fitting a map throws until it has both started and been laid out.
+  const ready = started && laidOut;
+
+  // A region's middle is the mean of its edges, which is not the point under the crosshair.
+  async function getCenter() {
+    const { center } = await map.current.getCamera();
+    return { lat: center.latitude, lon: center.longitude };
+  }
+
+  async function zoomBy(steps) {
+    fitting.release();
+    const { zoom } = await map.current.getCamera();
+    map.current?.animateCamera({ zoom: zoom + steps }, { duration: 200 });
+  }
+
+  useImperativeHandle(ref, () => ({ getCenter, zoomBy }));
+
+  useEffect(() => {
+    if (!ready) return;
+    map.current.fitToCoordinates(toPath([frame.slice(0, 2), frame.slice(2)]), { animated: false });
+  }, [ready, frame, fitting.key]);
+
+  return (
+    <MapView
+      ref={map}
+      testID="map"
+      provider={PROVIDER_GOOGLE}
+      style={styles.map}
+      initialRegion={toRegion(frame)}
+      mapType={satellite ? 'hybrid' : 'standard'}
+      mapPadding={ready ? { ...insets, left: 0, right: 0 } : undefined}
+      paddingAdjustmentBehavior="never"
+      userInterfaceStyle="light"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onPanDrag={fitting.release}
+      onMapReady={() => setStarted(true)}
+      onLayout={() => setLaidOut(true)}
+      onRegionChangeComplete={(region) => onViewChange(toBounds(region))}
+    >
+      {children}
+    </MapView>
+  );
+}
+
+GoogleCanvas.propTypes = canvasPropTypes;
+
+/** Google's map crashes a build that has no key for it. */
+export function MapCanvas(props) {
+  if (Constants.expoConfig.extra.hasMapsKey[Platform.OS]) return <GoogleCanvas {...props} />;
+  return (
+    <View style={[styles.map, props.insets]}>
+      <EmptyState icon="map-outline" message="This build has no Google Maps key." />
+    </View>
+  );
+}
+
+MapCanvas.propTypes = canvasPropTypes;
+
+export function MapShape({ polygons, look }) {
+  return polygons.map(([outer, ...holes], index) => (
+    <Polygon
+      key={index}
+      coordinates={toPath(outer)}
+      holes={holes.length > 0 ? holes.map(toPath) : undefined}
+      {...paint(look)}
+    />
+  ));
+}
+
+MapShape.propTypes = shapePropTypes;
+
+export function MapCircle({ center, radiusM, look }) {
+  return <Circle center={toLatLng(center)} radius={radiusM} {...paint(look)} />;
+}
+
+MapCircle.propTypes = circlePropTypes;
+
+/** Google draws a mark from a snapshot of its children, so change its key when they change. */
+export function MapMark({ point, anchor = 'center', level = 0, label, onPress, children }) {
+  const [drawing, setDrawing] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawing(false), MARK_DRAWING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Marker
+      coordinate={toLatLng(point)}
+      anchor={ANCHORS[anchor]}
+      zIndex={level}
+      accessibilityLabel={label}
+      tappable={Boolean(onPress)}
+      tracksViewChanges={drawing}
+      onPress={onPress}
+    >
+      {children}
+    </Marker>
+  );
+}
+
+MapMark.propTypes = markPropTypes;

@@ -1,0 +1,75 @@
+import { useRef } from 'react';
+import { Platform, Text } from 'react-native';
+import { useSettled } from '../../hooks/useSettled';
+import { pasteText } from '../../services/clipboard';
+import { styles } from '../../styles/search/CoordinateFields.styles';
+import { searchFormType } from '../../utils/propTypes';
+import { readCoordinates, readPair } from '../../utils/readings';
+import ActionButton from '../common/ActionButton';
+import Card from '../common/Card';
+import TextField from '../common/TextField';
+
+const fieldsOf = ({ lat, lon }) => ({
+  lat: String(Number(lat.toFixed(7))),
+  lon: String(Number(lon.toFixed(7))),
+});
+
+export default function CoordinateFields({ form }) {
+  const { values, change } = form;
+  const lonInput = useRef(null);
+  const errors = useSettled(values) ? form.problems?.errors : undefined;
+
+  function edit(name, text) {
+    const wasPasted = Math.abs(text.length - values[name].length) > 1;
+    const { point } = wasPasted ? readCoordinates(text, '') : {};
+    change(point ? fieldsOf(point) : { [name]: text });
+  }
+
+  function pastePair(text) {
+    const { point } = readPair(text);
+    change(point ? fieldsOf(point) : { lat: text, lon: '' });
+  }
+
+  const fieldProps = (name) => ({
+    value: values[name],
+    error: errors?.[name],
+    onChangeText: (text) => edit(name, text),
+    // Every longitude here is negative, and iOS's decimal pad has no minus key.
+    keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation',
+    autoComplete: 'off',
+    autoCorrect: false,
+    inputStyle: styles.coordinate,
+  });
+
+  return (
+    <Card>
+      <TextField
+        label="Latitude"
+        placeholder="39.0083"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => lonInput.current.focus()}
+        {...fieldProps('lat')}
+      />
+      <TextField
+        ref={lonInput}
+        label="Longitude"
+        placeholder="-97.8431"
+        returnKeyType="search"
+        onSubmitEditing={form.submit}
+        {...fieldProps('lon')}
+      />
+      <ActionButton
+        kind="outlined"
+        label="Paste coordinates"
+        icon="clipboard-outline"
+        onPress={() => pasteText(pastePair)}
+      />
+      <Text style={styles.hint}>
+        Paste “lat, lon” in decimals, or in degrees, minutes and seconds.
+      </Text>
+    </Card>
+  );
+}
+
+CoordinateFields.propTypes = { form: searchFormType.isRequired };

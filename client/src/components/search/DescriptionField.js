@@ -1,0 +1,73 @@
+import PropTypes from 'prop-types';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useSettled } from '../../hooks/useSettled';
+import { pasteText } from '../../services/clipboard';
+import { styles } from '../../styles/search/DescriptionField.styles';
+import { searchFormType } from '../../utils/propTypes';
+import { readDescription } from '../../utils/readings';
+import ActionButton from '../common/ActionButton';
+import Card from '../common/Card';
+import TextField from '../common/TextField';
+import DescriptionExamples from './DescriptionExamples';
+import DescriptionPreview from './DescriptionPreview';
+
+const SHORT_TEXT = 50;
+
+/** The MTRS form. It has no `maxLength`, since a deed cut short could name other land. */
+export default function DescriptionField({ form, onOpenTract }) {
+  const { text } = form.values;
+  const reading = useMemo(() => readDescription(text), [text]);
+  const settled = useSettled(text);
+  const setText = (typed) => form.change({ text: typed });
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <TextField
+          label="Land description"
+          placeholder="6 12N 5W 14, or the words of a deed"
+          value={text}
+          onChangeText={setText}
+          error={settled ? reading.error : undefined}
+          multiline
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          returnKeyType="search"
+          submitBehavior="blurAndSubmit"
+          blurOnSubmit
+          onSubmitEditing={form.submit}
+          inputStyle={text.length > SHORT_TEXT ? styles.tall : styles.short}
+        />
+        <View style={styles.tools}>
+          <ActionButton
+            kind="text"
+            label="Paste"
+            icon="clipboard-outline"
+            onPress={() => pasteText(setText)}
+          />
+          {text !== '' && (
+            <ActionButton
+              kind="text"
+              label="Clear"
+              icon="close-circle-outline"
+              onPress={() => setText('')}
+            />
+          )}
+        </View>
+      </Card>
+      {text.trim() ? (
+        <DescriptionPreview text={text} reading={reading} onOpenTract={onOpenTract} />
+      ) : (
+        <DescriptionExamples onPick={setText} />
+      )}
+    </>
+  );
+}
+
+DescriptionField.propTypes = {
+  form: searchFormType.isRequired,
+  onOpenTract: PropTypes.func.isRequired,
+};

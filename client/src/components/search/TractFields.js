@@ -1,0 +1,83 @@
+import { describeParts, joinWithAnd, MERIDIANS, STATE_CODES, STATES } from '@land-locator/plss';
+import { useRef } from 'react';
+import { Keyboard, Text, View } from 'react-native';
+import { styles } from '../../styles/search/TractFields.styles';
+import { searchFormType } from '../../utils/propTypes';
+import { surveyChange, tractOfForm } from '../../utils/searchForm';
+import Card from '../common/Card';
+import SelectField from '../common/SelectField';
+import DirectedField from './DirectedField';
+import NumberField from './NumberField';
+import QuarterPicker from './QuarterPicker';
+
+const STATE_OPTIONS = STATE_CODES.map((value) => ({ value, label: STATES[value].name }));
+
+const meridianOptions = (state) =>
+  (STATES[state]?.meridians ?? []).map((value) => ({ value, label: MERIDIANS[value].shortName }));
+
+/** The Section and Quarter forms. */
+export default function TractFields({ form }) {
+  const { values, problems, change } = form;
+  const rangeInput = useRef(null);
+  const sectionInput = useRef(null);
+  const isQuarter = values.mode === 'quarter';
+
+  const stillNeeded = values.section && problems?.missing?.length > 0 ? problems.missing : null;
+  const { parts } = tractOfForm(values);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.pair}>
+        <SelectField
+          label="State"
+          options={STATE_OPTIONS}
+          value={values.state}
+          onChange={(state) => change(surveyChange(values, state))}
+          style={styles.half}
+        />
+        <SelectField
+          label="Meridian"
+          options={meridianOptions(values.state)}
+          value={values.meridian}
+          onChange={(meridian) => change(surveyChange(values, values.state, meridian))}
+          style={styles.half}
+        />
+      </View>
+      <DirectedField form={form} name="township" nextInput={rangeInput} />
+      <DirectedField ref={rangeInput} form={form} name="range" nextInput={sectionInput} />
+      <NumberField
+        ref={sectionInput}
+        form={form}
+        name="section"
+        label="Section"
+        returnKeyType={isQuarter ? 'done' : 'search'}
+        onFull={isQuarter ? Keyboard.dismiss : undefined}
+        onSubmitEditing={problems ? Keyboard.dismiss : form.submit}
+      />
+      {isQuarter && (
+        <View style={styles.pair}>
+          <QuarterPicker
+            label="Quarter"
+            value={values.quarter}
+            onChange={(quarter) => change({ quarter })}
+          />
+          <QuarterPicker
+            label="Quarter-quarter (optional)"
+            value={values.quarterQuarter}
+            onChange={(quarterQuarter) => change({ quarterQuarter })}
+          />
+        </View>
+      )}
+      {isQuarter && !problems && (
+        <Text
+          style={styles.reading}
+        >{`${describeParts(parts)} of Section ${Number(values.section)}`}</Text>
+      )}
+      {stillNeeded && (
+        <Text style={styles.hint}>{`Still needed: ${joinWithAnd(stillNeeded)}.`}</Text>
+      )}
+    </Card>
+  );
+}
+
+TractFields.propTypes = { form: searchFormType.isRequired };

@@ -1,0 +1,52 @@
+import { describeTract, joinWithAnd } from '@land-locator/plss';
+import PropTypes from 'prop-types';
+import { Text, View } from 'react-native';
+import { styles } from '../../styles/search/TractReading.styles';
+import { formatPlace } from '../../utils/format';
+import { mayBeUnfinishedMtrs, openQuestions } from '../../utils/readings';
+import { sketchOfTract } from '../../utils/sectionSketch';
+import Banner from '../common/Banner';
+import FactChip from '../common/FactChip';
+import LandTitle from '../land/LandTitle';
+import SectionDiagram from '../land/SectionDiagram';
+
+/** One tract spelled out, with its diagram and whatever the text leaves unsaid. */
+export default function TractReading({ text, reading: { tracts, counties, missing } }) {
+  const [tract] = tracts;
+  const place = formatPlace({ county: joinWithAnd(counties), state: tract.state });
+  const unfinished = mayBeUnfinishedMtrs(text, tract);
+  const open = !missing && !unfinished && counties.length === 0 && openQuestions(tract);
+  return (
+    <>
+      <View style={styles.reading}>
+        <SectionDiagram size={80} label="Section diagram" {...sketchOfTract(tract)} />
+        <View style={styles.words}>
+          <LandTitle description={describeTract(tract)} />
+          {Boolean(place) && <FactChip label={place} />}
+        </View>
+      </View>
+      {unfinished && (
+        <Banner>
+          Read as <Text style={styles.stress}>Section {tract.section}</Text>. If {tract.section} is
+          the meridian, add the section at the end.
+        </Banner>
+      )}
+      {Boolean(missing) && <Text style={styles.missing}>{missing}</Text>}
+      {Boolean(open) && <Text style={styles.hint}>{open}</Text>}
+      {tract.lots.length > 0 && (
+        <Text style={styles.hint}>
+          Lots are not shaded here: only the survey says where they lie.
+        </Text>
+      )}
+    </>
+  );
+}
+
+TractReading.propTypes = {
+  text: PropTypes.string.isRequired,
+  reading: PropTypes.shape({
+    tracts: PropTypes.array.isRequired,
+    counties: PropTypes.arrayOf(PropTypes.string).isRequired,
+    missing: PropTypes.string,
+  }).isRequired,
+};

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import ActionButton from '../components/common/ActionButton';
+import Banner from '../components/common/Banner';
+import Screen from '../components/common/Screen';
+import ChoiceList from '../components/search/ChoiceList';
+import CoordinateFields from '../components/search/CoordinateFields';
+import CurrentLocationPanel from '../components/search/CurrentLocationPanel';
+import DescriptionField from '../components/search/DescriptionField';
+import LookupFailure from '../components/search/LookupFailure';
+import ModePicker from '../components/search/ModePicker';
+import TractFields from '../components/search/TractFields';
+import { useDevicePosition } from '../hooks/useDevicePosition';
+import { useLookup } from '../hooks/useLookup';
+import { useSearchForm } from '../hooks/useSearchForm';
+import { checkAccessQuietly } from '../services/accessService';
+import { searchRequest } from '../services/searchRequests';
+import { useSearchAccess } from '../stores/accessStore';
+import { useSettingsStore } from '../stores/settingsStore';
+import { surveyChange } from '../utils/searchForm';
+
+export default function SearchScreen() {
+  const navigation = useNavigation();
+  const { canSearch, reason } = useSearchAccess();
+  const lookup = useLookup((params) => navigation.navigate('Result', params));
+  const form = useSearchForm({
+    onEdit: lookup.reset,
+    onSubmit: (values) => void lookup.run(searchRequest(values, position.fix)),
+  });
+  const { mode } = form.values;
+  const isCurrent = mode === 'current';
+  const position = useDevicePosition({ ask: 'always', enabled: isCurrent });
+
+  // A default chosen in Settings applies at once, unless it would move a half-typed description.
+  const defaultState = useSettingsStore((settings) => settings.defaultState);
+  const adoptState = useEffectEvent((state) => {
+    const { values } = form;
+    if (state && state !== values.state && !values.township) {
+      form.change(surveyChange(values, state));
+    }
+  });
+  useEffect(() => adoptState(defaultState), [defaultState]);
+
+  const chooseMode = (chosen) =>
+    chosen === 'map' ? navigation.navigate('MapPick') : form.change({ mode: chosen });
+  const openTract = (tractIndex) => lookup.run({ ...searchRequest(form.values), tractIndex });
+
+  const footer = (
+    <>
+      {!canSearch && (
+        <Banner action={{ label: 'Check now', onPress: checkAccessQuietly }}>{reason}</Banner>
+      )}
+      <LookupFailure lookup={lookup} hidden={Boolean(lookup.choices)} />
+      <ActionButton
+        label={isCurrent ? 'Use my location' : 'Search'}
+        icon={isCurrent ? 'locate' : 'search'}
+        loading={lookup.busy}
+        disabled={!canSearch || Boolean(form.problems) || (isCurrent && !position.fix)}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Find land" footer={footer}>
+      <ModePicker mode={mode} onChange={chooseMode} />
+      {(mode === 'section' || mode === 'quarter') && <TractFields form={form} />}
+      {mode === 'latlon' && <CoordinateFields form={form} />}
+      {mode === 'mtrs' && <DescriptionField form={form} onOpenTract={openTract} />}
+      {isCurrent && <CurrentLocationPanel position={position} />}
+      <ChoiceList lookup={lookup} />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+const WORTH_RETRYING = ['offline', 'timeout', 'server_error', 'rate_limited'];
+
+const OWN_WORDS = {
+  survey_not_installed:
+    'Survey data for this area is not available yet. If you need it soon, contact support from Settings.',
+};
+
+/** What to show for a failed lookup: `{message, canRetry}`. */
+export const describeFailure = ({ code, message }) => ({
+  message: OWN_WORDS[code] ?? message,
+  canRetry: WORTH_RETRYING.includes(code),
+});

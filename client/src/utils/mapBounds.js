@@ -1,0 +1,66 @@
+import { boundsOf, LIMITS, METRES_PER_MILE, metresPerDegree, polygonsOf } from '@land-locator/plss';
+
+// Bounds are `[west, south, east, north]`.
+
+export const COVERAGE_BOUNDS = [LIMITS.lon.min, LIMITS.lat.min, LIMITS.lon.max, LIMITS.lat.max];
+
+/** Close enough to frame a state on a map, and used for nothing else. */
+export const STATE_BOUNDS = {
+  CO: [-109.1, 37, -102, 41],
+  IA: [-96.6, 40.4, -90.1, 43.5],
+  KS: [-102.1, 37, -94.6, 40],
+  MN: [-97.2, 43.5, -89.5, 49.4],
+  MT: [-116.1, 44.4, -104, 49],
+  NE: [-104.1, 40, -95.3, 43],
+  ND: [-104.1, 45.9, -96.6, 49],
+  OK: [-103, 33.6, -94.4, 37],
+  SD: [-104.1, 42.5, -96.4, 45.9],
+};
+
+export const boundsOfLand = (result) => boundsOf(polygonsOf(result.polygon));
+
+export const boundsOfPoints = (points) => boundsOf([[points.map(({ lat, lon }) => [lon, lat])]]);
+
+export const middleOf = ([west, south, east, north]) => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});
+
+export const overlaps = (one, other) =>
+  one[0] <= other[2] && one[2] >= other[0] && one[1] <= other[3] && one[3] >= other[1];
+
+function sizeInMetres([west, south, east, north]) {
+  const scale = metresPerDegree((south + north) / 2);
+  return [(east - west) * scale.lon, (north - south) * scale.lat];
+}
+
+/** A section is a square mile, so this is also about how many of them fit. */
+export function squareMiles(bounds) {
+  const [width, height] = sizeInMetres(bounds);
+  return (width * height) / METRES_PER_MILE ** 2;
+}
+
+/** Further out, section lines would be a haze, and more than the backend sends at once. */
+export const showsSections = (view) => squareMiles(view) <= 250;
+
+export function widen([west, south, east, north], metres) {
+  const scale = metresPerDegree((south + north) / 2);
+  const [lonMargin, latMargin] = [metres / scale.lon, metres / scale.lat];
+  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
+}
+
+/** Out to the next twentieth of a degree, so that a small pan asks for the same box again. */
+export const snapOutward = (bounds) =>
+  bounds.map((degrees, side) => (side < 2 ? Math.floor : Math.ceil)(degrees * 20) / 20);
+
+/** The land, with room for its error radius and its neighbours' numbers. */
+export function frameLand(result) {
+  const bounds = boundsOfLand(result);
+  const margin = Math.max(...sizeInMetres(bounds)) * 0.6;
+  return widen(bounds, Math.max(margin, result.accuracyM ?? 0, 250));
+}
+
+export function framePoints(points) {
+  const bounds = boundsOfPoints(points);
+  return widen(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.2, METRES_PER_MILE));
+}
