@@ -1,0 +1,65 @@
+import { createWorld } from '../support/devices';
+import { refusal } from '../support/fakeReplies';
+import { EMAIL } from '../support/fakeServer';
+import { ID, saveNote } from '../support/favoriteEdits';
+
+let world;
+let phone;
+
+beforeEach(async () => {
+  world = createWorld();
+  phone = await world.addDevice();
+  await saveNote(phone, 'gate code');
+});
+
+const requestDeletion = () => phone.run((app) => app.requestDeletion());
+const accountKeys = () => [...phone.phone.storage.keys()].filter((key) => key.includes('user-1'));
+const isMarked = () => world.server.accountOf(EMAIL).profile.deletionRequestedAt !== null;
+
+function expectErased() {
+  expect(isMarked()).toBe(true);
+  expect(phone.phase()).toBe('signedOut');
+  expect(accountKeys()).toEqual([]);
+  expect([...phone.phone.keychain.values()].join()).not.toMatch(/refresh-/);
+}
+
+test("deletion clears this account's data and exports, and no other account's", async () => {
+  await phone.run((app) => app.signOut());
+  await phone.signIn('neighbour@example.com');
+  await saveNote(phone, 'theirs');
+  await phone.run((app) => app.signOut());
+  await phone.signIn();
+  phone.phone.files.set('file:///cache/exports/favourites.csv', 'gate code');
+
+  await requestDeletion();
+  expectErased();
+  expect(phone.phone.files.size).toBe(0);
+  expect([...phone.phone.storage.values()].join()).toMatch('theirs');
+});
+
+test.each([
+  ['offline', () => (phone.offline = true)],
+  ['server_error', () => world.server.onNext(/deletion/, () => refusal(500, 'internal', 'No'))],
+])('a request that fails (%s) clears nothing', async (code, arrange) => {
+  arrange();
+  await expect(requestDeletion()).rejects.toMatchObject({ code });
+  await phone.restart();
+  expect(isMarked()).toBe(false);
+  expect(phone.get(ID).note).toBe('gate code');
+});
+
+test('a request whose reply is lost is finished at the next contact', async () => {
+  world.loseReply(/deletion/);
+  await expect(requestDeletion()).rejects.toMatchObject({ code: 'offline' });
+  await phone.restart();
+  await phone.sync();
+  expectErased();
+});
+
+test('a sign-in that had already ended is not taken for a deletion', async () => {
+  world.server.endSignIns(EMAIL);
+  await expect(requestDeletion()).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(isMarked()).toBe(false);
+  expect(accountKeys()).not.toEqual([]);
+  expect(phone.app.useSessionStore.getState().notice).toMatch('Sign in again');
+});

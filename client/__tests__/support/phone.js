@@ -1,0 +1,12 @@
+export const newPhone = () => ({
+  storage: new Map(),
+  keychain: new Map(),
+  files: new Map(),
+  networkListeners: new Set(),
+  readsFail: false,
+  writesFail: false,
+  useHostedPage: () => ({ type: 'cancel' }),
+});
+
+/** What the mocked native modules keep. It outlives a launch of the app, as a phone's disk does. */
+export const phone = newPhone();

@@ -1,0 +1,47 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { signIn, signOut } from '../../src/services/account';
+import { api } from '../../src/services/api';
+import { oauthHttp } from '../../src/services/auth/oauth';
+import { createFakeServer } from './fakeServer';
+import { newPhone, phone } from './phone';
+
+export function connectTo(server) {
+  api.defaults.adapter = server.adapter;
+  oauthHttp.defaults.adapter = server.adapter;
+  phone.useHostedPage = server.useHostedPage;
+}
+
+/** Lets every request and write that needs no timer finish. */
+export const settle = () => act(() => new Promise((resolve) => setImmediate(resolve)));
+
+/** Launches the whole app against a fake server, signed in unless told otherwise. */
+export async function renderApp({ server = createFakeServer(), signedIn = true } = {}) {
+  connectTo(server);
+  render(<App />);
+  await settle();
+  if (signedIn) {
+    await act(() => signIn('login'));
+    await settle();
+  }
+  return server;
+}
+
+export async function press(name) {
+  fireEvent.press(await screen.findByLabelText(name));
+  await settle();
+}
+
+export async function setOnline(server, isConnected) {
+  server.offline = !isConnected;
+  act(() => phone.networkListeners.forEach((listener) => listener({ isConnected })));
+  await settle();
+}
+
+afterEach(async () => {
+  phone.writesFail = false;
+  await act(signOut);
+  await settle();
+  Object.assign(phone, newPhone());
+  jest.clearAllMocks();
+});

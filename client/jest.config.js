@@ -1,0 +1,27 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const [expoModules, ...otherIgnored] = expoPreset.transformIgnorePatterns;
+
+const project = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  // plss is linked from outside this folder, and finds Babel's helpers here.
+  modulePaths: ['<rootDir>/node_modules'],
+  transformIgnorePatterns: [
+    expoModules.replace('(?!(', '(?!(@shopify|react-error-boundary|'),
+    ...otherIgnored,
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    project('ios', ['<rootDir>/__tests__/**/*.test.js']),
+    // Whatever differs between the phones is tested on both.
+    project('android', ['<rootDir>/__tests__/**/*.phone.test.js']),
+  ],
+};

@@ -1,0 +1,34 @@
+import { STATE_CODES, STATES } from '@land-locator/plss';
+import { useSettingsStore } from '../../stores/settingsStore';
+import Card from '../common/Card';
+import ChoiceRow from '../common/ChoiceRow';
+
+const UNITS = [
+  { value: 'mi', label: 'Miles' },
+  { value: 'km', label: 'Kilometres' },
+];
+
+const FORMATS = [
+  { value: 'dec', label: 'Decimal' },
+  { value: 'dms', label: 'DMS', name: 'Degrees, minutes and seconds' },
+];
+
+const DEFAULT_STATES = [
+  { value: null, label: 'None' },
+  ...STATE_CODES.map((code) => ({ value: code, label: code, name: STATES[code].name })),
+];
+
+export default function Preferences() {
+  const settings = useSettingsStore();
+  const bind = (key) => ({
+    value: settings[key],
+    onChange: (value) => settings.update({ [key]: value }),
+  });
+  return (
+    <Card>
+      <ChoiceRow label="Units" options={UNITS} {...bind('units')} />
+      <ChoiceRow label="Coordinate format" options={FORMATS} {...bind('coordFormat')} />
+      <ChoiceRow label="Default state" options={DEFAULT_STATES} {...bind('defaultState')} />
+    </Card>
+  );
+}

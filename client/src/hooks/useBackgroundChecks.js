@@ -1,0 +1,37 @@
+import { addNetworkStateListener } from 'expo-network';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { checkAccessQuietly } from '../services/accessService';
+import { sendRevocations } from '../services/auth/revocations';
+import { syncFavorites } from '../services/favorites/sync';
+import { write } from '../services/storage/writeQueue';
+import { useAccessStatus } from '../stores/accessStore';
+
+const RECHECK_MS = 30_000;
+
+/** Catches up with the server on launch, on sign-in, on foreground and on reconnection. */
+export function useBackgroundChecks(signedIn) {
+  useEffect(() => {
+    function catchUp() {
+      write();
+      sendRevocations();
+      if (!signedIn) return;
+      checkAccessQuietly();
+      syncFavorites({ retryFailed: true });
+    }
+    catchUp();
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => state === 'active' && catchUp()),
+      addNetworkStateListener(({ isConnected }) => isConnected && catchUp()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, [signedIn]);
+
+  // A weak signal can come back without any event, and must still lift the 72-hour lock.
+  const locked = useAccessStatus() === 'unverified' && signedIn;
+  useEffect(() => {
+    if (!locked) return undefined;
+    const timer = setInterval(checkAccessQuietly, RECHECK_MS);
+    return () => clearInterval(timer);
+  }, [locked]);
+}

@@ -1,0 +1,16 @@
+import { readSecret, writeSecret } from './vault';
+
+// The version is in the key, so no release reads or overwrites the format of another.
+const keyOf = (name) => `land-locator.${name}.v1`;
+
+export async function loadSecret(name) {
+  const text = await readSecret(keyOf(name));
+  try {
+    return JSON.parse(text);
+  } catch {
+    // Signing in again replaces a damaged token.
+    return null;
+  }
+}
+
+export const storeSecret = (name, value) => writeSecret(keyOf(name), JSON.stringify(value));

@@ -1,0 +1,3 @@
+// Browsers have no keychain.
+export const readSecret = async (key) => localStorage.getItem(key);
+export const writeSecret = async (key, text) => localStorage.setItem(key, text);

@@ -1,0 +1,3 @@
+// The backend serves the web build itself.
+export const serverUrl = window.location.origin;
+export const redirectUri = `${serverUrl}/auth`;

@@ -1,0 +1,13 @@
+import { create } from 'zustand';
+
+/**
+ * `phase` is 'starting', 'unreadable' (storage could not be read), 'signedOut' or 'signedIn'.
+ * `notice` tells the Sign-in screen why the user is there.
+ */
+export const useSessionStore = create(() => ({ phase: 'starting', notice: null }));
+
+/** Runs `forget` at each sign-out, so that the next account sees nothing of this one. */
+export const onSignOut = (forget) =>
+  useSessionStore.subscribe((state, previous) => {
+    if (previous.phase === 'signedIn' && state.phase !== 'signedIn') forget();
+  });
