@@ -42,9 +42,9 @@ test('holes, islands and pieces are told apart in any order and winding', () => 
 test.each([
   ['noGeometry', null],
   ['notPolygon', { type: 'LineString', coordinates: plain }],
-  ['notPolygon', { type: 'Polygon', coordinates: plain }],
+  ['notNumbers', { type: 'Polygon', coordinates: plain }],
   ['notPolygon', { type: 'MultiPolygon', coordinates: null }],
-  ['notPolygon', polygon([...plain, [null, 39]])],
+  ['notNumbers', polygon([...plain, [null, 39]])],
   ['noArea', polygon([plain[0], plain[1], plain[0]])],
   ['noArea', { rings: [] }],
   ['projected', polygon(plain.map(toWebMercator))],

@@ -47,9 +47,11 @@ export function blmLayer({ request, serviceUrl, table, state }) {
     if (expected === 0) return [];
     const hasIds = (reply) => reply.objectIds?.length > 0;
     const reply = await query({ where, returnIdsOnly: true }, hasIds);
-    const ids = [...new Set(reply.objectIds)].sort((first, second) => first - second);
-    if (ids.length !== expected) {
-      throw new OperatorError(`${layerUrl} counts ${expected} rows but lists ${ids.length}.`);
+    // Montana has over two million, so they are kept and checked in one typed array.
+    const ids = new Float64Array(reply.objectIds).sort();
+    const distinct = ids.reduce((sum, objectId, index) => sum + (objectId !== ids[index - 1]), 0);
+    if (ids.length !== expected || distinct !== expected) {
+      throw new OperatorError(`${layerUrl} counts ${expected} rows but lists ${distinct}.`);
     }
     return ids;
   }

@@ -10,10 +10,7 @@ const REQUESTS_AT_ONCE = 3;
 
 /** Changes whenever batch numbers would stand for other rows than before. */
 const planOf = (layer, ids, batchSize) =>
-  createHash('sha256')
-    .update(`${layer.url} ${batchSize}`)
-    .update(new Float64Array(ids))
-    .digest('hex');
+  createHash('sha256').update(`${layer.url} ${batchSize}`).update(ids).digest('hex');
 
 /** More than a few unusable rows mean a faulty service, whose data must not replace the state's. */
 function isMostlyUsable(rowCount, skipped) {

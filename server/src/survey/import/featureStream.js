@@ -69,7 +69,9 @@ export async function* streamFeatures(file) {
       return tokenize(decoder.decode(chunk, { stream: true })).values ?? [];
     } catch (error) {
       const fault = error.message.replace('Parser cannot parse input: ', '');
-      throw notGeoJson(file, `its JSON breaks before byte ${bytesRead} (${fault})`);
+      const place = `between bytes ${bytesRead - chunk.length} and ${bytesRead}`;
+      const causes = 'as NaN, a comment, a trailing comma or another format would cause';
+      throw notGeoJson(file, `it has invalid JSON ${place} (${fault}), ${causes}`);
     }
   }
 

@@ -9,7 +9,7 @@ const isNear = (degrees, { min, max }) =>
   degrees >= min - MARGIN_DEGREES && degrees <= max + MARGIN_DEGREES;
 
 function faultOf(position) {
-  if (typeof position?.[0] !== 'number' || typeof position[1] !== 'number') return 'notPolygon';
+  if (typeof position?.[0] !== 'number' || typeof position[1] !== 'number') return 'notNumbers';
   const [lon, lat] = position;
   if (isNear(lon, LIMITS.lon) && isNear(lat, LIMITS.lat)) return undefined;
   if (isInCoverageBox({ lat: lon, lon: lat })) return 'swappedAxes';

@@ -10,6 +10,7 @@ export const SKIP_REASONS = {
   wrongLayer: 'that belong to another state or layer than was asked for',
   noGeometry: 'with no geometry',
   notPolygon: 'whose geometry is not a polygon',
+  notNumbers: 'with coordinates that are not pairs of numbers',
   noArea: 'whose polygon has no area',
   projected: 'with projected coordinates, not degrees (convert with ogr2ogr -t_srs EPSG:4326)',
   swappedAxes: 'with latitude before longitude (GeoJSON needs longitude first)',

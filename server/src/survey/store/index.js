@@ -7,6 +7,8 @@ import { surveyPath } from './surveyFile.js';
 export { coverageLine } from './coverage.js';
 
 const CHECK_INTERVAL_MS = 200;
+/** A file that would not open is tried again, in case the cause has passed. */
+const RETRY_INTERVAL_MS = 10_000;
 const NOTHING_STORED = { complete: false, sections: 0, subdivisions: 0 };
 
 function statOf(file) {
@@ -24,17 +26,19 @@ export function openSurveyStore(dataDir) {
   const file = surveyPath(dataDir);
   let stat = statOf(file);
   let snapshot = openSnapshot(stat ? file : null);
-  let lastSeen = versionOf(stat);
   let checkedAt = performance.now();
+  let lastTry;
+  let lastWarning;
 
   function followFile() {
     const latest = statOf(file);
-    if (versionOf(latest) === lastSeen) return;
-    lastSeen = versionOf(latest);
+    const version = versionOf(latest);
+    if (version === versionOf(stat)) return;
+    if (lastTry?.version === version && performance.now() < lastTry?.retryAt) return;
+    lastTry = { version, retryAt: performance.now() + RETRY_INTERVAL_MS };
     const next = openSnapshot(latest ? file : null);
     snapshot.close();
-    snapshot = next;
-    stat = latest;
+    [snapshot, stat, lastWarning] = [next, latest, undefined];
   }
 
   function current() {
@@ -43,7 +47,10 @@ export function openSurveyStore(dataDir) {
       followFile();
     } catch (error) {
       if (!(error instanceof OperatorError)) throw error;
-      process.emitWarning(`${error.message} Still answering from the previous survey data.`);
+      if (error.message !== lastWarning) {
+        process.emitWarning(`${error.message} Still answering from the previous survey data.`);
+      }
+      lastWarning = error.message;
     }
     checkedAt = performance.now();
     return snapshot;

@@ -51,7 +51,8 @@ export function mergeChange(stored, next, { staging, replace, complete = [], cou
     if (record) next[table].add(key, record);
   }
 
-  const index = spatialIndexBuilder();
+  const storedCount = Object.values(stored.states).reduce((sum, { sections }) => sum + sections, 0);
+  const index = spatialIndexBuilder(storedCount + (staging?.sectionRows() ?? 0));
   const removed = new Set();
   for (const [key, storedShape, staged] of pairsOf('sections')) {
     const shape = staged?.get('') ?? (isReplaced('sections', key) ? undefined : storedShape);

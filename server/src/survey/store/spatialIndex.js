@@ -3,21 +3,23 @@ import { toUnits, UNITS_PER_DEGREE } from './shapes.js';
 
 const NODE_SIZE = 16;
 
-/** Collects section bounds, and gives the index as two byte arrays: the tree and its keys. */
-export function spatialIndexBuilder() {
-  const keys = [];
-  const edges = [];
+/** Collects up to `capacity` sections' bounds, and gives the index as bytes: tree and keys. */
+export function spatialIndexBuilder(capacity) {
+  const tree = new Flatbush(Math.max(capacity, 1), NODE_SIZE, Int32Array);
+  const keys = new Float64Array(capacity);
+  let count = 0;
   return {
     add(key, bounds) {
-      keys.push(key);
-      edges.push(...bounds.map(toUnits));
+      keys[count] = key;
+      count += 1;
+      tree.add(...bounds.map(toUnits));
     },
     finish() {
-      if (keys.length === 0) return null;
-      const tree = new Flatbush(keys.length, NODE_SIZE, Int32Array);
-      for (let at = 0; at < edges.length; at += 4) tree.add(...edges.slice(at, at + 4));
+      if (count === 0) return null;
+      tree.trim();
       tree.finish();
-      return { tree: Buffer.from(tree.data), keys: Buffer.from(new Float64Array(keys).buffer) };
+      const keyBytes = Buffer.from(keys.buffer, 0, count * keys.BYTES_PER_ELEMENT);
+      return { tree: Buffer.from(tree.data), keys: keyBytes };
     },
   };
 }

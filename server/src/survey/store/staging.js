@@ -63,6 +63,7 @@ export function openStaging(file = '') {
       const sorted = `SELECT key, name, shape FROM ${table} ORDER BY key, name, shape`;
       yield* groupByKey(database.prepare(sorted).raw().iterate());
     },
+    sectionRows: () => database.prepare('SELECT count(*) FROM sections').pluck().get(),
     isSound: () => database.pragma('quick_check', { simple: true }) === 'ok',
     close: () => database.close(),
   };
