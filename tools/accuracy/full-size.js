@@ -12,7 +12,7 @@ const KILLS = 8;
 async function killRepeatedly(options, unbrokenMs) {
   const moments = [];
   while (moments.length < KILLS) {
-    const afterMs = Math.random() * unbrokenMs * 0.3;
+    const afterMs = Math.random() * unbrokenMs * 0.25;
     const { child, finished } = startSurveyCommand(DOWNLOAD, options);
     const timer = setTimeout(() => child.kill('SIGKILL'), afterMs);
     const { code, signal, stderr } = await finished;

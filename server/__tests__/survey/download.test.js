@@ -1,4 +1,4 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { downloadSurvey } from '../../src/survey/download/index.js';
 import { downloadSettings } from '../../src/survey/download/settings.js';
@@ -89,6 +89,7 @@ test('stores sections, then forties and lots, then counties, a few requests at o
   const store = folder.open();
   expect(store.findSections(tractOf(31))[0].polygons).toEqual(HOLED_AND_PARTED);
   expect(store.findSections(tractOf(1))[0].polygons).toHaveLength(2);
+  expect(store.sectionsAt(...square(7, 0)[0])).toMatchObject([{ tract: tractOf(7) }]);
   expect(store.isComplete('NE')).toBe(false);
   expect(store.counties().length).toBeGreaterThan(600);
   expect(standIn.mostAtOnce).toBeLessThanOrEqual(3);
@@ -174,6 +175,15 @@ test('the survey is kept when the counties fail, and is not fetched again', asyn
   const requested = recordRequestedIds();
   await download();
   expect([requested.size, folder.open().counties().length > 0]).toEqual([0, true]);
+});
+
+test('finished work is saved again if the store has gone since', async () => {
+  standIn.fault = ({ kind }) => kind === 'counties' && 'http503';
+  await expect(download()).rejects.toThrow(/county boundaries/);
+  rmSync(folder.surveyFile);
+  const requested = recordRequestedIds();
+  await download();
+  expect([requested.size, kansas()]).toEqual([0, WHOLE_KANSAS]);
 });
 
 test('a wrong address fails at once and names its setting', async () => {

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { OperatorError } from '../../operatorError.js';
 import { readRows } from '../import/rows.js';
 import { addSkips, countSkips, describeSkips } from '../import/skips.js';
+import { openSurveyStore } from '../store/index.js';
 import { updateStore } from '../store/update.js';
 import { openWorkFile, removeWorkFile } from './workFile.js';
 
@@ -43,6 +44,18 @@ async function fetchBatches({ layer, job, ids, batchSize, work, onRows }) {
   return notes.reduce((all, { skipped }) => addSkips(all, skipped), {});
 }
 
+/** Puts finished work in the store, unless an earlier run did and the store still shows it. */
+function saveWork({ staging, saved }, job, dataDir) {
+  const store = openSurveyStore(dataDir);
+  const stored = store.status().states.find(({ state }) => state === job.state);
+  store.close();
+  if (saved && stored.complete && stored[job.table] === saved[job.table]) return saved;
+  const complete = job.table === 'sections' ? [job.state] : [];
+  const outcome = updateStore(dataDir, { staging, replace: job, complete });
+  staging.add([], { saved: outcome });
+  return outcome;
+}
+
 /** Downloads one state's rows of one layer, and puts them in the store once all have arrived. */
 export async function downloadLayer({ layer, job, dataDir, workDir, onRows }) {
   const ids = await layer.objectIds();
@@ -67,8 +80,7 @@ export async function downloadLayer({ layer, job, dataDir, workDir, onRows }) {
         `Most rows from ${layer.url} are unusable: ${describeSkips(skipped).join('; ')}.`,
       );
     }
-    const complete = job.table === 'sections' ? [job.state] : [];
-    return { ...updateStore(dataDir, { staging: work.staging, replace: job, complete }), skipped };
+    return { ...saveWork(work, job, dataDir), skipped };
   } finally {
     work.staging.close();
     if (isUseless) removeWorkFile(workDir, job);

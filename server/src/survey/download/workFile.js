@@ -15,9 +15,10 @@ function resumeWork(file, plan) {
   let staging;
   try {
     staging = openStaging(file);
-    const [start, ...batches] = staging.notes();
+    const [start, ...notes] = staging.notes();
+    const batches = notes.filter((note) => 'batch' in note);
     if (start?.plan === plan && Date.now() - start.startedAt < MAX_AGE_MS) {
-      if (staging.isSound()) return { staging, batches };
+      if (staging.isSound()) return { staging, batches, saved: notes.at(-1)?.saved };
     }
   } catch (error) {
     if (!/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) throw error;
@@ -27,8 +28,8 @@ function resumeWork(file, plan) {
 }
 
 /**
- * The staging file of one state and layer, with the notes of the batches already in it. Work that
- * is damaged, or was done for another `plan`, is started again.
+ * The staging file of one state and layer, with the notes of the batches already in it, and the
+ * outcome if it was `saved`. Work that is damaged, or was done for another `plan`, is started again.
  */
 export function openWorkFile(workDir, job, plan) {
   const file = workPath(workDir, job);

@@ -52,7 +52,9 @@ export function mergeChange(stored, next, { staging, replace, complete = [], cou
   }
 
   const storedCount = Object.values(stored.states).reduce((sum, { sections }) => sum + sections, 0);
-  const index = spatialIndexBuilder(storedCount + (staging?.sectionRows() ?? 0));
+  const stagedCount = staging?.sectionRows() ?? 0;
+  const keepsIndex = stagedCount === 0 && replace?.table !== 'sections';
+  const index = keepsIndex ? null : spatialIndexBuilder(storedCount + stagedCount);
   const removed = new Set();
   for (const [key, storedShape, staged] of pairsOf('sections')) {
     const shape = staged?.get('') ?? (isReplaced('sections', key) ? undefined : storedShape);
@@ -60,7 +62,7 @@ export function mergeChange(stored, next, { staging, replace, complete = [], cou
     if (staged) outcome.sections += 1;
     if (shape) {
       states[stateOfKey(key)].sections += 1;
-      index.add(key, boundsOf(decodeShape(shape)));
+      index?.add(key, boundsOf(decodeShape(shape)));
     } else removed.add(key);
   }
   outcome.removedSections = removed.size;
@@ -82,14 +84,14 @@ export function mergeChange(stored, next, { staging, replace, complete = [], cou
     if (bundle) states[stateOfKey(key)].subdivisions += bundleSize(bundle);
   }
 
-  const writeExtra = (key, record) => write('extras', key, stored.extras.get(key), record);
-  const builtIndex = index.finish();
-  writeExtra(EXTRAS.states, Buffer.from(JSON.stringify(states)));
-  writeExtra(
-    EXTRAS.counties,
-    counties ? encodeCounties(counties) : stored.extras.get(EXTRAS.counties),
-  );
-  writeExtra(EXTRAS.indexTree, builtIndex?.tree);
-  writeExtra(EXTRAS.indexKeys, builtIndex?.keys);
+  const extras = {
+    states: Buffer.from(JSON.stringify(states)),
+    ...(counties && { counties: encodeCounties(counties) }),
+    ...index?.finish(),
+  };
+  for (const [name, key] of Object.entries(EXTRAS)) {
+    const storedRecord = stored.extras.get(key);
+    write('extras', key, storedRecord, extras[name] ?? storedRecord);
+  }
   return outcome;
 }

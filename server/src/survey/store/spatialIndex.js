@@ -19,7 +19,7 @@ export function spatialIndexBuilder(capacity) {
       tree.trim();
       tree.finish();
       const keyBytes = Buffer.from(keys.buffer, 0, count * keys.BYTES_PER_ELEMENT);
-      return { tree: Buffer.from(tree.data), keys: keyBytes };
+      return { indexTree: Buffer.from(tree.data), indexKeys: keyBytes };
     },
   };
 }
