@@ -9,6 +9,11 @@ const project = (platform, testMatch) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  // As in Metro: the compiled copy's gesture callbacks are not recognised as worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   // plss is linked from outside this folder, and finds Babel's helpers here.
   modulePaths: ['<rootDir>/node_modules'],
   transformIgnorePatterns: [

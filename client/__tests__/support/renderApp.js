@@ -12,8 +12,13 @@ export function connectTo(server) {
   phone.useHostedPage = server.useHostedPage;
 }
 
-/** Lets every request and write that needs no timer finish. */
-export const settle = () => act(() => new Promise((resolve) => setImmediate(resolve)));
+// The tab bar finishes a switch on a 32 ms timer.
+const TAB_SWITCH_MS = 35;
+const realSetTimeout = setTimeout;
+
+/** Lets every request and write that is not being held back finish. */
+export const settle = () =>
+  act(() => new Promise((resolve) => realSetTimeout(resolve, TAB_SWITCH_MS)));
 
 /** Launches the whole app against a fake server, signed in unless told otherwise. */
 export async function renderApp({ server = createFakeServer(), signedIn = true } = {}) {

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Card from '../components/common/Card';
 import FactChip from '../components/common/FactChip';
-import RoundButton from '../components/common/RoundButton';
 import LandMap from '../components/map/LandMap';
+import MapControls from '../components/map/MapControls';
 import { useFavoriteList } from '../hooks/useFavoriteList';
 import { useOpenFavorite } from '../hooks/useOpenFavorite';
-import { COVERED, styles } from '../styles/screens/FavouritesMapScreen.styles';
+import { CARD_ROOM, styles } from '../styles/screens/FavouritesMapScreen.styles';
 import { destinationOf, isEstimate } from '../utils/destination';
 import { titleOf } from '../utils/favoriteList';
+import { COVERAGE_BOUNDS, framePoints } from '../utils/mapBounds';
+import { thinPlaces } from '../utils/thinPlaces';
 
 function toPlace(favorite) {
   const { lat, lon } = destinationOf(favorite.result);
@@ -18,35 +20,53 @@ function toPlace(favorite) {
   return { id: favorite.id, lat, lon, label: titleOf(favorite), estimated };
 }
 
+const withCommas = (count) => count.toLocaleString('en-US');
+
 export default function FavouritesMapScreen() {
   const navigation = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
   const favorites = useFavoriteList();
   const openFavorite = useOpenFavorite();
   const places = useMemo(() => favorites.map(toPlace), [favorites]);
+  // Framed once, so that a sync does not move the map under the user's finger.
+  const [frame] = useState(() => (places.length > 0 ? framePoints(places) : COVERAGE_BOUNDS));
+  const [view, setView] = useState(frame);
+  const [satellite, setSatellite] = useState(false);
+  const drawn = useMemo(() => thinPlaces(places, view), [places, view]);
   const estimates = places.filter(({ estimated }) => estimated).length;
 
   return (
     <View style={styles.screen}>
       <LandMap
-        places={places}
-        insets={COVERED}
+        frame={frame}
+        places={drawn}
+        insets={{ top, bottom: bottom + CARD_ROOM }}
+        satellite={satellite}
+        onViewChange={setView}
         onPlacePress={(place) => openFavorite(favorites.find(({ id }) => id === place.id))}
       />
-      <SafeAreaView style={styles.overlay}>
-        <RoundButton label="Back" icon="arrow-back" onPress={() => navigation.goBack()} />
+      <MapControls
+        onBack={navigation.goBack}
+        satellite={satellite}
+        onSatelliteChange={setSatellite}
+      />
+      <View style={[styles.footer, { bottom }]}>
         <Card style={styles.card}>
           <View style={styles.heading}>
             <Text role="heading" style={styles.title}>
-              {places.length.toLocaleString('en-US')} saved{' '}
-              {places.length === 1 ? 'place' : 'places'}
+              {withCommas(places.length)} saved {places.length === 1 ? 'place' : 'places'}
             </Text>
             {estimates > 0 && (
-              <FactChip kind="notice" label={`${estimates.toLocaleString('en-US')} estimated`} />
+              <FactChip kind="notice" label={`${withCommas(estimates)} estimated`} />
             )}
           </View>
-          <Text style={styles.hint}>Tap a marker to open it.</Text>
+          <Text style={styles.hint}>
+            {drawn.length < places.length
+              ? `Showing ${drawn.length}. Move or zoom in to see the others.`
+              : 'Tap a marker to open it.'}
+          </Text>
         </Card>
-      </SafeAreaView>
+      </View>
     </View>
   );
 }

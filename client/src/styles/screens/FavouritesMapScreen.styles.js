@@ -1,26 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { CONTENT_WIDTH, spacing, typography } from '../../theme';
 
-/** The heights hidden by the back button and the card. */
-export const COVERED = { top: 110, bottom: 150 };
+/** The height of the map that the card hides. */
+export const CARD_ROOM = 120;
 
 export const styles = StyleSheet.create({
   screen: { flex: 1 },
-  overlay: {
-    position: 'absolute',
-    inset: 0,
-    justifyContent: 'space-between',
-    alignItems: 'flex-start',
-    padding: spacing.lg,
-    pointerEvents: 'box-none',
-  },
-  card: {
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: spacing.xs,
-    marginBottom: spacing.lg,
-  },
+  footer: { position: 'absolute', left: 0, right: 0, padding: spacing.lg, pointerEvents: 'none' },
+  card: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', gap: spacing.xs },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,0 +1,95 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { EMAIL } from '../support/fakeServer';
+import { openFavorites } from '../support/favoriteScreens';
+import { phone } from '../support/phone';
+import { press, setOnline, settle } from '../support/renderApp';
+import { KANSAS_SECTION } from '../support/sections';
+
+const PASTURE = { label: 'North pasture', note: 'Gate code 4417', result: KANSAS_SECTION };
+
+let server;
+let saved;
+
+beforeEach(async () => {
+  ({ server, saved } = await openFavorites([PASTURE]));
+  fireEvent.press(screen.getByText(PASTURE.label));
+  await press('Edit note');
+});
+
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const isOpen = () => screen.queryByLabelText('Note') !== null;
+
+async function changeElsewhere(change) {
+  const updatedAt = new Date().toISOString();
+  server.accountOf(EMAIL).favorites.save('place-0', { ...PASTURE, ...change, updatedAt });
+  await setOnline(server, true);
+}
+
+test('text is saved exactly as typed, up to the limits', async () => {
+  const note = ' <b>1\n2</b> '.padEnd(2000, '=');
+  type('Label', '🌾'.repeat(60));
+  type('Note', note);
+  await press('Save');
+  expect(saved()).toMatchObject([{ label: '🌾'.repeat(60), note }]);
+  expect(isOpen()).toBe(false);
+});
+
+test.each([
+  ['Label', 61, 'Label must be at most 60 characters'],
+  ['Note', 2001, 'Note must be at most 2,000 characters'],
+])('a %s that is too long is kept, and cannot be saved', (label, length, message) => {
+  type(label, 'x'.repeat(length));
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('x'.repeat(length));
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+});
+
+test('leaving with unsaved text asks first', async () => {
+  type('Note', 'Half a thought');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+
+  await press('Back');
+  await press('Discard');
+  expect(isOpen()).toBe(false);
+  expect(saved()).toMatchObject([PASTURE]);
+});
+
+test('deleting the note keeps the place, and can be undone', async () => {
+  await press('Delete note');
+  expect(saved()).toMatchObject([{ label: PASTURE.label, note: '' }]);
+  fireEvent.press(screen.getByText('Undo'));
+  await settle();
+  expect(saved()).toMatchObject([PASTURE]);
+});
+
+test('a save that the phone cannot store is shown, and the text stays', async () => {
+  phone.writesFail = true;
+  type('Note', 'New lock');
+  await press('Save');
+  expect(screen.getByText(/could not store your latest changes/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('New lock');
+
+  phone.writesFail = false;
+  await press('Save');
+  expect(isOpen()).toBe(false);
+  expect(saved()).toMatchObject([{ note: 'New lock' }]);
+});
+
+test("another device's change to an untouched field is kept", async () => {
+  type('Note', 'New lock');
+  await changeElsewhere({ label: 'Renamed' });
+  await press('Save');
+  expect(saved()).toMatchObject([{ label: 'Renamed', note: 'New lock' }]);
+});
+
+test('typed text survives the favourite being deleted, and access ending', async () => {
+  type('Note', 'New lock');
+  server.paymentRequired = true;
+  await changeElsewhere({ deleted: true });
+  await press('Save');
+  expect(saved()).toMatchObject([{ label: PASTURE.label, note: 'New lock' }]);
+  await press('Back');
+  expect(screen.getByText('Subscription required')).toBeOnTheScreen();
+});
