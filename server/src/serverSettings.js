@@ -1,9 +1,10 @@
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { OperatorError } from './operatorError.js';
 import { commonSettings } from './settings.js';
 
-const DEFAULT_WEB_DIR = path.join(import.meta.dirname, '../../client/dist');
+const DEFAULT_WEB_DIR = fileURLToPath(new URL('../../client/dist', import.meta.url));
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
 function wholeNumber(min, max) {

@@ -1,11 +1,13 @@
-import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import { PASSWORD_LENGTH } from '../auth/passwords.js';
 import { PAGES } from './paths.js';
 
-export const ASSETS_DIR = path.join(import.meta.dirname, 'assets');
+const folder = (name) => fileURLToPath(new URL(name, import.meta.url));
 
-const templates = new Eta({ views: path.join(import.meta.dirname, 'views'), cache: true });
+export const ASSETS_DIR = folder('assets');
+
+const templates = new Eta({ views: folder('views'), cache: true });
 
 export const renderPage = (view, values) =>
   templates.render(view, { pages: PAGES, passwordLength: PASSWORD_LENGTH, ...values });

@@ -34,11 +34,17 @@ export function accountFormRoutes({ auth, limits }) {
       [limits.wrongPassword, `${addressKey(req.ip)} ${fields.email}`],
       [limits.wrongPasswordAnywhere, fields.email],
     ];
+    const giveBack = () => Promise.all(guesses.map(([limit, key]) => limit.giveBack(key)));
     // Counted first and given back after, so that parallel guesses cannot outrun the count.
     for (const [limit, key] of guesses) await limit.take(key);
-    const next = await submit(req, fields);
-    for (const [limit, key] of guesses) await limit.giveBack(key);
-    return next;
+    try {
+      const next = await submit(req, fields);
+      await giveBack();
+      return next;
+    } catch (error) {
+      if (error.code !== 'wrong_credentials') await giveBack();
+      throw error;
+    }
   });
 
   post('reset-password', limits.signIn, (req) => submit(req, readInput(passwordReset, req.body)));

@@ -1,0 +1,31 @@
+import fs from 'node:fs';
+import Ajv from 'ajv/dist/2020.js';
+import addFormats from 'ajv-formats';
+import YAML from 'yaml';
+
+export const openApi = YAML.parse(
+  fs.readFileSync(new URL('../../../docs/openapi.yaml', import.meta.url), 'utf8'),
+);
+
+const ajv = addFormats(new Ajv({ strict: false }));
+const validators = new Map();
+
+function validatorOf(schema) {
+  if (!validators.has(schema)) {
+    validators.set(schema, ajv.compile({ ...schema, components: openApi.components }));
+  }
+  return validators.get(schema);
+}
+
+/** Throws unless docs/openapi.yaml describes this reply to this request. */
+export function checkAgainstOpenApi(method, url, { status, body }) {
+  const path = new URL(url).pathname.replace(/^\/favorites\/.+/, '/favorites/{id}');
+  const listed = openApi.paths[path]?.[method.toLowerCase()]?.responses[status];
+  const request = `${method} ${path} ${status}`;
+  if (!listed) throw new Error(`openapi.yaml does not list ${request}: ${JSON.stringify(body)}`);
+  const response = listed.$ref
+    ? openApi.components.responses[listed.$ref.split('/').at(-1)]
+    : listed;
+  const validate = validatorOf(response.content['application/json'].schema);
+  if (!validate(body)) throw new Error(`${request}: ${ajv.errorsText(validate.errors)}`);
+}
