@@ -57,7 +57,8 @@ test('openapi.yaml lists exactly the routes that are not pages', () => {
   const app = createApp({ settings, origins: [], services: server.services, lookup: {} });
   const routes = app.router.stack
     .flatMap((layer) => layer.handle.stack ?? [])
-    .flatMap(({ route }) => (route && !/^\/(account\/.*|auth)?$/.test(route.path) ? [route] : []))
+    .map(({ route }) => route)
+    .filter((route) => typeof route?.path === 'string' && !/^\/(account\/|auth$)/.test(route.path))
     .map(({ path, stack }) => `${stack[0].method.toUpperCase()} ${path.replace(':id', '{id}')}`);
   expect(routes.sort()).toEqual(operations.map(({ method, path }) => `${method} ${path}`).sort());
 });

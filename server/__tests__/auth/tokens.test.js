@@ -1,3 +1,4 @@
+import { createAuth } from '../../src/auth/index.js';
 import { daysLater } from '../support/clock.js';
 import { APP_CLIENT } from '../support/signUp.js';
 import { serverForAllTests } from '../support/testServer.js';
@@ -95,6 +96,23 @@ describe('revocation', () => {
       expect((await server.refresh(tablet.refreshToken)).status).toBe(200);
     },
   );
+
+  test('that lands in the middle of a refresh leaves it with nothing', async () => {
+    const { signIns } = server.services;
+    const revokedMidway = {
+      ...signIns,
+      markUsed: () => signIns.end(user.refreshToken, APP_CLIENT.id),
+    };
+    const services = { ...server.services, signIns: revokedMidway };
+    const auth = createAuth({ services, origins: [server.url], secret: 'x'.repeat(32) });
+    const body = new URLSearchParams({
+      grant_type: 'refresh_token',
+      client_id: APP_CLIENT.id,
+      refresh_token: user.refreshToken,
+    });
+    const request = new Request(`${server.url}/api/auth/oauth2/token`, { method: 'POST', body });
+    expect(await (await auth.handler(request)).json()).toMatchObject({ error: 'invalid_grant' });
+  });
 
   test('leaves nothing behind of refreshes that were under way', async () => {
     const refreshes = () => Array.from({ length: 4 }, () => refreshed(user.refreshToken));

@@ -38,10 +38,9 @@ export function tokenHook(provider, signIns) {
       user: await ctx.context.internalAdapter.findUserById(presented.userId),
       authorizationCodeId: presented.authorizationCodeId,
     });
-    // The sign-in may have been ended while these were being made.
-    if (await signIns.findRefreshToken(token, client.clientId)) return tokens;
-    await signIns.discardRefreshToken(tokens.refresh_token);
-    throw signedOut();
+    // If the sign-in was ended while these were being made, nobody must learn them.
+    if (!(await signIns.findRefreshToken(token, client.clientId))) throw signedOut();
+    return tokens;
   }
 
   async function revoke(ctx) {

@@ -17,11 +17,11 @@ export function webAppRoutes({ webDir }) {
 
   // The sign-in popup lands here, and the app's own page closes it.
   router.get('/auth', (req, _res, next) => {
-    req.url = '/';
+    req.url = '/index.html';
     next();
   });
   router.use(files);
-  router.get('/', (_req, res) => res.send(renderPage('home')));
+  router.get(['/', '/index.html'], (_req, res) => res.send(renderPage('home')));
 
   return router;
 }

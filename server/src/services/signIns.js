@@ -73,9 +73,6 @@ export function createSignIns({ db, prepare }) {
       });
     },
 
-    discardRefreshToken: (token) =>
-      db.deleteFrom('oauthRefreshToken').where('token', '=', hashToken(token)).execute(),
-
     /** Ends the sign-in of an access or refresh token, leaving the user's other devices alone. */
     async end(token, clientId) {
       for (const table of TOKEN_TABLES) {

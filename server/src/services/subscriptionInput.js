@@ -11,10 +11,9 @@ export const subscriptionStatus = z.enum(
 
 // A bare date becomes noon UTC, which shows as that same date in every American time zone.
 export const periodEnd = z
-  .union(
-    [z.iso.datetime({ offset: true }), z.iso.date().transform((date) => `${date}T12:00:00Z`)],
-    END_ERROR,
-  )
+  .string(END_ERROR)
+  .transform((text) => (text.includes('T') ? text : `${text}T12:00:00Z`))
+  .pipe(z.iso.datetime({ offset: true, error: END_ERROR }))
   .transform(Date.parse)
   .refine((time) => time >= 0 && time <= Date.parse(LAST_TIME), END_ERROR)
   .transform((time) => new Date(time).toISOString());

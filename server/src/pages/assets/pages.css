@@ -80,7 +80,12 @@ input {
 }
 
 input[aria-invalid='true'] {
-  border: 2px solid var(--error);
+  border-color: var(--error);
+  outline-color: var(--error);
+}
+
+input:focus-visible {
+  outline-offset: -1px;
 }
 
 :focus-visible {
