@@ -59,8 +59,8 @@ export default function MapPickScreen() {
   );
   const aimedAt = sections.find(({ polygons }) => containsPoint(polygons, center.lon, center.lat));
 
-  async function followCamera(bounds) {
-    setCamera({ view: bounds, center: await map.current.getCenter() });
+  function followCamera(bounds, point) {
+    setCamera({ view: bounds, center: point });
     if (lookup.failure) lookup.reset();
   }
 
@@ -82,6 +82,7 @@ export default function MapPickScreen() {
         insets={insets}
         satellite={satellite}
         sections={sections}
+        keepClear={center}
         onViewChange={followCamera}
       >
         {aimedAt && (

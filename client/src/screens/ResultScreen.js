@@ -70,7 +70,7 @@ export default function ResultScreen() {
         {fix && (
           <RoundButton
             label="Show me and the land"
-            icon="git-commit-outline"
+            icon="locate-outline"
             onPress={() => setChosenFrame(framePoints([fix, destination]))}
           />
         )}

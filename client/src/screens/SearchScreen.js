@@ -11,6 +11,7 @@ import LookupFailure from '../components/search/LookupFailure';
 import ModePicker from '../components/search/ModePicker';
 import TractFields from '../components/search/TractFields';
 import { useDevicePosition } from '../hooks/useDevicePosition';
+import { useHeaderAwayWhileTyping } from '../hooks/useHeaderAwayWhileTyping';
 import { useLookup } from '../hooks/useLookup';
 import { useSearchForm } from '../hooks/useSearchForm';
 import { checkAccessQuietly } from '../services/accessService';
@@ -30,6 +31,8 @@ export default function SearchScreen() {
   const { mode } = form.values;
   const isCurrent = mode === 'current';
   const position = useDevicePosition({ ask: 'always', enabled: isCurrent });
+
+  const { scrollRef, onHeaderLayout } = useHeaderAwayWhileTyping(mode === 'mtrs');
 
   // A default chosen in Settings applies at once, unless it would move a half-typed description.
   const defaultState = useSettingsStore((settings) => settings.defaultState);
@@ -62,8 +65,8 @@ export default function SearchScreen() {
   );
 
   return (
-    <Screen title="Find land" footer={footer}>
-      <ModePicker mode={mode} onChange={chooseMode} />
+    <Screen title="Find land" footer={footer} scrollRef={scrollRef}>
+      <ModePicker mode={mode} onChange={chooseMode} onLayout={onHeaderLayout} />
       {(mode === 'section' || mode === 'quarter') && <TractFields form={form} />}
       {mode === 'latlon' && <CoordinateFields form={form} />}
       {mode === 'mtrs' && <DescriptionField form={form} onOpenTract={openTract} />}

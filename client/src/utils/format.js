@@ -1,4 +1,5 @@
 import { compassPoint, METRES_PER_FOOT, METRES_PER_MILE, STATES } from '@land-locator/plss';
+import { isEstimate } from './destination';
 
 const HECTARES_PER_ACRE = 0.40468564;
 
@@ -33,9 +34,13 @@ export function formatRadius(metres, units) {
 
 export const formatFixAccuracy = (metres) => `${withCommas(Math.ceil(metres))} m`;
 
-export function formatArea(acres, units) {
-  const text = `${withCommas(acres)} acres`;
-  return units === 'km' ? `${withCommas(acres * HECTARES_PER_ACRE)} ha (${text})` : text;
+export function formatArea(result, units) {
+  const rough = isEstimate(result);
+  const figure = (area) => withCommas(rough && area > 10 ? Math.round(area) : area);
+  const acres = `${figure(result.areaAcres)} acres`;
+  const text =
+    units === 'km' ? `${figure(result.areaAcres * HECTARES_PER_ACRE)} ha (${acres})` : acres;
+  return rough ? `About ${text}` : text;
 }
 
 /** "Ottawa County, Kansas", or as much of it as is known. */

@@ -62,5 +62,5 @@ export function frameLand(result) {
 
 export function framePoints(points) {
   const bounds = boundsOfPoints(points);
-  return widen(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.2, METRES_PER_MILE));
+  return widen(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.45, METRES_PER_MILE));
 }

@@ -15,7 +15,7 @@ export default function Banner({ kind = 'notice', action, children }) {
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <View style={styles.message}>
-        <Icon name={icon} size={18} color={color} style={styles.icon} />
+        <Icon name={icon} size={18} color={color} />
         <Text
           role={kind === 'error' ? 'alert' : undefined}
           aria-live="polite"

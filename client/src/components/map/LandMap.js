@@ -35,9 +35,9 @@ export default function LandMap({
   const placesFrame = useMemo(() => placesBox.split(',').map(Number), [placesBox]);
   const zoomedIn = view && showsSections(view);
 
-  function changeView(bounds) {
+  function changeView(bounds, center) {
     setView(bounds);
-    onViewChange?.(bounds);
+    onViewChange?.(bounds, center);
   }
 
   return (

@@ -52,6 +52,13 @@ function GoogleCanvas({ ref, frame, insets, satellite, onViewChange, children })
     return { lat: center.latitude, lon: center.longitude };
   }
 
+  // The camera cannot be read from a map that is closing, and by then nobody needs it.
+  const reportView = (region) =>
+    getCenter().then(
+      (center) => onViewChange(toBounds(region), center),
+      () => {},
+    );
+
   async function zoomBy(steps) {
     fitting.release();
     const { zoom } = await map.current.getCamera();
@@ -83,7 +90,7 @@ function GoogleCanvas({ ref, frame, insets, satellite, onViewChange, children })
       onPanDrag={fitting.release}
       onMapReady={() => setStarted(true)}
       onLayout={() => setLaidOut(true)}
-      onRegionChangeComplete={(region) => onViewChange(toBounds(region))}
+      onRegionChangeComplete={reportView}
     >
       {children}
     </MapView>

@@ -31,7 +31,10 @@ const OVERLAY_PANE_Z = 400;
 
 const MapContext = createContext(null);
 
-const toPoint = ({ lat, lng }) => ({ lat, lon: lng });
+function centerOfMap(map) {
+  const { lat, lng } = map.getCenter().wrap();
+  return { lat, lon: lng };
+}
 
 function paint(map, look) {
   const pane = `level-${look.level}`;
@@ -65,7 +68,7 @@ export function MapCanvas({ ref, frame, insets, onViewChange, children }) {
     }),
   );
   const reportView = useEffectEvent(({ target }) =>
-    onViewChange(target.getBounds().toBBoxString().split(',').map(Number)),
+    onViewChange(target.getBounds().toBBoxString().split(',').map(Number), centerOfMap(target)),
   );
 
   useLayoutEffect(() => {
@@ -74,8 +77,9 @@ export function MapCanvas({ ref, frame, insets, onViewChange, children }) {
     fit(leaflet);
     setMap(leaflet);
     // A covered screen has no size, and Leaflet would lose its place.
-    const observer = new ResizeObserver(([{ contentRect }]) => {
-      if (contentRect.height > 0) leaflet.invalidateSize();
+    const observer = new ResizeObserver(([{ target }]) => {
+      const size = [target.clientWidth, target.clientHeight];
+      if (size[1] > 0 && !leaflet.getSize().equals(size)) leaflet.invalidateSize();
     });
     observer.observe(container.current);
     return () => {
@@ -89,7 +93,7 @@ export function MapCanvas({ ref, frame, insets, onViewChange, children }) {
   }, [map, frame, fitting.key]);
 
   useImperativeHandle(ref, () => ({
-    getCenter: async () => toPoint(map.getCenter().wrap()),
+    getCenter: async () => centerOfMap(map),
     zoomBy: (steps) => {
       fitting.release();
       map.setZoom(map.getZoom() + steps);

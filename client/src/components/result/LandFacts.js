@@ -18,7 +18,7 @@ function basisInWords(result, units) {
 export default function LandFacts({ result }) {
   const { units, coordFormat } = useSettingsStore();
   const straddles = result.counties?.length > 1;
-  const area = formatArea(result.areaAcres, units);
+
   return (
     <DetailGroup title="Details">
       <FactRow label="MTRS" value={result.mtrs} copyAs="MTRS" />
@@ -32,7 +32,7 @@ export default function LandFacts({ result }) {
         value={straddles ? joinWithAnd(result.counties) : (result.county ?? 'Not known')}
       />
       <FactRow label="Meridian" value={result.meridianName} />
-      <FactRow label="Area" value={isEstimate(result) ? `About ${area}` : area} />
+      <FactRow label="Area" value={formatArea(result, units)} />
       <FactRow
         label="Centre"
         value={formatCoordinates(centerOf(result), coordFormat)}

@@ -1,6 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import PropTypes from 'prop-types';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHeight } from '../../hooks/useHeight';
@@ -8,6 +16,13 @@ import { styles } from '../../styles/result/ResultSheet.styles';
 import SheetHandle from './SheetHandle';
 
 const ANIMATION = { duration: 220 };
+
+// The sheet takes its handle as a component. A new one at each change would drop the focus.
+const HandleProps = createContext(null);
+
+function Handle() {
+  return <SheetHandle {...useContext(HandleProps)} />;
+}
 
 // The library's own background is announced as a slider.
 function SheetBackground({ style }) {
@@ -44,47 +59,40 @@ export default function ResultSheet({ place, fullHeight, summary, onRestingHeigh
     else scroller.current?.scrollTo({ y: 0, animated: false });
   }, []);
 
-  const handle = useCallback(
-    () => (
-      <SheetHandle
-        place={place}
-        expanded={expanded}
-        onLayout={measureHandle}
-        onToggle={() => {
-          moveTo(expanded ? 0 : 1);
-          sheet.current.snapToIndex(expanded ? 0 : 1);
-        }}
-      />
-    ),
-    [place, expanded, moveTo, measureHandle],
-  );
+  function toggle() {
+    const index = expanded ? 0 : 1;
+    moveTo(index);
+    sheet.current.snapToIndex(index);
+  }
 
   return (
-    <BottomSheet
-      ref={sheet}
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      animationConfigs={ANIMATION}
-      // Otherwise screen readers see the whole sheet as one control.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel="Result"
-      handleComponent={handle}
-      backgroundComponent={SheetBackground}
-      containerStyle={styles.container}
-      onAnimate={(_from, to) => to === 1 && setPulled(true)}
-      onChange={moveTo}
-    >
-      <BottomSheetScrollView ref={scroller} contentContainerStyle={{ paddingBottom: bottom }}>
-        <View testID="summary" style={styles.content} onLayout={measureSummary}>
-          {summary}
-        </View>
-        {pulled && (
-          <View style={[styles.content, styles.details, { marginTop: bottom }]}>{children}</View>
-        )}
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <HandleProps value={{ place, expanded, onToggle: toggle, onLayout: measureHandle }}>
+      <BottomSheet
+        ref={sheet}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        animationConfigs={ANIMATION}
+        // Otherwise screen readers see the whole sheet as one control.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel="Result"
+        handleComponent={Handle}
+        backgroundComponent={SheetBackground}
+        containerStyle={styles.container}
+        onAnimate={(_from, to) => to === 1 && setPulled(true)}
+        onChange={moveTo}
+      >
+        <BottomSheetScrollView ref={scroller} contentContainerStyle={{ paddingBottom: bottom }}>
+          <View testID="summary" style={styles.content} onLayout={measureSummary}>
+            {summary}
+          </View>
+          {pulled && (
+            <View style={[styles.content, styles.details, { marginTop: bottom }]}>{children}</View>
+          )}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </HandleProps>
   );
 }
 

@@ -4,7 +4,7 @@ import { useFavorite } from '../../hooks/useFavorite';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { styles } from '../../styles/result/ResultSummary.styles';
 import { cautionsOf } from '../../utils/cautions';
-import { searchedPointOf } from '../../utils/destination';
+import { isEstimate, searchedPointOf } from '../../utils/destination';
 import { formatArea } from '../../utils/format';
 import { fixType, landResultType } from '../../utils/propTypes';
 import FactChip from '../common/FactChip';
@@ -26,7 +26,7 @@ export default function ResultSummary({ result, favoriteId, fix, fixAccuracyM })
       <View style={styles.chips}>
         {Boolean(favorite?.label) && <FactChip icon="star" label={favorite.label} />}
         <FactChip label={result.mtrs} />
-        <FactChip label={formatArea(result.areaAcres, units)} />
+        <FactChip label={formatArea(result, units)} />
       </View>
       {Boolean(favorite?.note) && (
         <Text numberOfLines={2} style={styles.note}>
@@ -35,7 +35,13 @@ export default function ResultSummary({ result, favoriteId, fix, fixAccuracyM })
       )}
       <NoticeList notices={cautionsOf(result, units, fixAccuracyM)} />
       <StorageBanner />
-      {searched && <SearchedPointPanel point={searched} fixAccuracyM={fixAccuracyM} />}
+      {searched && (
+        <SearchedPointPanel
+          point={searched}
+          estimated={isEstimate(result)}
+          fixAccuracyM={fixAccuracyM}
+        />
+      )}
       <DestinationPanel result={result} fix={fix} />
       <ResultActions result={result} favorite={favorite} onToggleFavorite={toggle} />
     </>

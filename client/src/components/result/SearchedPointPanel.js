@@ -7,16 +7,21 @@ import { styles } from '../../styles/result/SearchedPointPanel.styles';
 import { formatCoordinates, formatFixAccuracy } from '../../utils/format';
 import ActionButton from '../common/ActionButton';
 
+function pieceOf({ lot, parts }) {
+  if (lot) return describeLots([lot]);
+  return parts?.length > 0 ? `the ${describeParts(parts)}` : undefined;
+}
+
 /** The point that a search started from, and the forty or lot in which it lies. */
-export default function SearchedPointPanel({ point, fixAccuracyM }) {
+export default function SearchedPointPanel({ point, estimated, fixAccuracyM }) {
   const coordFormat = useSettingsStore((settings) => settings.coordFormat);
-  const piece = point.lot ? describeLots([point.lot]) : describeParts(point.parts ?? []);
+  const piece = pieceOf(point);
   const accuracy = fixAccuracyM === undefined ? '' : ` ± ${formatFixAccuracy(fixAccuracyM)}`;
   return (
     <View style={styles.panel}>
       <View style={styles.words}>
         <Text style={styles.piece}>
-          {piece ? `Your point is in ${point.lot ? '' : 'the '}${piece}` : 'Your point'}
+          {piece ? `Your point is ${estimated ? 'in or near' : 'in'} ${piece}` : 'Your point'}
         </Text>
         <Text selectable style={styles.coordinates}>
           {formatCoordinates(point, coordFormat) + accuracy}
@@ -38,5 +43,6 @@ SearchedPointPanel.propTypes = {
     parts: PropTypes.arrayOf(PropTypes.string),
     lot: PropTypes.oneOfType([PropTypes.number, PropTypes.string]),
   }).isRequired,
+  estimated: PropTypes.bool.isRequired,
   fixAccuracyM: PropTypes.number,
 };

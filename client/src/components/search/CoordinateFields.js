@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { Platform, Text } from 'react-native';
 import { useSettled } from '../../hooks/useSettled';
 import { pasteText } from '../../services/clipboard';
+import { showToast } from '../../stores/toastStore';
 import { styles } from '../../styles/search/CoordinateFields.styles';
 import { searchFormType } from '../../utils/propTypes';
 import { readCoordinates, readPair } from '../../utils/readings';
@@ -26,8 +27,10 @@ export default function CoordinateFields({ form }) {
   }
 
   function pastePair(text) {
-    const { point } = readPair(text);
-    change(point ? fieldsOf(point) : { lat: text, lon: '' });
+    const { point, error } = readPair(text);
+    if (point) change(fieldsOf(point));
+    else if (error) change({ lat: text, lon: '' });
+    else showToast('The clipboard does not hold a latitude and longitude.');
   }
 
   const fieldProps = (name) => ({

@@ -19,9 +19,9 @@ const ROWS = [
 ];
 
 /** Three ways from a description to a place, over three ways back. */
-export default function ModePicker({ mode, onChange }) {
+export default function ModePicker({ mode, onChange, onLayout }) {
   return (
-    <View role="radiogroup" aria-label="Search by" style={styles.picker}>
+    <View role="radiogroup" aria-label="Search by" style={styles.picker} onLayout={onLayout}>
       {ROWS.map((row) => (
         <View key={row[0].value} style={styles.row}>
           {row.map(({ value, label, icon }) => {
@@ -47,4 +47,8 @@ export default function ModePicker({ mode, onChange }) {
   );
 }
 
-ModePicker.propTypes = { mode: PropTypes.string.isRequired, onChange: PropTypes.func.isRequired };
+ModePicker.propTypes = {
+  mode: PropTypes.string.isRequired,
+  onChange: PropTypes.func.isRequired,
+  onLayout: PropTypes.func,
+};

@@ -33,14 +33,14 @@ export default function TractFields({ form }) {
           options={STATE_OPTIONS}
           value={values.state}
           onChange={(state) => change(surveyChange(values, state))}
-          style={styles.half}
+          style={styles.state}
         />
         <SelectField
           label="Meridian"
           options={meridianOptions(values.state)}
           value={values.meridian}
           onChange={(meridian) => change(surveyChange(values, values.state, meridian))}
-          style={styles.half}
+          style={styles.meridian}
         />
       </View>
       <DirectedField form={form} name="township" nextInput={rangeInput} />
@@ -55,7 +55,7 @@ export default function TractFields({ form }) {
         onSubmitEditing={problems ? Keyboard.dismiss : form.submit}
       />
       {isQuarter && (
-        <View style={styles.pair}>
+        <View style={styles.quarters}>
           <QuarterPicker
             label="Quarter"
             value={values.quarter}

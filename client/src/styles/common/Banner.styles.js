@@ -14,11 +14,12 @@ export const styles = StyleSheet.create({
     flexShrink: 1,
     flexBasis: 220,
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  icon: { marginTop: -1 },
+
   text: { ...typography.detail, flex: 1, fontWeight: '500' },
   action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.lg },
   actionLabel: { ...typography.strong, fontWeight: '700', textDecorationLine: 'underline' },

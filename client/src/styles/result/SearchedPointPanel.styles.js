@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.ground,
   },
   words: { gap: 1 },
-  piece: typography.strong,
+  piece: { ...typography.strong, fontSize: 15 },
   coordinates: typography.detail,
   navigate: { justifyContent: 'flex-start', paddingHorizontal: 0, paddingVertical: 0 },
 });

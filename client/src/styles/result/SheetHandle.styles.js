@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     paddingTop: 18,
     paddingBottom: 6,
   },
-  place: { ...typography.strong, flex: 1 },
+  place: { ...typography.strong, flex: 1, fontSize: 15 },
   hint: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   hintLabel: { ...typography.label, color: colors.primary },
   target: {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  number: { fontSize: 18, fontWeight: '600' },
+  number: { fontSize: 18 },
 });
