@@ -1,0 +1,65 @@
+import { BREAK, COLON, OF, separation } from '../links.js';
+
+/**
+ * Where a run of children between two parents divides: those before the cut go to the earlier one.
+ * `links` holds the link before each child, then the link before the later parent.
+ */
+function findCut(links, earlier, later) {
+  const last = links.length - 1;
+  const opensApart = links[0] & BREAK && !(links[0] & COLON);
+  if (opensApart) return { cut: 0, sure: !(links[last] & BREAK) || Boolean(links[last] & OF) };
+  const closesApart = links[last] & BREAK && !(links[last] & OF);
+  if (closesApart || later.introduces) return { cut: last, sure: true };
+  if (earlier.hasChildrenBefore && !(links[0] & COLON)) return { cut: 0, sure: true };
+  if (later.hasChildrenAfter && !(links[last] & OF)) return { cut: last, sure: true };
+  const separations = links.map(separation);
+  const widest = Math.max(...separations);
+  const cut = separations.lastIndexOf(widest);
+  return { cut, sure: separations.indexOf(widest) === cut };
+}
+
+/**
+ * Gives each child (a part, a section, a township) to the parent (its section, township or meridian)
+ * that it is written before or after. Returns `{parent, children}` for every parent, or one family
+ * with a null parent if there is none. `onDoubt` gets a run of children that could go either way.
+ */
+export function attach(items, isChild, isParent, onDoubt) {
+  const families = [];
+  const runs = [{ children: [], links: [] }];
+  let link = 0;
+  for (const item of items) {
+    link |= item.link;
+    const run = runs[runs.length - 1];
+    if (isChild(item)) {
+      run.children.push(item);
+    } else if (isParent(item)) {
+      families.push({ parent: item, children: [] });
+      runs.push({ children: [], links: [] });
+    } else {
+      continue;
+    }
+    run.links.push(link);
+    link = 0;
+  }
+  if (families.length === 0) return [{ parent: null, children: runs[0].children }];
+
+  families[0].children = runs[0].children;
+  families.forEach((family, index) => {
+    const { children, links } = runs[index + 1];
+    const next = runs[index + 2];
+    if (!next || children.length === 0) {
+      family.children.push(...children);
+      return;
+    }
+    const hasChildrenAfter = next.children.length > 0 && !(next.links[0] & BREAK);
+    const { cut, sure } = findCut(
+      links,
+      { hasChildrenBefore: family.children.length > 0 },
+      { hasChildrenAfter, introduces: hasChildrenAfter && Boolean(next.links[0] & COLON) },
+    );
+    if (!sure) onDoubt(children);
+    family.children.push(...children.slice(0, cut));
+    families[index + 1].children = children.slice(cut);
+  });
+  return families;
+}

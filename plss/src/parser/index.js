@@ -1,0 +1,2 @@
+export { parseCoordinateFields, parseCoordinates } from './coordinates.js';
+export { missingFields, parseDescription } from './description.js';

@@ -1,0 +1,61 @@
+import { COMMA } from '../links.js';
+import { COUNTIES } from '../words/counties.js';
+import { WORDLIKE_STATE_CODES } from '../words/placeWords.js';
+
+const COUNTY_WORD = /^(county|counties|co|cos|cnty|cty)$/;
+
+/** "Hughes County", "Mc Clain Co.", "County of Weld", "County: Weld". */
+export function readNamedCounty(scan, at) {
+  const introduced = COUNTY_WORD.test(scan.text(at)) && /^(of|:)$/.test(scan.text(at + 1));
+  const name = COUNTIES.match(scan.tokens, introduced ? at + 2 : at);
+  if (!name || (!introduced && !COUNTY_WORD.test(scan.text(name.next)))) return 0;
+  if (introduced) return scan.take('county', at, name.next, name.entry);
+  if (scan.term(name.next).type === 'reference' || scan.text(name.next + 1) === ':') return 0;
+  // "Weld CO" says Colorado whichever way it is read.
+  const saysColorado = scan.text(name.next) === 'co' && name.entry.states.join() === 'CO';
+  const capitals = scan.report.source(scan.token(name.next)) === 'CO';
+  scan.add('county', at, name.next + 1, name.entry);
+  if (saysColorado && capitals) scan.add('state', name.next, name.next + 1, 'CO');
+  return name.next + 1;
+}
+
+/** A county's name without the word "County". Whether it means the county is settled later. */
+export function readBareCounty(scan, at, term) {
+  const name = COUNTIES.match(scan.tokens, at);
+  if (!name || name.next <= term.next) return 0;
+  return scan.take('name', at, name.next, name.entry);
+}
+
+/** A state's name, unless it begins another name, as in "Kansas City" and "Mt. Hope". */
+export function readState(scan, at, term) {
+  const isMount =
+    scan.text(at) === 'mt' &&
+    scan.isUnknownWord(term.next) &&
+    !COUNTIES.match(scan.tokens, term.next);
+  if (isMount || scan.term(term.next).type === 'feature') return scan.take('word', at, term.next);
+  if (term.type === 'state') return scan.take('state', at, term.next, term.value);
+  return scan.take('otherState', at, term.next, COUNTIES.match(scan.tokens, at)?.entry);
+}
+
+/** After a name that is no county of ours, "County" is a doubt, and "Co" may be Colorado. */
+export function readCountyWord(scan, at, term) {
+  if (!COUNTY_WORD.test(scan.text(at))) return 0;
+  const before = scan.lastItem;
+  const followsName = before?.kind === 'word' && scan.link === 0;
+  const postalCode =
+    term.type === 'co' &&
+    (!followsName ||
+      (scan.report.source(scan.token(at)) === 'CO' && /[a-z]/.test(scan.report.source(before))));
+  if (postalCode) return scan.take('state', at, at + 1, 'CO');
+  if (!followsName || term.type === 'reference') return 0;
+  before.kind = 'unknownCounty';
+  before.end = scan.token(at).end;
+  return at + 1;
+}
+
+/** "Ada County, ID": a state code that is also a word, at the very end. */
+export function readWordlikeState(scan, at) {
+  const isLast = at === scan.tokens.length - 1 && scan.link === COMMA;
+  if (!isLast || !WORDLIKE_STATE_CODES.test(scan.report.source(scan.token(at)))) return 0;
+  return scan.take('otherState', at, at + 1);
+}

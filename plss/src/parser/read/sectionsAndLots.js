@@ -1,0 +1,40 @@
+import { readLabelledNumber } from './numerals.js';
+import { readDuplicateNote } from './townshipRange.js';
+
+/** "Sec. 14", "Section Four (4)", "S14", "Sec 7U". Further numbers of a list are settled later. */
+export function readSection(scan, at, term) {
+  const number = readLabelledNumber(scan, term.next);
+  if (!number) return 0;
+  const suffix = scan.token(number.next);
+  const southOfUteLine = suffix.glued && suffix.text === 'u';
+  const next = southOfUteLine ? number.next + 1 : number.next;
+  const item = scan.add('section', at, next, [number.value]);
+  item.plural = term.value === 'several';
+  item.short = term.type === 'compass';
+  if (southOfUteLine) item.duplicate = 'U';
+  return readDuplicateNote(scan, next);
+}
+
+/** "Lot 3", "L2", "Gov't Lot One". A lettered lot ("Lot D", "Lot 3A") belongs to a plat. */
+export function readLot(scan, at, term) {
+  const number = readLabelledNumber(scan, term.next);
+  const letterAt = number ? number.next : term.next;
+  const letter = scan.token(letterAt);
+  const lettered = number
+    ? letter.glued && /^[a-dr]$/.test(letter.text)
+    : /^[a-z]$/.test(letter.text) && scan.text(at) !== 'l';
+  if (lettered) {
+    const numbered = scan.token(letterAt + 1).kind === 'number' && scan.token(letterAt + 1).glued;
+    return scan.take('subdivision', at, letterAt + (numbered ? 2 : 1));
+  }
+  if (!number) return 0;
+  scan.add('lots', at, number.next, [number.value]).government = term.value === 'government';
+  return number.next;
+}
+
+/** "TDUP=A" and "SDUP=U" of a canonical string. */
+export function readDuplicateCode(scan, at, term) {
+  const code = scan.text(term.next + 1);
+  if (scan.text(term.next) !== '=' || !/^[a-z0-9]$/.test(code)) return 0;
+  return scan.take(term.value, at, term.next + 2, code.toUpperCase());
+}

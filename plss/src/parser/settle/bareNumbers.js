@@ -1,0 +1,114 @@
+import { LIMITS } from '../../limits.js';
+import {
+  AND,
+  BREAK,
+  COLON,
+  COMMA,
+  linked,
+  OPEN,
+  SEMICOLON,
+  separation,
+  THROUGH,
+} from '../links.js';
+import { meridianCode, unknownMeridian } from '../read/meridians.js';
+
+const isFigure = (item) => item?.kind === 'number' && item.digits > 0;
+const isSection = (item) => item?.kind === 'section';
+const isSurvey = (item) => item?.kind === 'survey';
+
+function becomeSection(item) {
+  item.kind = 'section';
+  item.value = [item.value];
+}
+
+function becomeMeridian(item) {
+  item.kind = 'meridian';
+  item.value = meridianCode(item.value);
+  item.isCode = true;
+}
+
+/** The section, or the number that may be one, that follows the township at `index` and is its own. */
+function followingSection(items, index, hasLeading) {
+  const at = items[index + 1]?.kind === 'meridian' ? index + 2 : index + 1;
+  const item = items[at];
+  if (!(isFigure(item) || isSection(item)) || linked(item, BREAK)) return null;
+  if (!hasLeading) return item;
+  let next = at + 1;
+  while (isFigure(items[next]) && linked(items[next], AND | COMMA | THROUGH) && next < at + 40)
+    next += 1;
+  if (!isSurvey(items[next])) return item;
+  // "6-12N-5W, 7-12N-5W": the number opens the next description, unless another does that.
+  return next > at + 1 && separation(item.link) <= separation(items[index].link) ? item : null;
+}
+
+/** Makes sections of the numbers listed before one: the 13 of "13 & 14-12N-5W". */
+function claimListBefore(items, index) {
+  let first = index;
+  while (isFigure(items[first - 1]) && linked(items[first], AND | COMMA | THROUGH)) first -= 1;
+  const afterWord = ['word', 'name', 'aside', 'lots'].includes(items[first - 1]?.kind);
+  becomeSection(items[afterWord ? index : first]);
+}
+
+/** A number before township and range is the meridian if a section follows, and otherwise the section. */
+function settleAround(items, index, report) {
+  const before = items[index - 1];
+  const leading = isFigure(before) && !linked(items[index], BREAK) ? before : null;
+  const sectionBefore = isSection(before) && !linked(items[index], BREAK);
+  const following = followingSection(items, index, leading !== null || sectionBefore);
+  if (!leading) {
+    const isOwn = isFigure(following) && (!sectionBefore || isSurvey(items[index - 2]));
+    if (isOwn) becomeSection(following);
+    return;
+  }
+  const listOwner = items[index - 2]?.kind;
+  if (
+    (listOwner === 'lots' || listOwner === 'number') &&
+    isSection(following) &&
+    leading.link === 0 &&
+    !meridianCode(leading.value)
+  )
+    return;
+  if (listOwner === 'section' && !linked(leading, BREAK | COMMA) && !isSurvey(items[index - 3]))
+    return;
+  if (!following) {
+    claimListBefore(items, index - 1);
+  } else if (meridianCode(leading.value)) {
+    becomeMeridian(leading);
+    if (isFigure(following)) becomeSection(following);
+  } else if (isSection(following)) {
+    // An unread number, such as a list's, before a description that is complete without it.
+  } else if (meridianCode(following.value) && leading.value <= LIMITS.section.max) {
+    report.notice(
+      `Read ${report.quote(leading, following)} as Section ${leading.value} on meridian ${following.value}.`,
+    );
+    becomeSection(leading);
+    becomeMeridian(following);
+  } else if (following.value > LIMITS.section.max) {
+    becomeSection(leading);
+  } else {
+    throw unknownMeridian(`The ${leading.value} in ${report.quote(leading, following)}`);
+  }
+}
+
+/** The 14 of "NE 14 and SW 15, T12N R5W", and the 15 of "T12N R5W 14: NE; 15: SW". */
+export function claimBesideParts(items) {
+  const labelled = items.some((item) => isSection(item) && item.plural !== undefined);
+  const lastSurvey = items.map(isSurvey).lastIndexOf(true);
+  items.forEach((item, index) => {
+    if (!isFigure(item) || item.value > LIMITS.section.max || lastSurvey < 0) return;
+    const [before, after] = [items[index - 1], items[index + 1]];
+    const afterPart =
+      before?.kind === 'part' && !linked(item, BREAK | OPEN) && (!labelled || index < lastSurvey);
+    const beforePart =
+      (after?.kind === 'part' || after?.kind === 'all' || after?.kind === 'lots') &&
+      !linked(after, BREAK) &&
+      (linked(after, COLON) || linked(item, SEMICOLON | COMMA | AND)) &&
+      ['part', 'all', 'lots', 'section'].includes(before?.kind);
+    if (afterPart || beforePart) becomeSection(item);
+  });
+}
+
+/** Gives the numbers that have no keyword their meaning from where they stand. */
+export function settleBareNumbers(items, report) {
+  items.forEach((item, index) => isSurvey(item) && settleAround(items, index, report));
+}

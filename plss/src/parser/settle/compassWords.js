@@ -1,0 +1,87 @@
+import { BREAK, COMMA, IN, linked, OF } from '../links.js';
+
+const LAST_NEBRASKA_TOWNSHIP = 35;
+const PLACES = ['word', 'name', 'county', 'unknownCounty', 'state', 'otherState', 'townshipWord'];
+const LAND = ['part', 'section', 'lots'];
+
+const isBare = (item) => item.kind === 'part' && !item.signed;
+
+/** Whether nothing in the text rules out Nebraska. */
+function allowsNebraska(items) {
+  return items.every(({ kind, value }) => {
+    if (kind === 'state') return false;
+    if (kind === 'meridian') return value === 6;
+    if (kind === 'county') return value.states.includes('NE');
+    const township = kind === 'survey' && value.township;
+    return !township || (township.direction !== 'S' && township.value <= LAST_NEBRASKA_TOWNSHIP);
+  });
+}
+
+/** What a bare "NE" is: 'state' or 'quarter', with '?' where it could be the other. */
+function readingOfNe(items, index) {
+  const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
+  const leadsIntoLand = LAND.includes(after?.kind) && !linked(after, COMMA | BREAK);
+  if (after?.isCode) return after.digits === 2 ? 'state' : 'quarter?';
+  if (linked(after, OF) && !linked(after, IN)) return 'quarter';
+  if (['county', 'name', 'word', 'region'].includes(before?.kind)) {
+    if (!leadsIntoLand) return 'state';
+    if (before.kind === 'word') return 'quarter';
+    return linked(item, COMMA) ? 'state?' : 'quarter?';
+  }
+  if (leadsIntoLand || !before || before.kind === 'section' || before.kind === 'lots')
+    return 'quarter';
+  if (before.kind === 'part') {
+    return before.signed && !before.value.endsWith('2') && linked(item, COMMA) && !after
+      ? 'state?'
+      : 'quarter';
+  }
+  if (LAND.includes(after?.kind) || !['survey', 'meridian'].includes(before.kind)) return 'quarter';
+  if (linked(item, IN)) return 'state';
+  const earlier = items.slice(0, index - 1);
+  const hasParts =
+    earlier.filter((each) => each.kind === 'section').length === 1 &&
+    earlier.some((each) => each.kind === 'part' || each.kind === 'lots');
+  return hasParts ? 'state?' : 'quarter?';
+}
+
+function settleNebraska(items, index, report) {
+  const reading = readingOfNe(items, index);
+  if (reading === 'state?') {
+    report.notice('Read “NE” as Nebraska. If it is the quarter, write “NE/4”.');
+  } else if (reading === 'quarter?') {
+    report.notice('Read “NE” as the northeast quarter. If it is the state, write “Nebraska”.');
+  }
+  if (reading.startsWith('state')) Object.assign(items[index], { kind: 'state', value: 'NE' });
+}
+
+/** "NW of Hays" and "in southwest Kansas" point the way; they are not quarters. */
+function settlePointer(items, index, report) {
+  const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
+  const beforePlace = PLACES.includes(after?.kind) && !linked(after, COMMA | BREAK | IN);
+  const besideLand = ['part', 'section', 'survey'].includes(before?.kind);
+  if (beforePlace && (linked(after, OF) || linked(item, IN) || item.worded || !besideLand)) {
+    item.kind = after.kind === 'word' && !linked(after, OF) ? 'unread' : 'region';
+  } else if (item.worded || (beforePlace && after.kind === 'state' && linked(item, COMMA))) {
+    const chained = before?.kind === 'part' || after?.kind === 'part';
+    if (!chained) report.notice(`Read ${report.quote(item)} as the ${item.value}¼.`);
+  }
+}
+
+/** Settles quarters written without a sign, which may be a state or a mere direction. */
+export function settleCompassWords(items, report) {
+  let nebraskaFits;
+  items.forEach((item, index) => {
+    if (!isBare(item)) return;
+    if (item.value === 'NE' && !item.worded) {
+      nebraskaFits = nebraskaFits ?? allowsNebraska(items);
+      const closesAddress =
+        ['county', 'region'].includes(items[index - 1]?.kind) &&
+        linked(item, COMMA) &&
+        !items[index + 1];
+      if (nebraskaFits) settleNebraska(items, index, report);
+      else if (closesAddress)
+        report.notice('Read “NE” as the northeast quarter, since the rest does not fit Nebraska.');
+    }
+    if (item.kind === 'part') settlePointer(items, index, report);
+  });
+}

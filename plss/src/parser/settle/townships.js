@@ -1,0 +1,99 @@
+import { BREAK, linked, OPEN, TIE } from '../links.js';
+
+const isNumber = (item) => item?.kind === 'number';
+const isDivision = (item) => item.kind === 'township' || item.kind === 'range';
+
+export function becomeDivision(item, axis) {
+  item.kind = axis;
+  item.direction = null;
+}
+
+/** "14-12-5W" and "14-12N-5": the number beside a lone range or township is its other half. */
+function completeHalves(items) {
+  items.forEach((item, index) => {
+    if (!isDivision(item)) return;
+    const [before, after] = [items[index - 1], items[index + 1]];
+    const near = (kind) => [-2, -1, 1, 2].some((step) => items[index + step]?.kind === kind);
+    if (item.kind === 'township' && isNumber(after) && !linked(after, BREAK)) {
+      if (linked(after, TIE) ? before?.kind !== 'range' : !near('range'))
+        becomeDivision(after, 'range');
+    } else if (
+      item.kind === 'range' &&
+      isNumber(before) &&
+      !linked(item, BREAK) &&
+      !near('township')
+    ) {
+      becomeDivision(before, 'township');
+    }
+  });
+}
+
+const sameDivision = (one, other) =>
+  one.value === other.value &&
+  (!one.direction || !other.direction || one.direction === other.direction);
+
+/** BLM pads to four digits, the last of which counts quarters: 0840N is 84N, and 0052S is 5½S. */
+function unpad(division) {
+  const quarters = division.value % 10;
+  if (quarters > 3) return;
+  division.value = Math.trunc(division.value / 10) + quarters / 4;
+  division.digits = 3;
+}
+
+/** Undoes BLM's padding, and returns the section of Oklahoma's packed "1415N05W", if that is it. */
+function unpack({ township, range }) {
+  if (township?.digits !== 4) return null;
+  if (!range || range.digits === 4) {
+    [township, range].filter(Boolean).forEach(unpad);
+    return null;
+  }
+  if (range.digits !== 2 || !township.direction) return null;
+  const section = Math.trunc(township.value / 100);
+  township.value %= 100;
+  township.digits = 2;
+  return {
+    kind: 'section',
+    value: [section],
+    link: township.link,
+    start: township.start,
+    end: township.start + 2,
+  };
+}
+
+/** Joins each township with its range into one item of kind 'survey', whose value holds both. */
+export function pairTownships(items, report) {
+  completeHalves(items);
+  const paired = [];
+  const surveys = [];
+  let survey = null;
+  for (const item of items) {
+    if (!isDivision(item)) {
+      paired.push(item);
+      continue;
+    }
+    const adjacent = survey !== null && paired[paired.length - 1] === survey;
+    const held = survey?.value[item.kind];
+    if (held && adjacent && (linked(item, OPEN) || survey.repeating)) {
+      if (!sameDivision(held, item)) throw report.disagreement(report.quote(survey, item));
+      held.direction = held.direction ?? item.direction;
+      survey.repeating =
+        linked(item, OPEN) && item.kind === 'township' && Boolean(survey.value.range);
+    } else if (survey && !held) {
+      survey.value[item.kind] = item;
+      if (adjacent) survey.end = item.end;
+    } else {
+      const { link, start, end } = item;
+      survey = { kind: 'survey', value: { township: null, range: null }, link, start, end };
+      survey.value[item.kind] = item;
+      paired.push(survey);
+      surveys.push(survey);
+    }
+  }
+  for (const each of surveys) {
+    const section = unpack(each.value);
+    if (!section) continue;
+    paired.splice(paired.indexOf(each), 0, section);
+    each.link = TIE;
+  }
+  return paired;
+}
