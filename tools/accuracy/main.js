@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-const REPORTS = ['grid', 'survey', 'descriptions'];
+const REPORTS = ['grid', 'survey', 'counties', 'descriptions', 'full-size'];
 
 const { values, positionals } = parseArgs({
   options: { only: { type: 'string' } },

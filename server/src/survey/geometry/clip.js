@@ -36,7 +36,7 @@ export const intersect = (subject, clip) => combine(ClipType.Intersection, subje
 
 /** Joins pieces, each with `polygons`, closing the hairline holes that rounding leaves between them. */
 export function unite(pieces) {
-  if (pieces.length === 1) return pieces[0].polygons;
+  if (pieces.length === 1 && pieces[0].polygons.length === 1) return pieces[0].polygons;
   const polygons = pieces.flatMap((piece) => piece.polygons);
   return combine(ClipType.Union, polygons, []).map(([outer, ...holes]) => [
     outer,

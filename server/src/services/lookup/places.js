@@ -1,0 +1,134 @@
+import { boundsOf, containsPoint, STATE_CODES, STATES, statesOfMeridian } from '#plss';
+import { unite } from '../../survey/geometry/clip.js';
+import { acresOf, boundsOverlap, metresToEdge, padBounds } from '../../survey/geometry/measure.js';
+
+// A "place" is one real section: `{tract, polygons, states, pieces, accuracyM}`. Surveyed places have
+// `pieces`, one record a state; estimated ones have `accuracyM`.
+
+const RIVER_WIDTH_M = 800;
+const LARGEST_CUT_SECTION_ACRES = 1000;
+const ALL_MERIDIANS = [...new Set(STATE_CODES.flatMap((state) => STATES[state].meridians))];
+// Half a metre each way: enough to step off a boundary line or across a rounding gap.
+const NUDGES = [0, 5e-6, -5e-6].flatMap((east) => [0, 5e-6, -5e-6].map((north) => [east, north]));
+
+const sameCodes = (a, b) => a.townshipDup === b.townshipDup && a.sectionDup === b.sectionDup;
+const adjoins = (a, b) =>
+  boundsOverlap(padBounds(boundsOf(a.polygons), RIVER_WIDTH_M), boundsOf(b.polygons));
+
+// Along the Kansas-Colorado line both states have a whole section of the same name.
+const areOneSection = (a, b) =>
+  sameCodes(a.tract, b.tract) &&
+  adjoins(a, b) &&
+  acresOf(a.polygons) + acresOf(b.polygons) < LARGEST_CUT_SECTION_ACRES;
+
+/** Joins the pieces of a section that a state line cuts. */
+function surveyedPlaces(records) {
+  const groups = [];
+  for (const record of records) {
+    const group = groups.find((pieces) => pieces.some((piece) => areOneSection(piece, record)));
+    if (group) group.push(record);
+    else groups.push([record]);
+  }
+  return groups.map((pieces) => ({
+    tract: pieces[0].tract,
+    polygons: unite(pieces),
+    states: pieces.map(({ tract }) => tract.state),
+    pieces,
+  }));
+}
+
+/** Every complete address that a tract with a missing meridian or direction could mean. */
+function addressesOf(tract) {
+  if (tract.meridian && tract.townshipDir && tract.rangeDir) return [tract];
+  const meridians = tract.state ? STATES[tract.state].meridians : ALL_MERIDIANS;
+  return (tract.meridian ? [tract.meridian] : meridians).flatMap((meridian) =>
+    [...(tract.townshipDir ?? 'NS')].flatMap((townshipDir) =>
+      [...(tract.rangeDir ?? 'EW')].map((rangeDir) => ({
+        ...tract,
+        meridian,
+        townshipDir,
+        rangeDir,
+      })),
+    ),
+  );
+}
+
+/** Finds sections in the survey store first, and in the grid where the store cannot say. */
+export function createPlaceFinder({ store, grid }) {
+  const isOpen = (state) => !store.isComplete(state);
+
+  /** A grid record as a place, in those of its states that the store has not settled. */
+  function estimatedPlace(record, stored) {
+    const states = record.states.filter(
+      (state) => isOpen(state) && !stored.some(({ tract }) => tract.state === state),
+    );
+    return states.length > 0 ? { ...record, states } : null;
+  }
+
+  const unstoredPlace = (record) => estimatedPlace(record, store.findSections(record.tract));
+
+  function atAddress(address) {
+    const stored = store.findSections(address);
+    const places = surveyedPlaces(stored);
+    if (!statesOfMeridian(address.meridian).some(isOpen)) return places;
+    for (const record of grid.findSections(address)) {
+      const place = estimatedPlace(record, stored);
+      const isStored = (piece) =>
+        record.states.includes(piece.tract.state) || areOneSection(piece, record);
+      if (place && !stored.some(isStored)) places.push(place);
+    }
+    return places;
+  }
+
+  /** Every section that fits a tract, whatever its duplicate codes. */
+  const fitting = (tract) =>
+    addressesOf(tract)
+      .flatMap(atAddress)
+      .filter(({ states }) => !tract.state || states.includes(tract.state));
+
+  /** Whether a section that is nowhere to be found might be in a state that is not yet imported. */
+  function couldBeMissing(tract) {
+    return addressesOf(tract).some((address) => {
+      const township = Math.ceil(address.township);
+      const range = Math.ceil(address.range);
+      return [1, 6, 31, 36]
+        .flatMap((section) => grid.findSections({ ...address, township, range, section }))
+        .flatMap(({ states }) => states)
+        .some((state) => isOpen(state) && (!tract.state || state === tract.state));
+    });
+  }
+
+  /** The surveyed sections at a point: more than one only where surveys overlap. */
+  function surveyedAt(lon, lat) {
+    for (const [east, north] of NUDGES) {
+      const records = store.sectionsAt(lon + east, lat + north);
+      if (records.length > 0) return records.map(wholePlaceOf);
+    }
+    return [];
+  }
+
+  function wholePlaceOf(record) {
+    const stored = store.findSections(record.tract);
+    return surveyedPlaces(stored).find(
+      ({ tract, states }) => sameCodes(tract, record.tract) && states.includes(record.tract.state),
+    );
+  }
+
+  /** The estimated section at a point that no surveyed section holds. */
+  function estimatedAt(lon, lat) {
+    const [record] = grid.sectionsAt(lon, lat);
+    if (!record) return null;
+    const own = unstoredPlace(record);
+    if (own) return own;
+    // The survey says that the point is not in that section, so it can only be in an estimated neighbour.
+    const metresTo = ({ polygons }) =>
+      containsPoint(polygons, lon, lat) ? 0 : metresToEdge(polygons, lon, lat);
+    return grid
+      .sectionsIn(padBounds([lon, lat, lon, lat], record.accuracyM), 25)
+      .map(unstoredPlace)
+      .filter((place) => place && metresTo(place) <= place.accuracyM)
+      .sort((a, b) => metresTo(a) - metresTo(b))[0];
+  }
+
+  return { fitting, couldBeMissing, surveyedAt, estimatedAt, unstoredPlace };
+}

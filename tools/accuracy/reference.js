@@ -1,0 +1,36 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { parse } from 'csv-parse/sync';
+import { LocatorError } from '#plss';
+import { createLookupService } from '../../server/src/services/lookup/index.js';
+import { importFiles } from '../../server/src/survey/import/index.js';
+
+export const readCsv = (file) => parse(readFileSync(file), { columns: true });
+
+export const filesIn = (folder) => readdirSync(folder).map((name) => path.join(folder, name));
+
+export const share = (hits, total) => `${((100 * hits) / total).toFixed(2)}% (${hits} of ${total})`;
+
+/** A lookup's result, or its error code as `{refused}`. */
+export function attempt(locate) {
+  try {
+    return locate();
+  } catch (error) {
+    if (error instanceof LocatorError) return { refused: error.code };
+    throw error;
+  }
+}
+
+/** Runs `use` with a lookup service over a throwaway store of these files. */
+export async function withImported(files, use) {
+  const dataDir = mkdtempSync(path.join(tmpdir(), 'land-locator-accuracy-'));
+  try {
+    if (files.length > 0) await importFiles(files, { dataDir });
+    const lookup = createLookupService({ dataDir, production: false });
+    await use(lookup, dataDir);
+    lookup.close();
+  } finally {
+    rmSync(dataDir, { recursive: true });
+  }
+}
