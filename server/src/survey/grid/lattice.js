@@ -2,7 +2,7 @@ import { containsPoint } from '#plss';
 import { SECTIONS_PER_SIDE, townshipIndexOf } from './cells.js';
 import { blend, latStencil, lonStencil, radiusBlock } from './knots.js';
 
-const SECTION_WIDTH_DEGREES = 0.025;
+const WIDEST_SECTION_DEGREES = 0.025;
 const SMALLEST_TUCK_DEGREES = 1e-7;
 const NEAR_FIRST = [0, -1, 1];
 
@@ -81,13 +81,14 @@ export class Lattice {
   }
 
   // The two sides of a correction line have different corners, so their straight edges cut the
-  // line's curve differently. Raising the southern side by centimetres leaves no crack between.
+  // line's curve differently, by up to an eighth of its bend. Raising the southern side that much,
+  // usually centimetres, leaves no crack between them.
   #tuck(lon, v) {
-    const bend =
-      this.#latAt(lon - SECTION_WIDTH_DEGREES, v) +
-      this.#latAt(lon + SECTION_WIDTH_DEGREES, v) -
-      2 * this.#latAt(lon, v);
-    return Math.abs(bend) / 2 + SMALLEST_TUCK_DEGREES;
+    const lats = [-2, -1, 0, 1, 2].map((step) =>
+      this.#latAt(lon + step * WIDEST_SECTION_DEGREES, v),
+    );
+    const bends = [1, 2, 3].map((at) => Math.abs(lats[at - 1] - 2 * lats[at] + lats[at + 1]));
+    return Math.max(...bends) / 8 + SMALLEST_TUCK_DEGREES;
   }
 
   /** The row at a point, to within a few metres. It may lie outside the lattice. */

@@ -39,7 +39,7 @@ const convertTables = (survey, convert) => ({
   ...Object.fromEntries(Object.keys(UNITS).map((name) => [name, convert(survey[name], name)])),
 });
 
-/** A fitted survey is `{meridian, states, layout, lon, lat, radius}`; see knots.js. */
+/** A fitted survey is `{meridian, territories, layout, lon, lat, radius}`; see knots.js. */
 export function encodeModel(surveys) {
   const lines = surveys.map((survey) => JSON.stringify(convertTables(survey, pack)));
   return `{"format":"${FORMAT}","version":${VERSION},"surveys":[\n${lines.join(',\n')}\n]}\n`;

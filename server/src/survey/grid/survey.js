@@ -1,7 +1,7 @@
 import { METRES_PER_MILE } from '#plss';
 import { SECTIONS_PER_SIDE, townshipIndexOf } from './cells.js';
 import { Lattice } from './lattice.js';
-import { NO_SLACK, territoryOf } from './territory.js';
+import { NO_SLACK, territoryNamed } from './territory.js';
 
 // How far outside its territory a section's centre may lie, in metres. Outlines cut the bends off
 // rivers, so winding edges get more. The township's test is the stricter, so that an error of a
@@ -19,12 +19,22 @@ const NOWHERE = [];
 /** A fitted lattice, and which of its sections are real. That is worked out on first use. */
 export class Survey {
   #townships = new Map();
+  #territoryNames;
   #territories;
 
   constructor(fitted) {
     this.meridian = fitted.meridian;
-    this.states = fitted.states;
+    this.#territoryNames = fitted.territories;
     this.lattice = new Lattice(fitted);
+  }
+
+  get territories() {
+    this.#territories ??= this.#territoryNames.map(territoryNamed);
+    return this.#territories;
+  }
+
+  hasSection(column, row) {
+    return this.territoriesOf(column, row).length > 0;
   }
 
   /** The territories in which a section lies: none if it does not exist. */
@@ -41,9 +51,8 @@ export class Survey {
   }
 
   #placeSections(u, v) {
-    this.#territories ??= this.states.map((state) => territoryOf(state, this.meridian));
-    const present = this.#territories.map((territory) => this.#sectionsWithin(territory, u, v));
-    const territoriesAt = (index) => this.#territories.filter((_, at) => present[at][index]);
+    const present = this.territories.map((territory) => this.#sectionsWithin(territory, u, v));
+    const territoriesAt = (index) => this.territories.filter((_, at) => present[at][index]);
     const isUniform = present.every((flags) => flags === EVERY_SECTION || flags === NO_SECTION);
     return isUniform ? Array(SECTIONS.length).fill(territoriesAt(0)) : SECTIONS.map(territoriesAt);
   }

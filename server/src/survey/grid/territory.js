@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { feature } from 'topojson-client';
 import { containsPoint, metresPerDegree, polygonsOf, STATES } from '#plss';
-import { MERIDIAN_AREAS, TOWNSHIP_LIMITS } from './meridianAreas.js';
+import { TERRITORIES } from './territories.js';
 
 const require = createRequire(import.meta.url);
 
@@ -54,10 +54,15 @@ function boundary(polygons, keepsInside) {
 
 export const NO_SLACK = { straight: 0, winding: 0 };
 
-/** The ground that one meridian governs in one state. */
-export function territoryOf(state, meridian) {
-  const { inside = [], outside = [] } = MERIDIAN_AREAS[`${state} ${meridian}`] ?? {};
-  const { south = -Infinity, north = Infinity } = TOWNSHIP_LIMITS[`${state} ${meridian}`] ?? {};
+/** Tests of position against one entry of territories.js. */
+export function territoryNamed(name) {
+  const {
+    state,
+    inside = [],
+    outside = [],
+    south = -Infinity,
+    north = Infinity,
+  } = TERRITORIES[name];
   const closed = (ring) => [[[...ring, ring[0]]]];
   const boundaries = [
     boundary(stateOutline(state), true),

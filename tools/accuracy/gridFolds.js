@@ -1,0 +1,55 @@
+import { distanceMetres } from '#plss';
+import { between } from '../../server/src/survey/geometry/sideCorners.js';
+import { createGrid } from '../../server/src/survey/grid/grid.js';
+import { decodeModel } from '../../server/src/survey/grid/modelFile.js';
+import { hashOf } from '../grid-fit/control.js';
+import { fitModel } from '../grid-fit/fitModel.js';
+import { groupBy } from '../grid-fit/statistics.js';
+
+export const FOLDS = 7;
+
+const WHOLE_SECTION = { west: 0, south: 0, east: 1, north: 1 };
+const SOUTH_WEST_CORNER = { west: 0, south: 0, east: 0, north: 0 };
+const NORTH_EAST_OF_TOWNSHIP_CENTER = 15;
+
+function middleOf({ polygons }, box) {
+  const [southWest, southEast, northEast, northWest] = polygons[0][0];
+  const east = (box.west + box.east) / 2;
+  const [lon, lat] = between(
+    between(southWest, southEast, east),
+    between(northWest, northEast, east),
+    (box.south + box.north) / 2,
+  );
+  return { lon, lat };
+}
+
+/** Adds `errorM` and `accuracyM` to a true position, if the grid finds its land in its state. */
+export function checkPoint(grid, point) {
+  const { state, tract, box = WHOLE_SECTION } = point;
+  const record = grid
+    .findSections({ ...tract, section: tract.section ?? NORTH_EAST_OF_TOWNSHIP_CENTER })
+    .find(({ states }) => states.includes(state));
+  if (!record) return point;
+  const estimate = middleOf(record, tract.section ? box : SOUTH_WEST_CORNER);
+  return { ...point, errorM: distanceMetres(estimate, point), accuracyM: record.accuracyM };
+}
+
+/** One precise point from each township that has any, chosen blind. */
+function testPointsOf(control) {
+  const precise = control.filter(({ isPrecise }) => isPrecise);
+  return [...groupBy(precise, ({ township }) => township)].map(
+    ([township, points]) => points[hashOf(`point ${township}`) % points.length],
+  );
+}
+
+/**
+ * Checks the townships of one fold against a grid, radii and all, fitted without them. Townships
+ * are left out in squares of `side`, and whatever their state, so that none is left out by half.
+ */
+export function checkFold(control, fold, side = 1) {
+  const squareOf = ({ tract, u, v }) =>
+    `${tract.meridian} ${Math.floor(u / side)} ${Math.floor(v / side)}`;
+  const sets = groupBy(control, (point) => hashOf(`fold ${squareOf(point)}`) % FOLDS === fold);
+  const grid = createGrid(decodeModel(fitModel(sets.get(false))));
+  return testPointsOf(sets.get(true)).map((point) => checkPoint(grid, point));
+}
