@@ -5,6 +5,7 @@ import { createCountyIndex } from '../../server/src/survey/counties/index.js';
 import { groupBy } from '../grid-fit/statistics.js';
 import { attempt, readCsv, share, withImported } from './reference.js';
 
+const COUNTIES = atlasCounties();
 const SAME_PLACE_M = 2000;
 const NEAR_LINE_M = 1600;
 
@@ -15,12 +16,13 @@ const comparable = (name) =>
     .replace(/county$|[^a-z]/g, '');
 
 function causeOfMiss({ row, result }, countyIndex) {
+  const isNamed = ({ name }) => comparable(name) === comparable(row.county);
+  if (!COUNTIES.some(isNamed)) return 'the record names no real county (a misspelling)';
   if (result.refused) return `the section is refused (${result.refused})`;
   const centre = { lat: result.centerLat, lon: result.centerLon };
   if (distanceMetres(centre, { lat: Number(row.lat), lon: Number(row.lon) }) > SAME_PLACE_M) {
     return "the record's own coordinates are over 2 km from its section";
   }
-  const isNamed = ({ name }) => comparable(name) === comparable(row.county);
   return countyIndex.near(centre, NEAR_LINE_M).some(isNamed)
     ? 'the section is within a mile of the line of the county on record'
     : 'the county on record is over a mile from the section and from its coordinates';
@@ -30,7 +32,7 @@ export async function report(referenceDir) {
   const rows = readCsv(path.join(referenceDir, 'control-points.csv')).filter(
     ({ section, county }) => section && county,
   );
-  const countyIndex = createCountyIndex(atlasCounties(), { isFine: false });
+  const countyIndex = createCountyIndex(COUNTIES, { isFine: false });
 
   await withImported([], (lookup) => {
     const checks = rows.map((row) => {
@@ -42,8 +44,15 @@ export async function report(referenceDir) {
 
     console.log('\nCounties, from the built-in grid and boundaries');
     for (const [title, group] of [
-      ['Records of a whole section', checks.filter(({ row }) => !row.part)],
-      ['All records, asking for their whole section', checks],
+      [
+        'Records of a whole section',
+        checks.filter(({ row }) => !row.part && row.kind === 'centre'),
+      ],
+      [
+        'With those of a point or lot somewhere in a section',
+        checks.filter(({ row }) => !row.part),
+      ],
+      ['With those of a named part, asking for its whole section', checks],
     ]) {
       const misses = group.filter(({ agrees }) => !agrees);
       console.log(`  ${title}: ${share(group.length - misses.length, group.length)}`);

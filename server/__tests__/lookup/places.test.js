@@ -110,10 +110,11 @@ describe('the store and the grid', () => {
 
 describe('counties from the Census boundaries', () => {
   const clockwise = (polygons) => polygons.map(([outer]) => [[...outer].reverse()]);
+  const farAway = clockwise(box(-2000, -2000, -1900, -1900));
   const countiesSplitAt = (east) => [
     { state: 'KS', name: 'West', polygons: clockwise(box(-900, -900, east, 900)) },
     { state: 'KS', name: 'East', polygons: clockwise(box(east, -900, 900, 900)) },
-    ...atlasCounties().filter(({ state }) => state !== 'KS'),
+    ...atlasCounties().map((county) => ({ ...county, polygons: farAway })),
   ];
 
   test.each([
