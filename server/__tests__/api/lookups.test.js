@@ -16,7 +16,7 @@ test.each([
   [`/lookup/quarter?${FIELDS}&quarter=NE&quarterQuarter=SW`, { mtrs: '6 12S 5W 14 SWNE' }],
   [mtrs('6-12n-5w-14 ne'), { mtrs: '6 12N 5W 14 NE', state: 'NE' }],
   [mtrs('6 12S 5W 4 L2,L3'), { state: 'KS' }],
-  [mtrs('6 12S 5W 14 1350FNL 1280FWL'), { point: { parts: expect.any(Array) } }],
+  [mtrs('6 12S 5W 14 1350FNL 1280FWL'), { point: { parts: ['SW', 'NW'] } }],
   ['/lookup/point?lat=39.01&lon=-97.85', { state: 'KS', point: { lat: 39.01, lon: -97.85 } }],
   ['/sections?bbox=-98,39,-97.9,39.1', { truncated: false }],
   ['/sections?bbox=-110,35,-90,48', { truncated: true }],

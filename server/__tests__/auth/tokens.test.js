@@ -21,6 +21,17 @@ test('only a live access token is admitted', async () => {
   expect(await daysLater(0.05, () => statusWith(user.accessToken))).toBe(401);
 });
 
+test('requests that arrive together are each answered for their own token', async () => {
+  const other = await server.newUser();
+  const callers = Array(10)
+    .fill([user, { accessToken: 'made-up' }, other])
+    .flat();
+  const replies = await Promise.all(
+    callers.map(({ accessToken }) => server.call('GET', '/me', { token: accessToken })),
+  );
+  expect(replies.map(({ body }) => body.email)).toEqual(callers.map(({ email }) => email));
+});
+
 test('tokens are not stored as they are', async () => {
   const { db } = server.services.database;
   const stored = JSON.stringify([

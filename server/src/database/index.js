@@ -4,8 +4,8 @@ import { migrate } from './migrate.js';
 /**
  * Opens the accounts database and brings its format up to date. The result has:
  * - `db`, a Kysely instance, and `type`, its dialect's name;
- * - `prepare(query)`, which turns a Kysely query with one parameter into a function from that
- *   parameter to the first row, compiled once, for the path that every request takes;
+ * - `prepareSearch(query, column)`, which compiles a Kysely query without parameters once, into a
+ *   function from a list of keys to the rows whose column is one of them;
  * - `close()`.
  */
 export async function openDatabase({ databaseUrl, dataDir }) {

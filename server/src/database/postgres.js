@@ -34,10 +34,10 @@ export function connect({ databaseUrl }) {
 
     lockForMigration: (trx) => sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx),
 
-    prepare(query) {
-      const name = `statement${++statementCount}`;
-      const text = query.compile().sql;
-      return async (parameter) => (await pool.query({ name, text, values: [parameter] })).rows[0];
+    prepareSearch(query, column) {
+      const name = `search${++statementCount}`;
+      const text = query.where(column, '=', sql`any($1)`).compile().sql;
+      return async (keys) => (await pool.query({ name, text, values: [keys] })).rows;
     },
 
     close: () => pool.end(),

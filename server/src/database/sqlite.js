@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver } from 'kysely';
 import pRetry from 'p-retry';
 import { OperatorError } from '../operatorError.js';
 
@@ -15,13 +15,12 @@ class WriteLockingDriver extends SqliteDriver {
 function openPrivateFile(file) {
   try {
     fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-    fs.writeFileSync(file, '', { flag: 'wx', mode: 0o600 });
+    // Only when it is missing: closing any handle to it would drop this process's SQLite locks.
+    if (!fs.existsSync(file)) fs.appendFileSync(file, '', { mode: 0o600 });
+    return new Sqlite(file);
   } catch (error) {
-    if (error.code !== 'EEXIST' || error.syscall !== 'open') {
-      throw new OperatorError(`Cannot create ${file} (${error.code}). Check DATA_DIR.`);
-    }
+    throw new OperatorError(`Cannot open ${file} (${error.code}). Check DATA_DIR.`);
   }
-  return new Sqlite(file);
 }
 
 export function connect({ dataDir }) {
@@ -56,9 +55,10 @@ export function connect({ dataDir }) {
       database.pragma('secure_delete = ON');
     },
 
-    prepare(query) {
-      const statement = database.prepare(query.compile().sql);
-      return (parameter) => statement.get(parameter);
+    prepareSearch(query, column) {
+      const matching = query.where(column, 'in', sql`(select value from json_each(?))`);
+      const statement = database.prepare(matching.compile().sql);
+      return async (keys) => statement.all(JSON.stringify(keys));
     },
 
     close: () => database.close(),

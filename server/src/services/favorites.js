@@ -58,7 +58,7 @@ function usageAfter(ledger, stored, row) {
   return usage;
 }
 
-/** The leading rows that fit in one page. No single favourite is larger than a page. */
+/** The leading rows that fit in one page, and always the first. */
 function fillPage(rows) {
   let bytes = 0;
   return rows.slice(0, PAGE_LIMITS.rows).filter((row, index) => {

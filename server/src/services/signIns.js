@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { batched } from '../database/batched.js';
 import { isoNow } from '../database/times.js';
 
 // A sign-in is every token that descends from one authorization code: one device.
@@ -7,23 +8,32 @@ const TOKEN_TABLES = ['oauthRefreshToken', 'oauthAccessToken'];
 /** Tokens are stored only in this form. */
 export const hashToken = (token) => hash('sha256', token, 'base64url');
 
-export function createSignIns({ db, prepare }) {
-  const liveTokens = (table, tokenHash) =>
+export function createSignIns({ db, prepareSearch }) {
+  const liveTokens = (table) =>
     db
       .selectFrom(`${table} as issued`)
       .innerJoin('user', 'user.id', 'issued.userId')
-      .where('issued.token', '=', tokenHash)
       .where('issued.revoked', 'is', null)
       .where('user.deletionRequestedAt', 'is', null);
 
-  const findBearer = prepare(
-    liveTokens('oauthAccessToken', '').select([
+  const searchBearers = prepareSearch(
+    liveTokens('oauthAccessToken').select([
+      'issued.token',
       'issued.expiresAt',
       'user.id',
       'user.subscriptionStatus',
       'user.trialEndsAt',
     ]),
+    'issued.token',
   );
+
+  async function findBearers(accessTokens) {
+    const hashes = accessTokens.map(hashToken);
+    const rows = await searchBearers(hashes);
+    const unexpired = rows.filter((row) => new Date(row.expiresAt).getTime() > Date.now());
+    const byHash = new Map(unexpired.map((row) => [row.token, row]));
+    return hashes.map((tokenHash) => byHash.get(tokenHash));
+  }
 
   // A refresh under way adds its token and then looks for the old one. If it finds it, the first
   // pass had not finished, so the second pass takes what it added.
@@ -40,14 +50,12 @@ export function createSignIns({ db, prepare }) {
     forgetResetLinks,
 
     /** Who holds an access token. Never cached, so every server sees a change at once. */
-    async bearerOf(accessToken) {
-      const bearer = await findBearer(hashToken(accessToken));
-      return bearer && new Date(bearer.expiresAt).getTime() > Date.now() ? bearer : undefined;
-    },
+    bearerOf: batched(findBearers),
 
     findRefreshToken: (token, clientId) =>
-      liveTokens('oauthRefreshToken', hashToken(token))
+      liveTokens('oauthRefreshToken')
         .select(['issued.id', 'issued.userId', 'issued.authorizationCodeId'])
+        .where('issued.token', '=', hashToken(token))
         .where('issued.clientId', '=', clientId)
         .where('issued.expiresAt', '>', isoNow())
         .executeTakeFirst(),
