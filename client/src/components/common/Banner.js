@@ -10,10 +10,10 @@ const TONES = {
   error: { icon: 'alert-circle', color: colors.error, backgroundColor: colors.errorGround },
 };
 
-export default function Banner({ kind = 'notice', action, children }) {
+export default function Banner({ kind = 'notice', action, style, children }) {
   const { icon, color, backgroundColor } = TONES[kind];
   return (
-    <View style={[styles.banner, { backgroundColor }]}>
+    <View style={[styles.banner, { backgroundColor }, style]}>
       <View style={styles.message}>
         <Icon name={icon} size={18} color={color} />
         <Text
@@ -39,5 +39,6 @@ Banner.propTypes = {
     label: PropTypes.string.isRequired,
     onPress: PropTypes.func.isRequired,
   }),
+  style: PropTypes.any,
   children: PropTypes.node.isRequired,
 };

@@ -8,6 +8,7 @@ import FieldFrame from './FieldFrame';
 /** `beside` sits to the right of the box. `style` places the field; `inputStyle` styles the box. */
 export default function TextField({
   label,
+  hideLabel,
   error,
   beside,
   style,
@@ -22,7 +23,7 @@ export default function TextField({
     handler?.(event);
   };
   return (
-    <FieldFrame label={label} error={error} style={style}>
+    <FieldFrame label={hideLabel ? undefined : label} error={error} style={style}>
       <View style={styles.row}>
         <TextInput
           aria-label={label}
@@ -48,6 +49,7 @@ export default function TextField({
 
 TextField.propTypes = {
   label: PropTypes.string.isRequired,
+  hideLabel: PropTypes.bool,
   error: PropTypes.string,
   beside: PropTypes.node,
   multiline: PropTypes.bool,

@@ -3,6 +3,12 @@ import { Text, View } from 'react-native';
 import { styles } from '../../styles/land/LandTitle.styles';
 import { splitDescription } from '../../utils/format';
 
+// A line must not break between a number and its direction.
+const keepTogether = (text) =>
+  text.replace(/(Township|Range) \S+( [NSEW]\w+)?|\S+ P\.M\./g, (words) =>
+    words.replaceAll(' ', '\u00A0'),
+  );
+
 /** A description with the land stressed, over its township, range and meridian. */
 export default function LandTitle({ description, large = false }) {
   const [land, survey] = splitDescription(description);
@@ -14,7 +20,7 @@ export default function LandTitle({ description, large = false }) {
       style={styles.title}
     >
       <Text style={[styles.land, large && styles.large]}>{land}</Text>
-      {Boolean(survey) && <Text style={styles.survey}>{survey}</Text>}
+      {Boolean(survey) && <Text style={styles.survey}>{keepTogether(survey)}</Text>}
     </View>
   );
 }

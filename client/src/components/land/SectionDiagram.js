@@ -24,7 +24,11 @@ export default function SectionDiagram({ boxes, spot, size, label, onQuarterPres
         <View key={index} style={[styles.forty, placeBox(box)]} />
       ))}
       {boxes.map((box, index) => (
-        <View key={index} testID="shaded-land" style={[styles.land, placeBox(box)]} />
+        <View
+          key={index}
+          testID="shaded-land"
+          style={[styles.land, boxes.length === 1 && styles.outlined, placeBox(box)]}
+        />
       ))}
       {QUARTERS.map((quarter) => {
         const style = [styles.quarter, placeBox(partBox([quarter]))];

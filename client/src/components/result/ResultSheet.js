@@ -59,6 +59,8 @@ export default function ResultSheet({ place, fullHeight, summary, onRestingHeigh
     else scroller.current?.scrollTo({ y: 0, animated: false });
   }, []);
 
+  const startPull = () => setPulled(true);
+
   function toggle() {
     const index = expanded ? 0 : 1;
     moveTo(index);
@@ -66,7 +68,9 @@ export default function ResultSheet({ place, fullHeight, summary, onRestingHeigh
   }
 
   return (
-    <HandleProps value={{ place, expanded, onToggle: toggle, onLayout: measureHandle }}>
+    <HandleProps
+      value={{ place, expanded, onToggle: toggle, onLayout: measureHandle, onDrag: startPull }}
+    >
       <BottomSheet
         ref={sheet}
         snapPoints={snapPoints}
@@ -80,11 +84,16 @@ export default function ResultSheet({ place, fullHeight, summary, onRestingHeigh
         handleComponent={Handle}
         backgroundComponent={SheetBackground}
         containerStyle={styles.container}
-        onAnimate={(_from, to) => to === 1 && setPulled(true)}
+        onAnimate={(_from, to) => to === 1 && startPull()}
         onChange={moveTo}
       >
         <BottomSheetScrollView ref={scroller} contentContainerStyle={{ paddingBottom: bottom }}>
-          <View testID="summary" style={styles.content} onLayout={measureSummary}>
+          <View
+            testID="summary"
+            style={styles.content}
+            onLayout={measureSummary}
+            onTouchMove={startPull}
+          >
             {summary}
           </View>
           {pulled && (

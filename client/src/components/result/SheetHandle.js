@@ -5,9 +5,9 @@ import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 
 /** The top of the sheet. It can be dragged, or tapped by those who cannot drag. */
-export default function SheetHandle({ place, expanded, onToggle, onLayout }) {
+export default function SheetHandle({ place, expanded, onToggle, onDrag, onLayout }) {
   return (
-    <View style={styles.handle} onLayout={onLayout}>
+    <View style={styles.handle} onLayout={onLayout} onTouchMove={onDrag}>
       <Text style={styles.place}>{place}</Text>
       <View aria-hidden style={styles.hint}>
         <Text style={styles.hintLabel}>{expanded ? 'Map' : 'Details'}</Text>
@@ -29,5 +29,6 @@ SheetHandle.propTypes = {
   place: PropTypes.string.isRequired,
   expanded: PropTypes.bool.isRequired,
   onToggle: PropTypes.func.isRequired,
+  onDrag: PropTypes.func.isRequired,
   onLayout: PropTypes.func.isRequired,
 };

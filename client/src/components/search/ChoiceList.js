@@ -38,7 +38,7 @@ export default function ChoiceList({ lookup }) {
       onClose={lookup.reset}
     >
       <Text style={styles.advice}>
-        {rivals ? 'Check the county on your paper, then choose.' : 'Choose one to open.'}
+        {rivals ? 'Choose by the county on your paper.' : 'Choose one to open.'}
       </Text>
       <NoticeList notices={notices} />
       {(rivals ? stateFirst(candidates, defaultState) : candidates).map((candidate, index) => {

@@ -21,8 +21,9 @@ export default function CoordinateFields({ form }) {
   const errors = useSettled(values) ? form.problems?.errors : undefined;
 
   function edit(name, text) {
-    const wasPasted = Math.abs(text.length - values[name].length) > 1;
-    const { point } = wasPasted ? readCoordinates(text, '') : {};
+    // A pair that is being typed out is left alone, since more digits may follow.
+    const wasTyped = text.slice(0, -1) === values[name] || text === values[name].slice(0, -1);
+    const { point } = wasTyped ? {} : readCoordinates(text, '');
     change(point ? fieldsOf(point) : { [name]: text });
   }
 

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useSettled } from '../../hooks/useSettled';
 import { pasteText } from '../../services/clipboard';
 import { styles } from '../../styles/search/DescriptionField.styles';
@@ -8,11 +8,13 @@ import { searchFormType } from '../../utils/propTypes';
 import { readDescription } from '../../utils/readings';
 import ActionButton from '../common/ActionButton';
 import Card from '../common/Card';
+import RoundButton from '../common/RoundButton';
 import TextField from '../common/TextField';
 import DescriptionExamples from './DescriptionExamples';
 import DescriptionPreview from './DescriptionPreview';
 
-const SHORT_TEXT = 50;
+const LABEL = 'Land description';
+const SHORT_TEXT = 90;
 
 /** The MTRS form. It has no `maxLength`, since a deed cut short could name other land. */
 export default function DescriptionField({ form, onOpenTract }) {
@@ -24,8 +26,26 @@ export default function DescriptionField({ form, onOpenTract }) {
   return (
     <>
       <Card style={styles.card}>
+        <View style={styles.tools}>
+          <Text style={styles.label}>{LABEL}</Text>
+          <ActionButton
+            kind="text"
+            label="Paste"
+            icon="clipboard-outline"
+            onPress={() => pasteText(setText)}
+          />
+          {text !== '' && (
+            <RoundButton
+              plain
+              label="Clear"
+              icon="close-circle-outline"
+              onPress={() => setText('')}
+            />
+          )}
+        </View>
         <TextField
-          label="Land description"
+          hideLabel
+          label={LABEL}
           placeholder="6 12N 5W 14, or the words of a deed"
           value={text}
           onChangeText={setText}
@@ -41,22 +61,6 @@ export default function DescriptionField({ form, onOpenTract }) {
           onSubmitEditing={form.submit}
           inputStyle={text.length > SHORT_TEXT ? styles.tall : styles.short}
         />
-        <View style={styles.tools}>
-          <ActionButton
-            kind="text"
-            label="Paste"
-            icon="clipboard-outline"
-            onPress={() => pasteText(setText)}
-          />
-          {text !== '' && (
-            <ActionButton
-              kind="text"
-              label="Clear"
-              icon="close-circle-outline"
-              onPress={() => setText('')}
-            />
-          )}
-        </View>
       </Card>
       {text.trim() ? (
         <DescriptionPreview text={text} reading={reading} onOpenTract={onOpenTract} />

@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     borderColor: colors.divider,
   },
   land: { position: 'absolute', backgroundColor: colors.landFill },
+  outlined: { borderWidth: 1.5, borderColor: colors.primary },
   quarter: {
     position: 'absolute',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, typography } from '../../theme';
 
 export const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: spacing.xs },
-  short: { minHeight: 68, maxHeight: 150 },
-  tall: { minHeight: 124, maxHeight: 150 },
-  tools: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -spacing.sm },
+  card: { gap: 0, paddingTop: spacing.xs },
+  short: { minHeight: 88, maxHeight: 150 },
+  tall: { minHeight: 128, maxHeight: 150 },
+  tools: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  label: { ...typography.label, flex: 1 },
 });

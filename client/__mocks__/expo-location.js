@@ -1,0 +1,27 @@
+export const Accuracy = { High: 4 };
+export const PermissionStatus = {
+  GRANTED: 'granted',
+  DENIED: 'denied',
+  UNDETERMINED: 'undetermined',
+};
+
+const untouched = () => ({ permission: 'undetermined', answer: 'denied', watchers: new Set() });
+
+/** The phone's receiver. `answer` is what its owner says to the permission prompt. */
+export const gps = untouched();
+
+afterEach(() => {
+  Object.assign(gps, untouched());
+});
+
+export const getForegroundPermissionsAsync = jest.fn(async () => ({ status: gps.permission }));
+
+export const requestForegroundPermissionsAsync = jest.fn(async () => {
+  if (gps.permission === 'undetermined') gps.permission = gps.answer;
+  return { status: gps.permission };
+});
+
+export const watchPositionAsync = jest.fn(async (_options, onPosition) => {
+  gps.watchers.add(onPosition);
+  return { remove: () => gps.watchers.delete(onPosition) };
+});

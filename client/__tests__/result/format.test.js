@@ -1,0 +1,52 @@
+import { distanceMetres, parseCoordinates } from '@land-locator/plss';
+import fc from 'fast-check';
+import {
+  formatArea,
+  formatBearing,
+  formatCoordinates,
+  formatDistance,
+  formatPlace,
+  formatRadius,
+} from '../../src/utils/format';
+
+test.each([
+  [0, 'mi', '0.00 mi'],
+  [1609.344, 'mi', '1.00 mi'],
+  [9994, 'km', '9.99 km'],
+  [9996, 'km', '10.0 km'],
+  [250_000, 'mi', '155.3 mi'],
+])('%d m in %s is %s', (metres, units, text) => {
+  expect(formatDistance(metres, units)).toBe(text);
+});
+
+test('a bearing just short of north is 0°, not 360°', () => {
+  expect([359.6, 202.4].map(formatBearing)).toEqual(['0° N', '202° SSW']);
+});
+
+test('seconds carry into minutes and degrees', () => {
+  expect(formatCoordinates({ lat: 38.9999999, lon: -97.5125 }, 'dms')).toBe(
+    `39°00'00.00"N, 97°30'45.00"W`,
+  );
+});
+
+test('copied coordinates paste back to the same place in either format', () => {
+  const between = (min, max) => fc.double({ min, max, noNaN: true });
+  const point = fc.record({ lat: between(34, 49), lon: between(-116, -90) });
+  fc.assert(
+    fc.property(point, fc.constantFrom('dec', 'dms'), (original, format) => {
+      const pasted = parseCoordinates(formatCoordinates(original, format));
+      expect(distanceMetres(original, pasted)).toBeLessThan(0.3);
+    }),
+    { seed: 14 },
+  );
+});
+
+test('an error radius is rounded up', () => {
+  expect([formatRadius(181, 'km'), formatRadius(400, 'mi')]).toEqual(['190 m', '1,320 ft']);
+});
+
+test('area and place leave out what does not apply', () => {
+  expect(formatArea({ areaAcres: 640.8, basis: 'estimated' }, 'mi')).toBe('About 641 acres');
+  expect(formatArea({ areaAcres: 640 }, 'km')).toBe('259 ha (640 acres)');
+  expect(formatPlace({ county: null, state: 'KS' })).toBe('Kansas');
+});

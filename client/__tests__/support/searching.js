@@ -1,0 +1,70 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { gps } from 'expo-location';
+import { useSettingsStore } from '../../src/stores/settingsStore';
+import { ok } from './fakeReplies';
+import { press, settle } from './renderApp';
+
+/** The form's button, which comes before the tab of the same name. */
+export const searchButton = () => screen.getAllByLabelText('Search')[0];
+
+/** A text field, as against the mode of the same name. */
+export const field = (label) => screen.getAllByLabelText(label).at(-1);
+
+export async function type(label, text) {
+  fireEvent.changeText(field(label), text);
+  await settle();
+}
+
+export async function pressSearch() {
+  fireEvent.press(searchButton());
+  await settle();
+}
+
+export async function searchText(text) {
+  await press('MTRS');
+  await type('Land description', text);
+  await pressSearch();
+}
+
+/** Opens Result on exactly this LandResult. */
+export function openResult(server, result) {
+  server.onNext(/GET \/lookup/, () => ok(result));
+  return searchText('6 12S 5W 14');
+}
+
+export async function choose(field, option) {
+  await press(new RegExp(`^${field}:`));
+  fireEvent.press(screen.getByRole('radio', { name: option }));
+  await settle();
+}
+
+export async function pullSheetUp() {
+  fireEvent(screen.getByTestId('summary'), 'change', 1);
+  await settle();
+}
+
+export async function moveTo({ lat, lon }, { accuracy = 5, ageMs = 0 } = {}) {
+  const coords = { latitude: lat, longitude: lon, accuracy };
+  act(() => gps.watchers.forEach((watcher) => watcher({ coords, timestamp: Date.now() - ageMs })));
+  await settle();
+}
+
+export const changeSettings = (patch) => act(() => void useSettingsStore.getState().update(patch));
+
+export const lookupsOf = (server) =>
+  server.requests.filter(({ line }) => line.includes('/lookup/'));
+
+/** Holds the next lookup's reply until the returned function is called. */
+export function holdNextLookup(server) {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  server.onNext(/GET \/lookup/, (answer) => held.then(answer));
+  return () => {
+    release();
+    return settle();
+  };
+}
+
+afterEach(() =>
+  changeSettings({ units: 'mi', coordFormat: 'dec', defaultState: null, lastState: null }),
+);

@@ -1,0 +1,25 @@
+import { button, createAccount, expect, runCli } from './support/index.js';
+
+export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
+
+export const input = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export const summary = (page) => page.getByTestId('summary');
+
+/** What the backend's own command line says of a description. */
+export const locate = async (text) => JSON.parse(await runCli('locate', text, '--json'));
+
+export const centreOf = (result) =>
+  `${result.centerLat.toFixed(6)}, ${result.centerLon.toFixed(6)}`;
+
+export async function startIn(page, mode) {
+  await createAccount(page);
+  await choice(page, mode).click();
+}
+
+export async function openResult(page, text) {
+  await startIn(page, 'MTRS');
+  await input(page, 'Land description').fill(text);
+  await button(page, 'Search').click();
+  await expect(button(page, 'Navigate')).toBeInViewport({ ratio: 1 });
+}
