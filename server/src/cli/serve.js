@@ -1,3 +1,12 @@
+const LOG_FLUSH_LIMIT_MS = 2000;
+
+async function shutDown(server, signal) {
+  await server.close();
+  // Normally the process has ended by then, but a log that nobody reads would hold it for ever.
+  const endBySignal = () => process.removeAllListeners(signal).kill(process.pid, signal);
+  setTimeout(endBySignal, LOG_FLUSH_LIMIT_MS).unref();
+}
+
 async function serve() {
   const { serverSettings } = await import('../serverSettings.js');
   const settings = serverSettings();
@@ -7,7 +16,7 @@ async function serve() {
   // A terminal and npm each send a signal; only the first may start the shutdown.
   let closing;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (closing ??= server.close()));
+    process.on(signal, () => (closing ??= shutDown(server, signal)));
   }
   console.log(`${server.coverage}\nLand Description Locator is running at ${server.url}`);
 }
