@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import {
@@ -101,4 +102,47 @@ test('a second device, with its clock years ahead, gets the favourite and edits 
   await page.reload();
   await openTab(page, 'Favourites');
   await expect(favoriteRows(page)).toContainText('From the tablet');
+});
+
+test('a long list draws few rows, even when covered, and filters from the top', async ({
+  page,
+}) => {
+  await createAccount(page);
+  const pushing = page.waitForRequest((request) => request.method() === 'PUT');
+  await saveSyncedFavorite(page, { label: 'Home place' });
+  const push = await pushing;
+  const headers = { authorization: push.headers().authorization };
+  for (let number = 1; number <= 200; number += 1) {
+    const updatedAt = new Date(Date.UTC(2020, 0, number)).toISOString();
+    const data = { ...push.postDataJSON(), label: `Field ${number}`, updatedAt };
+    await page.request.put(`/favorites/${randomUUID()}`, { headers, data });
+  }
+  await page.reload();
+  await openTab(page, 'Favourites');
+  await page.getByText('Field 199').click();
+  await expect(button(page, 'Navigate')).toBeInViewport();
+  expect(await favoriteRows(page).count()).toBeLessThan(30);
+
+  await button(page, 'Back').click();
+  await page.getByText('Field 199').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText('Field 200')).not.toBeInViewport();
+  await page.getByLabel('Filter').fill('field');
+  await expect(page.getByText('Field 200')).toBeInViewport();
+});
+
+test('an expired token whose refresh reply is lost keeps the user signed in', async ({ page }) => {
+  const email = await createAccount(page);
+  await openResult(page, KANSAS_SECTION);
+  const expired = { status: 401, json: { error: { code: 'unauthenticated', message: 'Expired' } } };
+  await page.route('**/favorites/*', (route) => route.fulfill(expired), { times: 2 });
+  await page.route('**/oauth2/token', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  const refreshed = page.waitForResponse('**/oauth2/token');
+  await addNote(page, { label: 'North pasture' });
+
+  expect((await refreshed).status()).toBe(200);
+  await expect(favoriteRows(page)).toContainText('Synced', { timeout: 30_000 });
+  await expectOnServer(email, 1);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
-const PASSWORD = 'section-line-road';
+export const PASSWORD = 'section-line-road';
 
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: true }).filter({ visible: true });

@@ -4,8 +4,6 @@ import { promisify } from 'node:util';
 
 export const CLI = fileURLToPath(new URL('../../server/src/cli/main.js', import.meta.url));
 
-export const SUPPORT_EMAIL = 'support@example.com';
-
 /** Blank settings outrank a developer's .env, which could name a real database or website. */
 export const backendEnvironment = () => ({
   ...process.env,
@@ -15,7 +13,6 @@ export const backendEnvironment = () => ({
   PUBLIC_URL: '',
   DATABASE_URL: '',
   WEBSITE_URL: '',
-  SUPPORT_EMAIL,
 });
 
 /** Runs `land-locator` on the test server's data, and resolves to what it prints. */

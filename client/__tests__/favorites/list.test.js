@@ -44,7 +44,7 @@ test.each([
 });
 
 test.each([
-  ['a swipe', () => fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableWillOpen')],
+  ['a swipe', () => fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableWillOpen', 'left')],
   ['its button', () => press(`Delete ${PASTURE.label}`)],
 ])('a favourite is deleted by %s, and undo restores it', async (_way, remove) => {
   const { saved } = await openFavorites([PASTURE]);

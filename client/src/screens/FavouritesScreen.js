@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import EmptyState from '../components/common/EmptyState';
 import RoundButton from '../components/common/RoundButton';
@@ -9,6 +9,7 @@ import ExportDialog from '../components/favorites/ExportDialog';
 import FavoriteRow from '../components/favorites/FavoriteRow';
 import SyncBanner from '../components/favorites/SyncBanner';
 import Page from '../components/shell/Page';
+import PausedWhenCovered from '../components/shell/PausedWhenCovered';
 import StorageBanner from '../components/shell/StorageBanner';
 import { useFavoriteList } from '../hooks/useFavoriteList';
 import { useOpenFavorite } from '../hooks/useOpenFavorite';
@@ -21,11 +22,16 @@ const idOf = ({ id }) => id;
 // Otherwise a new favourite would be added above the top of the screen.
 const KEEP_TOP_IN_VIEW = { disabled: true };
 
+const NO_MATCH = (
+  <EmptyState icon="search-outline" message="No saved location matches. Try fewer words." />
+);
+
 export default function FavouritesScreen() {
   const navigation = useNavigation();
   const frame = usePageFrame();
   const favorites = useFavoriteList();
   const openFavorite = useOpenFavorite();
+  const list = useRef(null);
   const [exporting, setExporting] = useState(false);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
@@ -34,6 +40,11 @@ export default function FavouritesScreen() {
     ({ item }) => <FavoriteRow favorite={item} onOpen={openFavorite} />,
     [openFavorite],
   );
+
+  function changeFilter(text) {
+    setTyped(text);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
 
   const hasFavorites = favorites.length > 0;
   const actions = hasFavorites && (
@@ -56,7 +67,7 @@ export default function FavouritesScreen() {
           label="Filter"
           placeholder="Label or description"
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={changeFilter}
           autoCapitalize="none"
           autoCorrect={false}
           clearButtonMode="while-editing"
@@ -69,18 +80,19 @@ export default function FavouritesScreen() {
           message="No saved locations yet — search and tap the star."
         />
       )}
-      {hasFavorites && shown.length === 0 && (
-        <EmptyState icon="search-outline" message="No saved location matches. Try fewer words." />
-      )}
-      {shown.length > 0 && (
-        <FlashList
-          data={shown}
-          keyExtractor={idOf}
-          renderItem={renderRow}
-          maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-        />
+      {hasFavorites && (
+        <PausedWhenCovered>
+          <FlashList
+            ref={list}
+            data={shown}
+            keyExtractor={idOf}
+            renderItem={renderRow}
+            ListEmptyComponent={NO_MATCH}
+            maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+          />
+        </PausedWhenCovered>
       )}
       {exporting && <ExportDialog onClose={() => setExporting(false)} />}
     </Page>

@@ -1,6 +1,6 @@
-import { openURL } from 'expo-linking';
 import { accessStatus, useAccessStore } from '../stores/accessStore';
 import { api, ApiError } from './api';
+import { openLink } from './openLink';
 import { serverUrl } from './serverAddress';
 
 let checksStarted = 0;
@@ -34,7 +34,7 @@ export const AccessService = {
     return accessStatus();
   },
 
-  openWebsite: () => openURL(`${serverUrl}/website`),
+  openWebsite: () => openLink(`${serverUrl}/website`),
 };
 
 /** For checks that the user did not ask for: a failure leaves the cached status in force. */

@@ -1,9 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { Platform } from 'react-native';
 import { showToast } from '../stores/toastStore';
 import { AccessService } from './accessService';
+import { copyText } from './clipboard';
 
 const writeToSupport = ({ email, supportEmail }) =>
   composeAsync({
@@ -18,6 +18,6 @@ export async function contactSupport(profile) {
   if (await isAvailableAsync()) return writeToSupport(profile);
   return showToast(`No mail app is set up. Write to ${profile.supportEmail}`, {
     actionLabel: 'Copy',
-    onAction: () => setStringAsync(profile.supportEmail),
+    onAction: () => copyText(profile.supportEmail, 'Address'),
   });
 }

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
 /** `failure` is the ApiError that stopped the last sync, or null. */
-export const useSyncStatusStore = create(() => ({ syncing: false, failure: null }));
+export const useSyncStatusStore = create(() => ({ failure: null }));

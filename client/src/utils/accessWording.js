@@ -5,7 +5,7 @@ const longDate = (time) => format(time, 'MMMM d, yyyy');
 function trialWording({ trialEndsAt }, ended) {
   return {
     state: ended ? 'Trial ended' : 'Free trial',
-    dateLabel: ended ? 'Trial ended on' : 'Trial ends',
+    dateLabel: ended ? 'Ended on' : 'Trial ends',
     date: longDate(trialEndsAt),
   };
 }
@@ -18,7 +18,7 @@ export function describeAccess(profile, ended) {
   if (neverPaid) return trialWording(profile, ended);
 
   const date = currentPeriodEnd ? longDate(currentPeriodEnd) : null;
-  if (ended) return { state: 'Subscription expired', dateLabel: 'Subscription ended on', date };
+  if (ended) return { state: 'Subscription expired', dateLabel: 'Ended on', date };
   const state = subscriptionStatus === 'past_due' ? 'Payment past due' : 'Subscribed';
   return { state, dateLabel: 'Current period ends', date };
 }

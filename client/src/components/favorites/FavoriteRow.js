@@ -1,19 +1,18 @@
 import PropTypes from 'prop-types';
-import { memo, useLayoutEffect, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { Text, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { deleteWithUndo } from '../../services/favorites/edits';
 import { styles } from '../../styles/favorites/FavoriteRow.styles';
-import { colors } from '../../theme';
 import { isEstimate } from '../../utils/destination';
 import { titleOf } from '../../utils/favoriteList';
 import { landResultType } from '../../utils/propTypes';
 import FactChip from '../common/FactChip';
-import Icon from '../common/Icon';
 import RoundButton from '../common/RoundButton';
 import Tappable from '../common/Tappable';
+import SwipeToDelete from './SwipeToDelete';
 
-const SWIPE_TO_DELETE_DP = 96;
+// More than two lines can show. Laying out a whole note would slow the filter.
+const NOTE_PREVIEW_LENGTH = 240;
 
 const SYNC_CHIPS = {
   synced: { label: 'Synced', icon: 'cloud-done-outline' },
@@ -21,36 +20,17 @@ const SYNC_CHIPS = {
   failed: { label: 'Failed', icon: 'cloud-offline-outline', kind: 'error' },
 };
 
-const renderDeleteBackdrop = () => (
-  <View aria-hidden style={styles.backdrop}>
-    <Icon name="trash" color={colors.onPrimary} />
-    <Text style={styles.backdropLabel}>Delete</Text>
-  </View>
-);
-
 function FavoriteRow({ favorite, onOpen }) {
   const { id, note, result, syncState, syncError } = favorite;
   const title = titleOf(favorite);
-  const swipeable = useRef(null);
   const swiped = useRef(false);
-
-  // The list reuses a row for another favourite, which must not arrive swiped open.
-  useLayoutEffect(() => swipeable.current?.reset(), [id]);
+  const noteSwipe = useCallback(() => {
+    swiped.current = true;
+  }, []);
+  const remove = () => deleteWithUndo(favorite);
 
   return (
-    <Swipeable
-      ref={swipeable}
-      testID={`favorite-${id}`}
-      containerStyle={styles.frame}
-      childrenContainerStyle={styles.card}
-      renderRightActions={renderDeleteBackdrop}
-      rightThreshold={SWIPE_TO_DELETE_DP}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => {
-        swiped.current = true;
-      }}
-      onSwipeableWillOpen={() => deleteWithUndo(favorite)}
-    >
+    <SwipeToDelete itemId={id} onSwipeStart={noteSwipe} onDelete={remove}>
       <Tappable
         style={styles.summary}
         onPressIn={() => {
@@ -65,7 +45,7 @@ function FavoriteRow({ favorite, onOpen }) {
         <Text style={styles.description}>{result.description}</Text>
         {Boolean(note) && (
           <Text numberOfLines={2} style={styles.note}>
-            {note}
+            {note.slice(0, NOTE_PREVIEW_LENGTH)}
           </Text>
         )}
         <View style={styles.chips}>
@@ -80,9 +60,9 @@ function FavoriteRow({ favorite, onOpen }) {
         label={`Delete ${title}`}
         icon="trash-outline"
         style={styles.delete}
-        onPress={() => deleteWithUndo(favorite)}
+        onPress={remove}
       />
-    </Swipeable>
+    </SwipeToDelete>
   );
 }
 

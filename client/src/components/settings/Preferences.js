@@ -1,5 +1,6 @@
 import { STATE_CODES, STATES } from '@land-locator/plss';
 import { useSettingsStore } from '../../stores/settingsStore';
+import { styles } from '../../styles/settings/Preferences.styles';
 import Card from '../common/Card';
 import ChoiceRow from '../common/ChoiceRow';
 
@@ -26,9 +27,19 @@ export default function Preferences() {
   });
   return (
     <Card>
-      <ChoiceRow label="Units" options={UNITS} {...bind('units')} />
-      <ChoiceRow label="Coordinate format" options={FORMATS} {...bind('coordFormat')} />
-      <ChoiceRow label="Default state" options={DEFAULT_STATES} {...bind('defaultState')} />
+      <ChoiceRow label="Units" options={UNITS} optionStyle={styles.twoAcross} {...bind('units')} />
+      <ChoiceRow
+        label="Coordinate format"
+        options={FORMATS}
+        optionStyle={styles.twoAcross}
+        {...bind('coordFormat')}
+      />
+      <ChoiceRow
+        label="Default state"
+        options={DEFAULT_STATES}
+        optionStyle={styles.fiveAcross}
+        {...bind('defaultState')}
+      />
     </Card>
   );
 }

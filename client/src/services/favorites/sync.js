@@ -24,7 +24,6 @@ function stopRetrying() {
 
 async function runWhileWanted(run) {
   let failure = null;
-  useSyncStatusStore.setState({ syncing: true });
   try {
     while (run.wanted && run.session === currentSession()) {
       const { retryFailed } = run;
@@ -41,7 +40,7 @@ async function runWhileWanted(run) {
     if (running === run) running = null;
   }
   if (run.session !== currentSession()) return;
-  useSyncStatusStore.setState({ syncing: false, failure });
+  useSyncStatusStore.setState({ failure });
   if (failure) scheduleRetry();
   else stopRetrying();
 }
@@ -64,5 +63,5 @@ export async function syncFavorites({ retryFailed = false } = {}) {
 
 onSignOut(() => {
   stopRetrying();
-  useSyncStatusStore.setState({ syncing: false, failure: null });
+  useSyncStatusStore.setState({ failure: null });
 });

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 export const TAB_BAR_HEIGHT = 62;
 
 export const styles = StyleSheet.create({
-  label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  label: { fontFamily: 'System', fontSize: 13, lineHeight: 18, fontWeight: '600' },
 });
