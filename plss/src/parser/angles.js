@@ -3,6 +3,9 @@ import { plainTypography } from './typography.js';
 
 const LONGEST_TEXT = 300;
 
+// A shortcut for bulk input: no pair of angles has a number after a closing "5W".
+const PLAINLY_A_DESCRIPTION = /\d[NS][ -]\d+[EW][ -]\d/i;
+
 const NUMBER = '(\\d+(?:\\.\\d*)?)';
 const ANGLE = new RegExp(
   `^(?:(LAT|LON) ?)?([NSEW])? ?([-+])? ?${NUMBER} ?(°)?` +
@@ -64,52 +67,44 @@ export const findAngle = (text) =>
 
 /** Whether two angles are coordinates, and not a description such as "36 1N 97W" or "12 5". */
 function areCoordinates(first, second) {
-  if (first.marked || second.marked)
-    return first.marked === second.marked || first.numbers.length === second.numbers.length;
-  if (
-    first.numbers.length !== second.numbers.length ||
-    (Boolean(first.letter) !== Boolean(second.letter) && first.numbers.length > 1)
-  )
-    return false;
-  const numbers = [...first.numbers, ...second.numbers];
-  if (numbers.some((number) => number % 0.25 !== 0)) return true;
+  if (first.marked && second.marked) return true;
+  const size = first.numbers.length;
+  if (size !== second.numbers.length) return false;
+  if (first.marked || second.marked) return true;
+  const letters = [first, second].filter((angle) => angle.letter).length;
+  if (size > 1 && letters === 1) return false;
+  // Townships and ranges come only in quarters.
+  const isFine = (angle) => angle.numbers[size - 1] % 0.25 !== 0;
+  if ((isFine(first) && isFine(second)) || first.negative || second.negative) return true;
+
   const [one, other] = [first.numbers[0], second.numbers[0]];
   const inBox =
     isInCoverageBox({ lat: one, lon: -other }) || isInCoverageBox({ lat: other, lon: -one });
-  const decimal = first.text.includes('.') || second.text.includes('.');
-  if (first.letter || second.letter)
-    return first.numbers.length > 1
-      ? first.letter && second.letter && (inBox || first.numbers.length === 3)
-      : inBox && decimal;
-  return (
-    first.negative ||
-    second.negative ||
-    (first.numbers.length === 1 ? inBox || decimal : inBox && first.numbers.length === 3)
-  );
+  if (size > 1) return letters === 2 ? inBox || size === 3 : inBox && size === 3;
+  const decimals = [first, second].filter((angle) => angle.text.includes('.')).length;
+  if (letters === 0) return inBox || decimals > 0;
+  return inBox ? decimals > 0 : decimals === 2 && (isFine(first) || isFine(second));
+}
+
+/** Whether the second angle could start at `cut`, after a separator or with none: "47.8N103.2W". */
+function canCut(text, cut) {
+  if (' ,;/|'.includes(text[cut])) return true;
+  if (text[cut] === '-') return /\.\d+$/.test(text.slice(0, cut));
+  return /[NS]\d|[\d°'"][EW]/.test(text.slice(cut - 1, cut + 1));
 }
 
 /** The two angles of a text that is a coordinate pair and nothing else, or null. */
 export function findAnglePair(text) {
-  // Without a decimal point, a degree sign, a label or a latitude's digits, it is no pair of ours.
-  if (typeof text !== 'string' || !/\d\D+\d/.test(text)) return null;
+  if (typeof text !== 'string' || PLAINLY_A_DESCRIPTION.test(text)) return null;
   let tidied = tidy(text);
   if (/[^\d\s.,;/|:+°'"NSEWLATO-]/.test(tidied)) return null;
   if (/^-?\d+,\d+[,;]? -?\d+,\d+$/.test(tidied)) tidied = tidied.replace(/(\d),(\d)/g, '$1.$2');
   for (let cut = 1; cut < tidied.length; cut += 1) {
-    const separated = ' ,;/|'.includes(tidied[cut]);
-    const runsOn =
-      /[NS]\d|[\d°'"][EW]|\.\d+-/.test(tidied.slice(cut - 1, cut + 1)) ||
-      (tidied[cut] === '-' && /\.\d+$/.test(tidied.slice(0, cut)));
-    if (!separated && !runsOn) continue;
-    const first = matchAngle(tidied.slice(0, cut).trim());
+    const first = canCut(tidied, cut) && matchAngle(tidied.slice(0, cut).trim());
     const second = first && matchAngle(tidied.slice(cut).replace(/^ ?[,;/|]? ?/, ''));
-    if (
-      second &&
-      Boolean(first.letter) >=
-        Boolean(second.letter && first.numbers.length !== second.numbers.length) &&
-      areCoordinates(first, second)
-    )
-      return [first, second];
+    // In "47.8 N 103.2" the letter closes the first angle; it does not open the second.
+    const stoleLetter = second && !first.letter && /^[NS]/.test(second.text);
+    if (second && !stoleLetter && areCoordinates(first, second)) return [first, second];
   }
   return null;
 }

@@ -7,7 +7,6 @@ import { Report } from './report.js';
 import { settleItems } from './settle/index.js';
 import { plainTypography } from './typography.js';
 
-const MOST_NOTICES = 8;
 const EXAMPLE = 'Try a form such as “NE 14-12N-5W” or “6 12N 5W 14”.';
 const LAND = ['survey', 'section', 'part', 'lots'];
 const WORD_BROKEN_AT_LINE_END = /([a-z]{2})-\r?\n *(?=[a-z]{2})/g;
@@ -36,7 +35,7 @@ function read(text, order) {
   const counties = items.filter((item) => item.kind === 'county').map((item) => item.value.name);
   return {
     tracts,
-    notices: report.notices.slice(0, MOST_NOTICES),
+    notices: report.notices,
     counties: counties.length > 1 ? [...new Set(counties)] : counties,
     alternatives: twoWays !== null,
   };

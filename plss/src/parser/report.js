@@ -1,6 +1,7 @@
 import { invalidQuery } from '../errors.js';
 
 const LONGEST_QUOTE = 70;
+const MOST_NOTICES = 8;
 
 /** Collects notices, and quotes the user's own words in them and in errors. */
 export class Report {
@@ -22,7 +23,8 @@ export class Report {
   }
 
   notice(sentence) {
-    if (!this.notices.includes(sentence)) this.notices.push(sentence);
+    if (this.notices.length < MOST_NOTICES && !this.notices.includes(sentence))
+      this.notices.push(sentence);
   }
 
   disagreement(quoted) {

@@ -38,7 +38,8 @@ export function tokenize(text) {
     const digits = text.slice(position, end);
     const continuesSlashes = text[position - 1] === '/' && isDigit(text.charCodeAt(position - 2));
     FRACTION.lastIndex = position;
-    const fraction = digits.length === 1 && !continuesSlashes && FRACTION.exec(text)?.[0];
+    const mayBeFraction = (digits === '1' || digits === '3') && !continuesSlashes;
+    const fraction = mayBeFraction && FRACTION.exec(text)?.[0];
     if (!fraction) return push('number', digits, end, Number(digits));
     const value = Number(digits) / (fraction.includes('2') ? 2 : 4);
     return push('fraction', fraction, position + fraction.length, value);

@@ -1,16 +1,18 @@
 import { BREAK, COLON, OF, separation } from '../links.js';
 
+const LEVELS = { lots: 'part', all: 'part' };
+
 /**
  * Where a run of children between two parents divides: those before the cut go to the earlier one.
  * `links` holds the link before each child, then the link before the later parent.
  */
 function findCut(links, earlier, later) {
   const last = links.length - 1;
-  const opensApart = links[0] & BREAK && !(links[0] & COLON);
-  if (opensApart) return { cut: 0, sure: !(links[last] & BREAK) || Boolean(links[last] & OF) };
+  if (links[0] & BREAK)
+    return { cut: 0, sure: !(links[last] & BREAK) || Boolean(links[last] & OF) };
   const closesApart = links[last] & BREAK && !(links[last] & OF);
   if (closesApart || later.introduces) return { cut: last, sure: true };
-  if (earlier.hasChildrenBefore && !(links[0] & COLON)) return { cut: 0, sure: true };
+  if (earlier.hasChildrenBefore) return { cut: 0, sure: true };
   if (later.hasChildrenAfter && !(links[last] & OF)) return { cut: last, sure: true };
   const separations = links.map(separation);
   const widest = Math.max(...separations);
@@ -24,11 +26,18 @@ function findCut(links, earlier, later) {
  * with a null parent if there is none. `onDoubt` gets a run of children that could go either way.
  */
 export function attach(items, isChild, isParent, onDoubt) {
+  const parents = items.filter(isParent);
+  if (parents.length <= 1) return [{ parent: parents[0] ?? null, children: items.filter(isChild) }];
+
   const families = [];
   const runs = [{ children: [], links: [] }];
   let link = 0;
+  let passed = null;
   for (const item of items) {
-    link |= item.link;
+    // An "and" inside a list of something else does not part these children from their parent.
+    const level = isChild(item) || isParent(item) ? null : (LEVELS[item.kind] ?? item.kind);
+    if (level === null || level !== passed) link |= item.link;
+    passed = level;
     const run = runs[runs.length - 1];
     if (isChild(item)) {
       run.children.push(item);
@@ -41,7 +50,6 @@ export function attach(items, isChild, isParent, onDoubt) {
     run.links.push(link);
     link = 0;
   }
-  if (families.length === 0) return [{ parent: null, children: runs[0].children }];
 
   families[0].children = runs[0].children;
   families.forEach((family, index) => {

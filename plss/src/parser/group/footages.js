@@ -57,7 +57,7 @@ function objection({ calls, corner, bases }, tract) {
   }
   const fromElsewhere =
     calls.some((call) => call.isOffset && !corner?.value?.includes(call.value.from)) ||
-    bases.some((kind) => kind !== 'section' && kind !== 'part') ||
+    bases.some((kind) => !['section', 'survey', 'part'].includes(kind)) ||
     (bases.includes('part') && !values.every((call) => sharesLine(tract.parts, call)));
   return fromElsewhere ? 'it is not measured inward from the section’s own lines' : null;
 }
@@ -69,29 +69,30 @@ function objection({ calls, corner, bases }, tract) {
 export function applyFootages(items, tracts, report) {
   const runs = findCallRuns(items);
   const canonical = items.some((item) => item.isCode);
-  runs.forEach((run, index) => {
+  for (const [index, run] of runs.entries()) {
     if (run.corner) run.corner.kind = 'aside';
-    const quoted = report.quote(run.calls[0], run.last);
     const far = run.calls.find((call) => call.value.feet > LONGEST_CALL);
-    if (far)
+    if (far) {
       throw invalidQuery(
         `${report.quote(far)} is too far to lie in one section. Check the distance.`,
       );
+    }
+    const quoted = report.quote(run.calls[0], run.last);
     const tract = tracts[index];
     const reason =
       runs.length === tracts.length
         ? objection(run, tract)
         : 'it is unclear which land it is measured in';
-    if (reason) return report.notice(`Did not use ${quoted}: ${reason}.`);
-
-    const footage = run.calls.map((call) => call.value);
-    if (!footage.every((call) => fallsWithin(tract.parts, call))) {
-      const outside = `from the section’s lines it falls outside the ${describeParts(tract.parts)}`;
-      report.notice(
-        canonical ? `Check ${quoted}: ${outside}.` : `Did not use ${quoted}: ${outside}.`,
-      );
-      if (!canonical) return undefined;
+    if (reason) {
+      report.notice(`Did not use ${quoted}: ${reason}.`);
+      continue;
     }
-    return (tract.footage = isNorthSouth(footage[0]) ? footage : footage.reverse());
-  });
+    const footage = run.calls.map((call) => call.value);
+    const inside = footage.every((call) => fallsWithin(tract.parts, call));
+    if (!inside) {
+      const outside = `from the section’s lines it falls outside the ${describeParts(tract.parts)}`;
+      report.notice(`${canonical ? 'Check' : 'Did not use'} ${quoted}: ${outside}.`);
+    }
+    if (inside || canonical) tract.footage = isNorthSouth(footage[0]) ? footage : footage.reverse();
+  }
 }

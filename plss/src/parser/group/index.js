@@ -8,7 +8,7 @@ import { applyFootages } from './footages.js';
 import { readPieces } from './pieces.js';
 import { refuseForeignMeridian, sharePlace } from './places.js';
 
-export const MAX_TRACTS = 100;
+const MAX_TRACTS = 100;
 // BLM's ids have room for three digits, and a few real sections are numbered above 36.
 const HIGHEST_NUMBER = 999;
 

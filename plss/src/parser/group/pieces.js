@@ -14,6 +14,13 @@ function overlap(one, other) {
   return a.west < b.east && b.west < a.east && a.south < b.north && b.south < a.north;
 }
 
+function noteReadAsOne(parts, report) {
+  const quoted = report.quote(parts[0], lastOf(parts));
+  report.notice(
+    `Read ${quoted} as the ${describeParts(valuesOf(parts))}. For separate tracts, write “and”.`,
+  );
+}
+
 /** Chains are runs of parts and lots, each of which lies within the next. */
 function cutIntoChains(pieces, section) {
   const chains = [];
@@ -34,11 +41,12 @@ function cutIntoChains(pieces, section) {
 
 /** Commas between single parts mean "of" ("SE¼, NW¼, SW¼"), unless the list shows otherwise. */
 function joinCommaList(chains, { section, acreages, isSpot, report }) {
+  if (chains.length < 2) return chains;
   const parts = chains.flat();
   const onlyCommas = chains
     .slice(1)
     .every(([first]) => linked(first, COMMA) && !linked(first, BREAK | GAP));
-  if (chains.length < 2 || !onlyCommas || parts.some((item) => item.kind !== 'part')) return chains;
+  if (!onlyCommas || parts.some((item) => item.kind !== 'part')) return chains;
   if (parts.length > LIMITS.partLevels) return chains;
   const quoted = report.quote(parts[0], lastOf(parts));
   const overlapping = parts.some((one, index) =>
@@ -55,76 +63,54 @@ function joinCommaList(chains, { section, acreages, isSpot, report }) {
     report.notice(`Read ${quoted} as separate tracts. If one lies within the other, write “of”.`);
     return chains;
   }
-  report.notice(
-    `Read ${quoted} as the ${describeParts(valuesOf(parts))}. For separate tracts, write “and”.`,
-  );
+  noteReadAsOne(parts, report);
   return [parts];
 }
 
-function noteDoubts(chains, { section, report }) {
+/** The notice for two neighbouring chains that could also be read as one, or undefined. */
+function doubtBetween(before, chain, { section, report }) {
+  const [first] = chain;
+  const both = () => report.quote(before[0], lastOf(chain));
+  const lonePart = before.length === 1 && before[0].kind === 'part';
+  if (lonePart && first.kind === 'part' && linked(chain[1], OF)) {
+    return `In ${both()}, read ${report.quote(before[0])} as a part of the whole section.`;
+  }
+  if (
+    before[0].kind === 'lots' &&
+    first.kind === 'part' &&
+    first.link === 0 &&
+    chain.length === 1
+  ) {
+    return `Read ${both()} as both together. If the lot lies in that part, write “of”.`;
+  }
+  const straddles = section && before[0].start < section.start && first.start > section.start;
+  if (linked(first, THROUGH) || (straddles && !linked(first, BREAK))) {
+    return `Read ${report.quote(before[0], lastOf(before))} and ${report.quote(first, lastOf(chain))} as separate pieces of land.`;
+  }
+  return undefined;
+}
+
+/** Whether a slash, or a line break under a section's heading, might have meant "and". */
+function isLooselyChained(chain, section) {
+  const underHeading = section && section.start < chain[0].start;
+  const marks = underHeading ? SLASH | NEW_LINE : SLASH;
+  const isLoose = (item, index) =>
+    index > 0 && item.signed && chain[index - 1].signed && linked(item, marks) && !linked(item, OF);
+  return chain.some(isLoose) && chain.every((item) => item.kind === 'part');
+}
+
+function noteDoubts(chains, context) {
   chains.forEach((chain, index) => {
-    const before = chains[index - 1];
-    const quoted = () => report.quote(before[0], lastOf(chain));
-    if (
-      before?.length === 1 &&
-      before[0].kind === 'part' &&
-      chain[0].kind === 'part' &&
-      linked(chain[1], OF) &&
-      lastOf(chain).kind === 'part' &&
-      !chain[0].worded
-    ) {
-      report.notice(
-        `In ${quoted()}, read ${report.quote(before[0])} as a part of the whole section.`,
-      );
-    } else if (
-      before?.length === 1 &&
-      before[0].worded &&
-      chain[0].kind === 'part' &&
-      linked(chain[1], OF)
-    ) {
-      report.notice(
-        `In ${quoted()}, read ${report.quote(before[0])} as a part of the whole section.`,
-      );
-    } else if (
-      before &&
-      chain[0].kind === 'part' &&
-      before[0].kind === 'lots' &&
-      chain[0].link === 0
-    ) {
-      report.notice(`Read ${quoted()} as both together. If the lot lies in that part, write “of”.`);
-    } else if (
-      before &&
-      (linked(chain[0], THROUGH) ||
-        (section &&
-          before[0].start < section.start &&
-          chain[0].start > section.start &&
-          !linked(chain[0], BREAK)))
-    ) {
-      report.notice(
-        `Read ${report.quote(before[0], lastOf(before))} and ${report.quote(chain[0], lastOf(chain))} as separate pieces of land.`,
-      );
-    }
-    const loose = chain
-      .slice(1)
-      .find(
-        (item, place) =>
-          item.signed &&
-          chain[place].signed &&
-          !linked(item, OF) &&
-          (linked(item, SLASH) ||
-            (linked(item, NEW_LINE) && section && section.start < item.start)),
-      );
-    if (loose && chain.every((item) => item.kind === 'part')) {
-      report.notice(
-        `Read ${report.quote(chain[0], lastOf(chain))} as the ${describeParts(valuesOf(chain))}. For separate tracts, write “and”.`,
-      );
-    }
+    const doubt = index > 0 && doubtBetween(chains[index - 1], chain, context);
+    if (doubt) context.report.notice(doubt);
+    if (isLooselyChained(chain, context.section)) noteReadAsOne(chain, context.report);
   });
 }
 
 /** The land that a section's parts and lots add up to, as a list of `{parts, lots}`. */
 export function readPieces(items, context) {
   const { section, report } = context;
+  if (items.length === 0) return [{ parts: [], lots: [] }];
   const pieces = items.filter((item) => item.kind !== 'all');
   const chains = joinCommaList(cutIntoChains(pieces, section), context);
   noteDoubts(chains, context);

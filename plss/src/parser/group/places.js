@@ -11,8 +11,9 @@ const isSurvey = (item) => item.kind === 'survey';
  */
 export function sharePlace(items, kind, report) {
   const named = items.filter((item) => item.kind === kind);
+  if (named.length === 0) return null;
   const other = named.find((item) => item.value !== named[0].value);
-  if (!other) return named[0]?.value ?? null;
+  if (!other) return named[0].value;
   const conflict = () =>
     invalidQuery(
       `The text names two ${kind}s, ${report.quote(named[0])} and ${report.quote(other)}. Keep one, or write each after its own township and range.`,

@@ -1,3 +1,4 @@
+import { SEMICOLON } from '../links.js';
 import { readAmount } from './numerals.js';
 
 const MONTH = /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
@@ -46,14 +47,28 @@ export function readPortion(scan, at, term) {
   const lettered = /^[b-d]$/.test(scan.text(numberAt)) ? numberAt + 1 : 0;
   const next = canBeNumbered && (skipReferenceCode(scan, numberAt) || lettered);
   if (!next) return scan.take('portion', at, term.next);
-  return scan.take(/^[:-]$/.test(scan.text(next)) ? 'entry' : 'portion', at, next);
+  if (!/^[:-]$/.test(scan.text(next))) return scan.take('portion', at, next);
+  scan.link |= SEMICOLON;
+  return scan.take('entry', at, next + 1);
 }
 
 /** "Block 2", "Outlot 3", "Addition". */
 export function readSubdivision(scan, at, term) {
-  const numbered = /^(bl|out|filing)/.test(scan.text(at));
+  const numbered = /^(bl|out|filing|c)/.test(scan.text(at));
   const next = numbered && skipReferenceCode(scan, scan.skipFiller(term.next));
   return scan.take('subdivision', at, next || term.next);
+}
+
+/** The "1." or "2)" that numbers an entry of a list. Entries count up from 1. */
+export function readEntryNumber(scan, at) {
+  const token = scan.token(at);
+  if (token.value !== scan.entries + 1 || (scan.entries === 0 && at > 0 && !token.newLine))
+    return 0;
+  if (!/^[.)]\s/.test(scan.report.text.slice(token.end, token.end + 2))) return 0;
+  if (scan.term(at + 1).type === 'township' && scan.items.length === 0) return 0;
+  scan.entries += 1;
+  scan.link |= SEMICOLON;
+  return scan.take('entry', at, scan.skipMark(at + 1, ')'));
 }
 
 /** A date, a horizontal well's number ("1-14H"), or a share ("1/2 interest"). */

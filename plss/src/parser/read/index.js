@@ -1,6 +1,7 @@
 import { CLOSE, COLON, COMMA, DASH, NEW_LINE, OPEN, SEMICOLON, SLASH, AND } from '../links.js';
 import { REGION_WORD } from '../words/proseWords.js';
 import {
+  readEntryNumber,
   readNumericAside,
   readPortion,
   readReference,
@@ -8,7 +9,7 @@ import {
   skipBracketedAcreage,
 } from './asides.js';
 import { readBlmId } from './blmId.js';
-import { readLineFirstCall, readMeasuredPhrase } from './measures.js';
+import { readAcresFirst, readLineFirstCall, readMeasuredPhrase } from './measures.js';
 import {
   readMeridianWord,
   readNamedMeridian,
@@ -76,9 +77,18 @@ const readNumberPhrase = (scan, at) =>
   readNumberedMeridian(scan, at) ||
   readBareNumber(scan, at);
 
-/** A fraction on its own is harmless only where it repeats a part's sign: "NE¼ quarter". */
+function readFigures(scan, at) {
+  const following = scan.token(at + 1);
+  // Most numbers of a canonical string are followed by nothing that could be a unit or a direction.
+  const standsAlone =
+    following.kind === 'end' || (following.kind === 'number' && !following.dotted);
+  return readEntryNumber(scan, at) || (standsAlone ? readBareNumber : readNumberPhrase)(scan, at);
+}
+
+/** A fraction on its own is harmless only as a label ("Quarter:") or a repeat ("NE¼ quarter"). */
 function readLoneFraction(scan, at) {
   const { value, next } = scan.fraction(at);
+  if (scan.token(at).kind === 'word' && scan.text(next) === ':') return next;
   const before = scan.lastItem;
   const repeats = before?.kind === 'part' && before.value.endsWith('2') === (value === 0.5);
   return repeats && (scan.link & ~CLOSE) === 0 ? next : scan.take('unread', at, next);
@@ -90,7 +100,11 @@ const readDivision = (scan, at, term) =>
   scan.take(term.type === 'township' ? 'townshipWord' : 'aside', at, term.next);
 
 const WORD_READERS = {
-  skipped: asNothing,
+  // The letter of "Sec 14A" is not the word "a".
+  skipped: (scan, at, term) =>
+    scan.text(at) === 'a' && scan.token(at).glued && scan.token(at - 1).kind === 'number'
+      ? 0
+      : asNothing(scan, at, term),
   link: (scan, at, term) => passOver(scan, at, term.next, term.value),
   or: (scan, at, term) => passOver(scan, at, scan.take('unread', at, term.next), AND),
   harmless: (scan, at, term) =>
@@ -107,7 +121,7 @@ const WORD_READERS = {
   corner: asItem('corner'),
   namedCorner: asItem('corner'),
   order: asItem('heading'),
-  acres: asItem('word'),
+  acres: readAcresFirst,
   section: (scan, at, term) =>
     readHeading(scan, at) || readSection(scan, at, term) || asNothing(scan, at, term),
   township: readDivision,
@@ -158,7 +172,7 @@ function readMark(scan, at) {
 const TOKEN_READERS = {
   word: readWord,
   mark: readMark,
-  number: readNumberPhrase,
+  number: readFigures,
   fraction: (scan, at) =>
     readNumericAside(scan, at) || readMeasuredPhrase(scan, at) || readLoneFraction(scan, at),
 };

@@ -23,7 +23,10 @@ export function readMeasure(scan, at) {
   // Well records leave out the unit ("2310 North, 330 West"); no township is that large.
   const unitless =
     scan.text(unitAt) === 'from' ||
-    (cardinalAt(scan, unitAt) && !scan.token(unitAt).glued && scan.text(at)[0] !== '0');
+    (cardinalAt(scan, unitAt) &&
+      !scan.token(unitAt).glued &&
+      scan.text(unitAt + 1) !== '2' &&
+      scan.text(at)[0] !== '0');
   return unitless && amount.value > LIMITS.township.max ? measure('length', 1, unitAt) : null;
 }
 
@@ -66,13 +69,24 @@ export function readMeasuredPhrase(scan, at) {
   if (unit === 'miles') {
     return scan.take('travel', at, heading.type === 'compass' ? heading.next : next);
   }
-  if (unit === 'fromLine' && linesComeFirst(scan, next)) return 0;
+  if (unit === 'fromLine' && amount <= LIMITS.section.max && linesComeFirst(scan, next)) return 0;
   const line = readLine(scan, next);
   if (line) return addCall(scan, at, line.next, amount * scale, line.from, false);
   if (!cardinalAt(scan, next)) {
     return scan.take('unread', at, heading.type === 'compass' ? heading.next : next);
   }
   return addCall(scan, at, heading.next, amount * scale, OPPOSITE[heading.value], true);
+}
+
+/** "ACRES 160", as assessors write it. */
+export function readAcresFirst(scan, at, term) {
+  const amountAt = scan.skipMark(term.next, ':=');
+  const amount = readAmount(scan, amountAt);
+  // Not in "Sunny Acres 14 12N 5W", nor in "acres 14-12N-5W".
+  const endsAName = scan.lastItem?.kind === 'word' && scan.link === 0;
+  if (!amount || endsAName || scan.text(amount.next) === '-')
+    return scan.take('word', at, term.next);
+  return scan.take('acreage', at, amount.next, amount.value);
 }
 
 /** "FNL 1350", "FWL: 1280 ft". */

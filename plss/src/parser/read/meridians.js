@@ -44,11 +44,12 @@ export function readNumberedMeridian(scan, at) {
   }
   if (end) return addNumbered(scan, at, end, number.value);
   if (!isOrdinal) return 0;
-  const standsAlone = scan.token(next).kind !== 'word' || /^(p|sec|section)$/.test(scan.text(next));
+  const standsAlone =
+    scan.token(next).kind !== 'word' || /^(p|t|sec|section)$/.test(scan.text(next));
   if (
     standsAlone &&
     meridianCode(number.value) &&
-    ['range', 'number'].includes(scan.lastItem?.kind)
+    ['range', 'number', 'section', undefined].includes(scan.lastItem?.kind)
   ) {
     return addNumbered(scan, at, scan.text(next) === 'p' ? next + 1 : next, number.value);
   }

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../limits.js';
 import { readMeasure } from './measures.js';
 import { readAmount } from './numerals.js';
 import { readSection } from './sectionsAndLots.js';
@@ -10,6 +11,14 @@ export function addPart(scan, from, to, part, { signed = true, worded = false } 
   item.worded = worded;
   return to;
 }
+
+/** Whether a number is the section of a text such as "NE4-12N-5W". */
+const opensDashedDescription = (scan, at) =>
+  scan.text(at + 1) === '-' &&
+  scan.token(at + 2).kind === 'number' &&
+  /^[ns]$/.test(scan.text(at + 3)) &&
+  scan.items.length < LIMITS.partLevels &&
+  scan.items.every((item) => item.kind === 'part');
 
 /** The sign after a compass word: "¼", "/4", "4", "quarter", "one-half (1/2)". */
 function readSign(scan, at, letters) {
@@ -25,6 +34,7 @@ function readSign(scan, at, letters) {
   if (digit.text !== '2' && digit.text !== '4') return null;
   const fits = (digit.text === '4') === (letters.length === 2);
   const slashed = digitAt > at;
+  if (!slashed && digit.text === '4' && opensDashedDescription(scan, digitAt)) return null;
   // A spaced digit may be the section ("NE 4-12N-5W"), unless a section or a part comes next.
   const following = scan.term(digitAt + 1);
   const leadsOn =
@@ -98,7 +108,8 @@ export function readCompassPhrase(scan, at, term) {
 /** The ABCD code of well logs, which runs largest first: "AB" is the NW¼ of the NE¼. */
 export function readWellLogCode(scan, at) {
   const code = scan.text(at);
-  if (!/^[a-d]{2,4}$/.test(code) || !['section', 'number'].includes(scan.lastItem?.kind)) return 0;
+  if (!/^[a-d]{2,4}$/.test(code) || !['section', 'number', 'range'].includes(scan.lastItem?.kind))
+    return 0;
   const parts = [...code].reverse().map((letter) => WELL_LOG_QUARTERS[letter]);
   for (const part of parts) addPart(scan, at, at + 1, part);
   scan.report.notice(

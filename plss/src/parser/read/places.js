@@ -34,6 +34,10 @@ export function readState(scan, at, term) {
     !COUNTIES.match(scan.tokens, term.next);
   if (isMount || scan.term(term.next).type === 'feature') return scan.take('word', at, term.next);
   if (term.type === 'state') return scan.take('state', at, term.next, term.value);
+  // A final "Ca" or "Mo" is more likely the start of Canadian or Morton than a state's code.
+  const halfTyped =
+    at === scan.tokens.length - 1 && /^[A-Z][a-z]$/.test(scan.report.source(scan.token(at)));
+  if (halfTyped) return scan.take('unread', at, term.next);
   return scan.take('otherState', at, term.next, COUNTIES.match(scan.tokens, at)?.entry);
 }
 

@@ -16,6 +16,7 @@ export class Scanner {
     this.terms = new Array(this.tokens.length);
     this.items = [];
     this.link = 0;
+    this.entries = 0;
   }
 
   token(at) {

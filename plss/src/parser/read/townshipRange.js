@@ -7,16 +7,30 @@ const DIRECTION_HELP = {
   range: 'A range is east or west, as in R5W.',
 };
 
+const CARDINALS = new Map(
+  ['n', 's', 'e', 'w', 'north', 'south', 'east', 'west', 'no', 'so'].map((word) => [
+    word,
+    word[0].toUpperCase(),
+  ]),
+);
+
 /** The compass word at a token by itself: the N of "12 N. E/2" is not the start of "N.E.". */
 function cardinal(scan, at) {
-  const { text } = scan.token(at);
-  if (text === 'no') return scan.token(at + 1).kind === 'number' ? null : 'N';
-  if (text === 'so') return 'S';
-  return /^(n|s|e|w|north|south|east|west)$/.test(text) ? text[0].toUpperCase() : null;
+  const text = scan.text(at);
+  return text === 'no' && scan.token(at + 1).kind === 'number' ? undefined : CARDINALS.get(text);
 }
 
+/** Whether a half's sign, "2" or "/2", is glued on at a token. */
+function isHalfSignAt(scan, at) {
+  const two = scan.skipMark(at, '/');
+  return scan.text(two) === '2' && scan.token(two).glued;
+}
+
+/** The "2W" of "12 N2W" is a range; that of "14 N2W2" is not. */
 const isRangeAt = (scan, at) =>
-  scan.token(at).kind === 'number' && AXES[cardinal(scan, at + 1)] === 'range';
+  scan.token(at).kind === 'number' &&
+  AXES[cardinal(scan, at + 1)] === 'range' &&
+  !(scan.token(at + 2).glued && (scan.text(at + 2) === '2' || scan.fraction(at + 2)));
 
 /** Whether a compass word opens what follows it ("W/2", "S14", "N.E.¼") and so is no direction. */
 function opensNextPhrase(scan, at, afterRange) {
@@ -24,8 +38,7 @@ function opensNextPhrase(scan, at, afterRange) {
   const following = scan.token(at + 1);
   if (word.glued && !afterRange) return false;
   if (scan.fraction(at + 1)) return true;
-  const two = following.text === '/' ? at + 2 : at + 1;
-  if (scan.text(two) === '2' && scan.token(two).glued) return !isRangeAt(scan, two);
+  if (isHalfSignAt(scan, at + 1)) return !isRangeAt(scan, scan.skipMark(at + 1, '/'));
   if (word.glued) return false;
   if (following.kind === 'number' && following.glued) return !isRangeAt(scan, at + 1);
   const { type, value, next } = scan.term(at);
@@ -88,6 +101,9 @@ export function readBareDivision(scan, at) {
   const direction = scan.text(wordAt) === 'no' ? null : cardinal(scan, wordAt);
   if (!direction) return 0;
   const afterRange = scan.lastItem?.kind === 'range';
+  // "6 12N 5W 14 N" is on its way to a quarter, not to a second township.
+  const townshipKnown = scan.items[scan.items.length - 2]?.kind === 'township';
+  if (afterRange && townshipKnown && scan.token(wordAt + 1).kind === 'end') return 0;
   const dashed = wordAt > number.next;
   if (opensNextPhrase(scan, wordAt, afterRange || dashed)) return 0;
   return addDivision(scan, AXES[direction], at, wordAt + 1, number, direction);

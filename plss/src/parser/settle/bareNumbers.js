@@ -27,9 +27,18 @@ function becomeMeridian(item) {
   item.isCode = true;
 }
 
+/** The index of "Sec 14" in "… 5W NE/4 Sec 14", given that of the first part; otherwise `from`. */
+function skipOwnParts(items, from) {
+  let at = from;
+  while (items[at]?.kind === 'part' && !linked(items[at], BREAK)) at += 1;
+  const ownsThem =
+    isSection(items[at]) && separation(items[at].link) <= 1 && items[at + 1]?.kind !== 'part';
+  return ownsThem ? at : from;
+}
+
 /** The section, or the number that may be one, that follows the township at `index` and is its own. */
 function followingSection(items, index, hasLeading) {
-  const at = items[index + 1]?.kind === 'meridian' ? index + 2 : index + 1;
+  const at = items[index + 1]?.kind === 'meridian' ? index + 2 : skipOwnParts(items, index + 1);
   const item = items[at];
   if (!(isFigure(item) || isSection(item)) || linked(item, BREAK)) return null;
   if (!hasLeading) return item;
@@ -61,13 +70,8 @@ function settleAround(items, index, report) {
     return;
   }
   const listOwner = items[index - 2]?.kind;
-  if (
-    (listOwner === 'lots' || listOwner === 'number') &&
-    isSection(following) &&
-    leading.link === 0 &&
-    !meridianCode(leading.value)
-  )
-    return;
+  const endsAList = (listOwner === 'lots' || listOwner === 'number') && leading.link === 0;
+  if (endsAList && isSection(following)) return;
   if (listOwner === 'section' && !linked(leading, BREAK | COMMA) && !isSurvey(items[index - 3]))
     return;
   if (!following) {
@@ -92,19 +96,22 @@ function settleAround(items, index, report) {
 
 /** The 14 of "NE 14 and SW 15, T12N R5W", and the 15 of "T12N R5W 14: NE; 15: SW". */
 export function claimBesideParts(items) {
-  const labelled = items.some((item) => isSection(item) && item.plural !== undefined);
+  const hasSection = items.some(isSection);
   const lastSurvey = items.map(isSurvey).lastIndexOf(true);
   items.forEach((item, index) => {
     if (!isFigure(item) || item.value > LIMITS.section.max || lastSurvey < 0) return;
     const [before, after] = [items[index - 1], items[index + 1]];
     const afterPart =
-      before?.kind === 'part' && !linked(item, BREAK | OPEN) && (!labelled || index < lastSurvey);
+      before?.kind === 'part' &&
+      !linked(item, BREAK | OPEN) &&
+      (!hasSection || index < lastSurvey || linked(before, BREAK));
     const beforePart =
       (after?.kind === 'part' || after?.kind === 'all' || after?.kind === 'lots') &&
       !linked(after, BREAK) &&
       (linked(after, COLON) || linked(item, SEMICOLON | COMMA | AND)) &&
       ['part', 'all', 'lots', 'section'].includes(before?.kind);
-    if (afterPart || beforePart) becomeSection(item);
+    const crowdsASection = isSection(after) && after.link === 0;
+    if ((afterPart && !crowdsASection) || beforePart) becomeSection(item);
   });
 }
 

@@ -18,13 +18,13 @@ function allowsNebraska(items) {
 }
 
 /** What a bare "NE" is: 'state' or 'quarter', with '?' where it could be the other. */
-function readingOfNe(items, index) {
+function readingOfNe(items, index, hasParts) {
   const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
   const leadsIntoLand = LAND.includes(after?.kind) && !linked(after, COMMA | BREAK);
   if (after?.isCode) return after.digits === 2 ? 'state' : 'quarter?';
   if (linked(after, OF) && !linked(after, IN)) return 'quarter';
   if (['county', 'name', 'word', 'region'].includes(before?.kind)) {
-    if (!leadsIntoLand) return 'state';
+    if (!leadsIntoLand) return before.kind === 'word' && !linked(item, COMMA) ? 'state?' : 'state';
     if (before.kind === 'word') return 'quarter';
     return linked(item, COMMA) ? 'state?' : 'quarter?';
   }
@@ -37,15 +37,11 @@ function readingOfNe(items, index) {
   }
   if (LAND.includes(after?.kind) || !['survey', 'meridian'].includes(before.kind)) return 'quarter';
   if (linked(item, IN)) return 'state';
-  const earlier = items.slice(0, index - 1);
-  const hasParts =
-    earlier.filter((each) => each.kind === 'section').length === 1 &&
-    earlier.some((each) => each.kind === 'part' || each.kind === 'lots');
   return hasParts ? 'state?' : 'quarter?';
 }
 
-function settleNebraska(items, index, report) {
-  const reading = readingOfNe(items, index);
+function settleNebraska(items, index, hasParts, report) {
+  const reading = readingOfNe(items, index, hasParts);
   if (reading === 'state?') {
     report.notice('Read “NE” as Nebraska. If it is the quarter, write “NE/4”.');
   } else if (reading === 'quarter?') {
@@ -59,9 +55,13 @@ function settlePointer(items, index, report) {
   const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
   const beforePlace = PLACES.includes(after?.kind) && !linked(after, COMMA | BREAK | IN);
   const besideLand = ['part', 'section', 'survey'].includes(before?.kind);
-  if (beforePlace && (linked(after, OF) || linked(item, IN) || item.worded || !besideLand)) {
+  const namesAPortion =
+    ['portion', 'unread'].includes(after?.kind) && after.link === 0 && linked(items[index + 2], OF);
+  if (namesAPortion && before?.kind !== 'part') {
+    item.kind = after.kind;
+  } else if (beforePlace && (linked(after, OF) || linked(item, IN) || item.worded || !besideLand)) {
     item.kind = after.kind === 'word' && !linked(after, OF) ? 'unread' : 'region';
-  } else if (item.worded || (beforePlace && after.kind === 'state' && linked(item, COMMA))) {
+  } else if (item.worded || (beforePlace && after.kind === 'state' && before?.kind === 'survey')) {
     const chained = before?.kind === 'part' || after?.kind === 'part';
     if (!chained) report.notice(`Read ${report.quote(item)} as the ${item.value}¼.`);
   }
@@ -70,6 +70,9 @@ function settlePointer(items, index, report) {
 /** Settles quarters written without a sign, which may be a state or a mere direction. */
 export function settleCompassWords(items, report) {
   let nebraskaFits;
+  const firstLand = items.find((item) => LAND.includes(item.kind));
+  const piecesComeFirst =
+    firstLand?.kind !== 'section' && items.some((item) => item.kind === 'section');
   items.forEach((item, index) => {
     if (!isBare(item)) return;
     if (item.value === 'NE' && !item.worded) {
@@ -78,7 +81,7 @@ export function settleCompassWords(items, report) {
         ['county', 'region'].includes(items[index - 1]?.kind) &&
         linked(item, COMMA) &&
         !items[index + 1];
-      if (nebraskaFits) settleNebraska(items, index, report);
+      if (nebraskaFits) settleNebraska(items, index, piecesComeFirst && firstLand !== item, report);
       else if (closesAddress)
         report.notice('Read “NE” as the northeast quarter, since the rest does not fit Nebraska.');
     }

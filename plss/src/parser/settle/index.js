@@ -9,6 +9,7 @@ import { dropRepeatedParts } from './repeatedParts.js';
 import { settleSouthHalves } from './southHalf.js';
 import { pairTownships } from './townships.js';
 
+const isPlain = ({ kind }) => kind === 'meridian' || kind === 'survey' || kind === 'section';
 const hasNumbers = (items) => items.some((item) => item.kind === 'number');
 
 function settleNumbers(paired, report) {
@@ -28,6 +29,7 @@ function settleNumbers(paired, report) {
 export function settleItems(read, order, report) {
   const twoWays = labelLetterless(read, order, report);
   let items = settleNumbers(pairTownships(read, report), report);
+  if (items.every(isPlain)) return { items, twoWays };
   items = dropRepeatedParts(items, report);
   settleSouthHalves(items, report);
   settlePlaceNames(items, report);

@@ -7,19 +7,24 @@ import { becomeDivision } from './townships.js';
 const isFigure = (item) => item?.kind === 'number' && item.digits > 0;
 const couldBeSection = (item) => item.value <= LIMITS.section.max;
 
-/** Runs of bare numbers as `{from, to}`. Where some are tied by dashes, only ties hold a run together. */
-function numberRuns(items) {
-  const tiesOnly = items.some(
-    (item, index) => isFigure(item) && isFigure(items[index - 1]) && linked(item, TIE),
-  );
+function runsOf(items, from, to, holds) {
   const runs = [];
-  items.forEach((item, index) => {
-    if (!isFigure(item)) return;
-    const holds = tiesOnly ? linked(item, TIE) : !linked(item, BREAK | THROUGH | OPEN | CLOSE);
-    if (holds && isFigure(items[index - 1])) runs[runs.length - 1].to = index + 1;
+  for (let index = from; index < to; index += 1) {
+    if (!isFigure(items[index])) continue;
+    const last = runs[runs.length - 1];
+    if (last?.to === index && holds(items[index])) last.to += 1;
     else runs.push({ from: index, to: index + 1 });
-  });
+  }
   return runs;
+}
+
+/** Runs of bare numbers as `{from, to}`. Where a run has dashes, only they hold it together. */
+function numberRuns(items) {
+  const isTied = (item) => linked(item, TIE);
+  const isNear = (item) => !linked(item, BREAK | THROUGH | OPEN | CLOSE);
+  return runsOf(items, 0, items.length, isNear).flatMap((run) =>
+    items.slice(run.from + 1, run.to).some(isTied) ? runsOf(items, run.from, run.to, isTied) : run,
+  );
 }
 
 function label(township, range, section) {
@@ -27,6 +32,10 @@ function label(township, range, section) {
   if (range) becomeDivision(range, 'range');
   if (section) Object.assign(section, { kind: 'section', value: [section.value] });
 }
+
+/** "Section 14-12" is on its way to "Section 14-12N-5W". */
+const opensTownship = (before, numbers, atEnd) =>
+  atEnd && numbers.length === 1 && before?.kind === 'section' && linked(numbers[0], TIE);
 
 /** Labels three numbers, and says whether the other order is possible too. */
 function labelThree(numbers, order, preferred, report) {
@@ -71,7 +80,10 @@ export function labelLetterless(items, preferred, report) {
     } else if (numbers.length === 3 && (!hasSection || linked(second, TIE))) {
       const order = before?.kind === 'section' ? 'section' : heading;
       if (labelThree(numbers, order, preferred, report)) twoWays = [first, numbers[2]];
-    } else if (numbers.length === 2 && hasSection) {
+    } else if (
+      hasSection &&
+      (numbers.length === 2 || opensTownship(before, numbers, to === items.length))
+    ) {
       label(first, second);
     } else if (
       numbers.length <= 2 &&

@@ -24,6 +24,12 @@ function extendRun(list, item, report) {
       `${report.quote(list, item)} is not a run from a lower number to a higher, at most ${LONGEST_RUN} long. List the numbers with commas.`,
     );
   }
+  // Horizontal wells write "Sec 14-23" for just the two.
+  if (list.plural === false && item.link === DASH && item.value > first + 1) {
+    report.notice(
+      `Read ${report.quote(list, item)} as every section from ${first} to ${item.value}.`,
+    );
+  }
   for (let number = first + 1; number <= item.value; number += 1) list.value.push(number);
 }
 
@@ -34,6 +40,9 @@ function continues(list, items, index, acrossSpaces) {
   if (linked(item, SEMICOLON | COLON | OF)) return false;
   const tiedToTownship = after?.kind === 'survey' && linked(after, TIE);
   if (list.kind === 'lots' && tiedToTownship) return false;
+  // The 2 of "Sec 14, 2 wells" counts something else.
+  const countsAWord = (after?.kind === 'word' || after?.kind === 'aside') && after.link === 0;
+  if (countsAWord && !list.plural && !linked(item, AND | THROUGH | TIE)) return false;
   if (linked(item, AND | COMMA | THROUGH | TIE)) return true;
   return acrossSpaces && (list.kind === 'lots' || list.plural === true);
 }

@@ -23,7 +23,10 @@ export function dropRepeatedParts(items, report) {
     if (isPart(item) && isPart(before) && opens) {
       const inner = bracketed(items, index);
       const outer = chain.slice(-inner.length);
-      if (inner.some((part, place) => part.value !== outer[place]?.value)) {
+      const differs = (part, place) =>
+        part.value !== outer[place]?.value ||
+        (place > 0 && linked(part, AND) && !linked(outer[place], AND | COMMA));
+      if (inner.some(differs)) {
         throw report.disagreement(report.quote(outer[0], inner[inner.length - 1]));
       }
       outer.forEach((part, place) => (part.signed = part.signed || inner[place].signed));

@@ -3,26 +3,28 @@ import { AND, BREAK, COMMA, linked, OF } from '../links.js';
 const isPiece = (item) => item?.kind === 'part' || item?.kind === 'lots';
 const isShortSection = (item) => item?.kind === 'section' && item.short;
 
-/** The nearest section or township from `index` in one direction, as its index, or -1. */
-function nearest(items, index, step) {
-  for (let at = index + step; items[at]; at += step) {
-    if (items[at].kind === 'section' || items[at].kind === 'survey') return at;
+const isAnchor = ({ kind }) => kind === 'section' || kind === 'survey';
+
+/** The sections and townships in order, each with the number of commas and breaks before it. */
+function findAnchors(items) {
+  const anchors = [];
+  let breaks = 0;
+  for (const item of items) {
+    if (linked(item, BREAK | COMMA)) breaks += 1;
+    if (isAnchor(item) || item.maybeSection) anchors.push({ item, breaks });
   }
-  return -1;
+  return anchors;
 }
 
-/** Whether the township at `index` has a section on the side that `step` points to. */
-function hasSectionBeyond(items, index, step) {
-  const at = nearest(items, index, step);
-  if (items[at]?.kind !== 'section') return false;
-  if (nearest(items, at, step) < 0 || items[nearest(items, at, step)].kind === 'section')
-    return true;
-  return !items
-    .slice(Math.min(at, index) + 1, Math.max(at, index) + 1)
-    .some((item) => linked(item, BREAK | COMMA));
+/** Whether a township lacks a section, given the next two anchors on its far side. */
+function lacksSection(township, beyond, further) {
+  if (!township) return false;
+  if (beyond?.item.kind !== 'section') return true;
+  return further?.item.kind === 'survey' && beyond.breaks !== township.breaks;
 }
 
-function isSectionTwo(items, index, report) {
+/** `left` and `right` hold the three nearest anchors on each side, nearest first. */
+function isSectionTwo(items, index, left, right, report) {
   const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
   if (linked(after, OF) && after.kind !== 'survey') return false;
   if (isShortSection(before) && linked(item, AND)) return true;
@@ -37,16 +39,13 @@ function isSectionTwo(items, index, report) {
   }
   if (after?.kind === 'part' && after.start === item.end) return false;
 
-  const [left, right] = [nearest(items, index, -1), nearest(items, index, 1)];
   const opensDescription = linked(item, BREAK) && after?.kind === 'survey';
   if (opensDescription) return true;
-  if (items[left]?.kind === 'section' || items[right]?.kind === 'section') return false;
-  const lacksSection =
-    (left < 0 && right < 0 && !isPiece(after)) ||
-    (left >= 0 && !hasSectionBeyond(items, left, -1)) ||
-    (right >= 0 && !hasSectionBeyond(items, right, 1));
+  if (left[0]?.item.kind === 'section' || right[0]?.item.kind === 'section') return false;
+  const standsAlone = !left[0] && !right[0] && !isPiece(after);
+  if (!standsAlone && !lacksSection(...left) && !lacksSection(...right)) return false;
   // Of "S2 S2 T35N R21W", the one beside the township is the section.
-  if (!lacksSection || (left < 0 && after?.maybeSection)) return false;
+  if (!left[0] && after?.maybeSection) return false;
   if (isPiece(after) && before?.kind !== 'survey') {
     report.notice('Read “S2” as Section 2. If it is the south half, add the section.');
   }
@@ -55,9 +54,19 @@ function isSectionTwo(items, index, report) {
 
 /** "S2" is Section 2 where its township would otherwise have no section, and else the south half. */
 export function settleSouthHalves(items, report) {
+  if (!items.some((item) => item.maybeSection)) return;
+  const anchors = findAnchors(items);
+  const ahead = anchors.filter(({ item }) => !item.maybeSection).reverse();
+  const behind = [];
+  const nearestThree = (stack) => stack.slice(-3).reverse();
+  let passed = 0;
   items.forEach((item, index) => {
-    if (item.maybeSection && isSectionTwo(items, index, report)) {
+    if (anchors[passed]?.item !== item) return;
+    if (!item.maybeSection) ahead.pop();
+    else if (isSectionTwo(items, index, nearestThree(behind), nearestThree(ahead), report)) {
       Object.assign(item, { kind: 'section', value: [2], short: true, maybeSection: false });
     }
+    if (isAnchor(item)) behind.push(anchors[passed]);
+    passed += 1;
   });
 }

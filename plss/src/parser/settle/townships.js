@@ -64,7 +64,7 @@ function unpack({ township, range }) {
 export function pairTownships(items, report) {
   completeHalves(items);
   const paired = [];
-  const surveys = [];
+
   let survey = null;
   for (const item of items) {
     if (!isDivision(item)) {
@@ -86,14 +86,16 @@ export function pairTownships(items, report) {
       survey = { kind: 'survey', value: { township: null, range: null }, link, start, end };
       survey.value[item.kind] = item;
       paired.push(survey);
-      surveys.push(survey);
     }
   }
-  for (const each of surveys) {
-    const section = unpack(each.value);
-    if (!section) continue;
-    paired.splice(paired.indexOf(each), 0, section);
-    each.link = TIE;
+  const unpacked = [];
+  for (const item of paired) {
+    const section = item.kind === 'survey' && unpack(item.value);
+    if (section) {
+      unpacked.push(section);
+      item.link = TIE;
+    }
+    unpacked.push(item);
   }
-  return paired;
+  return unpacked;
 }

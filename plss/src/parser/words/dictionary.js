@@ -13,13 +13,21 @@ export class Dictionary {
 
   add(phrase, entry) {
     let key = '';
+    let spaces = 0;
     for (const word of phrase.split(' ')) {
       if (key) this.beginnings.add(key);
+      spaces |= 1 << key.length;
       key += word;
     }
-    this.entries.set(key, entry);
+    // `spaces` has a bit for each place where the phrase may be broken, so "a t" is not "at".
+    this.entries.set(key, { entry, spaces: spaces | (this.entries.get(key)?.spaces ?? 0) });
   }
 
+  has(word) {
+    return this.entries.has(word);
+  }
+
+  /** Whether a word is an entry or begins one. */
   knows(word) {
     return this.entries.has(word) || this.beginnings.has(word);
   }
@@ -27,14 +35,17 @@ export class Dictionary {
   /** The longest phrase that starts at a token, as `{entry, next}`, or null. */
   match(tokens, at) {
     let found = null;
+    let spaces = 0;
     let key = '';
     for (let index = at; tokens[index]?.kind === 'word';) {
+      spaces |= 1 << key.length;
       key += tokens[index].text;
       index += 1;
-      const entry = this.entries.get(key);
-      if (entry) found = { entry, next: index };
+      const known = this.entries.get(key);
+      if (known && (spaces & ~known.spaces) === 0) found = { entry: known.entry, next: index };
       if (!this.beginnings.has(key)) break;
-      if (tokens[index]?.text === '-' && tokens[index].glued) index += 1;
+      const mark = tokens[index];
+      if (mark?.glued && (mark.text === '-' || mark.text === '/')) index += 1;
     }
     return found;
   }

@@ -11,7 +11,7 @@ const WORDS = [
 ];
 // These would cut ordinary words apart ("news", "send"), so they count only next to a digit.
 const LETTERS = list(
-  `n, s, e, w, t, r, l, th, ft, fnl, fsl, fel, fwl, co, ia, ks, mn, mt, nd, ok, sd`,
+  `n, s, e, w, t, r, l, i, th, ft, fnl, fsl, fel, fwl, co, ia, ks, mn, mt, nd, ok, sd`,
 );
 
 function byFirstLetter(pieces) {
@@ -25,8 +25,9 @@ function byFirstLetter(pieces) {
 const PIECES = byFirstLetter(WORDS);
 const PIECES_BESIDE_DIGIT = byFirstLetter([...WORDS, ...LETTERS]);
 
-// "WIM" is West of the Indian Meridian, "NEQ" the north-east quarter and "SH" the south half.
-const LETTER_COMPOUND = /^(?:([ew])(im|cm|bhm|pm|ibm)|([ns][ew])(q)|([nsew])(h))$/;
+// "WIM" is West of the Indian Meridian, "NEQ" a quarter, "SH" a half and "CNE" a quarter's centre.
+const LETTER_COMPOUND =
+  /^(?:([ew])(im|cm|bhm|pm|ibm)|([ns][ew])(q)|([nsew])(h)|(c)([ns][ew])([ns][ew])?)$/;
 
 function cut(word, from, pieces, deadEnds) {
   if (from === word.length) return [];
@@ -42,7 +43,9 @@ function cut(word, from, pieces, deadEnds) {
 /** The words of a run typed without spaces ("swne", "ofs", "wsec"), or null to leave it whole. */
 export function splitGluedWords(word, besideDigit) {
   if (word.length === 1 || word.length > LONGEST_RUN) return null;
-  if (VOCABULARY.knows(word) || COUNTIES.knows(word)) return null;
+  // "New" begins "New Mexico", but beside a digit it is the start of "NEW2".
+  const isKnown = besideDigit ? VOCABULARY.has(word) : VOCABULARY.knows(word);
+  if (isKnown || COUNTIES.knows(word)) return null;
   return (
     cut(word, 0, besideDigit ? PIECES_BESIDE_DIGIT : PIECES, []) ??
     LETTER_COMPOUND.exec(word)?.slice(1).filter(Boolean) ??

@@ -1,7 +1,7 @@
 /** Words that are read as if they were not there. */
 export const SKIPPED_WORDS = `
-  the, a, an, said, that certain, fractional, frac, fract, frl, fr, inclusive, incl, inc, both, each,
-  more or less, m or l, mol, m l, about, approximately, approx, being, lying, located, situated, situate,
+  the, a, an, said, that, those, certain, fractional, frac, fract, frl, fr, inclusive, incl, inc, both, each,
+  more or less, m or l, m o l, m l, about, approximately, approx, app, apx, being, lying, located, situated, situate,
   no, nos, number, numbers, numbered, num, aliquot, aliq, thereof, state of, of land, entire, whole`;
 
 /** Words of deeds, records and messages that never change which land is meant. */
@@ -17,6 +17,7 @@ export const HARMLESS_WORDS = `
   real, record, recorded, records, rights, royalty, shl, site, spacing, spot, state, surface, survey,
   take, thank, thanks, there, these, this, to wit, total, totaling, type, undivided, unit,
   united states, u s, u s a, usgs, was, we, well, wells, what, where, which, with, you, your,
+  subject to, easements, restrictions, reservations, covenants, appurtenances, improvements,
   northern, southern, eastern, western, central, north central, south central, east central,
   west central, northeastern, northwestern, southeastern, southwestern`;
 
@@ -30,8 +31,8 @@ export const PORTION_WORDS = `
 
 export const EXCLUSION_WORDS = `
   except, excepting, excepted, exception, exc, ex, exct, excpt, excl, exclude, excludes, excluding,
-  exclusive of, less, save, saving, minus, but, not, without, other than, reserving, apart from,
-  aside from, outside, omitting`;
+  exclusive of, less, save, saving, minus, but, not, without, w o, other than, reserving, apart from,
+  aside from, outside, omitting, exept, excpet, execpt, excet, expect, accept`;
 
 /** Words that put the land somewhere other than what is named. */
 export const RELATION_WORDS = `
@@ -42,12 +43,14 @@ export const RELATION_WORDS = `
 
 export const SUBDIVISION_WORDS = `
   block, blocks, blk, blks, addition, addn, add, subdivision, subdiv, subd, sub, estates, filing,
-  replat, townsite, original town, out lot, out lots, auditors, condominium, minor plat`;
+  replat, townsite, original town, out lot, out lots, auditors, condominium, minor plat,
+  c o s, certificate of survey`;
 
 /** Words whose number belongs to a document or a road, not to the land. */
 export const REFERENCE_WORDS = `
   book, bk, page, pages, pg, volume, vol, document, doc, instrument, reception, file, case, cause, cd,
   order, docket, permit, api, serial, patent, pin, pid, apn, parcel id, parcel number, tax id, account,
+  well no, well number, unit no, lease no,
   zip, box, phone, ticket, job, exhibit, highway, hwy, route, county road, cr, interstate, dated, date,
   january, february, march, april, may, june, july, august, september, october, november, december,
   jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec`;

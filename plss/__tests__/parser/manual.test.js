@@ -1,0 +1,38 @@
+import { readFileSync } from 'node:fs';
+import { parseCoordinates, parseDescription } from '../../src/index.js';
+import { readingOf, refusalOf } from './readings.js';
+
+const page = readFileSync(new URL('../../../docs/descriptions.md', import.meta.url), 'utf8');
+
+/** The code spans of each table row under a heading. */
+function examplesUnder(heading) {
+  const section = page.split(/^## /m).find((text) => text.startsWith(`${heading}\n`));
+  return section
+    .split('\n')
+    .filter((line) => line.startsWith('| `'))
+    .map((line) => [...line.matchAll(/`([^`]+)`/g)].map((span) => span[1]).slice(0, 2));
+}
+
+test.each(['Forms', 'Several tracts', 'Words with two meanings'].flatMap(examplesUnder))(
+  '%s reads as %s',
+  (text, reading) => {
+    expect(readingOf(text)).toEqual({ reading, notices: [] });
+  },
+);
+
+test.each(examplesUnder('Notices'))('%s reads as %s, with a notice', (text, expected) => {
+  const { reading, notices } = readingOf(text);
+  expect(reading).toBe(expected);
+  expect(notices).not.toEqual([]);
+});
+
+test.each(examplesUnder('Errors').map(([text]) => text))('%s is refused', (text) => {
+  expect(refusalOf(parseDescription, text)?.code).toBe('invalid_query');
+});
+
+test.each(examplesUnder('Coordinates').map(([text]) => text))('%s is a point', (text) => {
+  expect(parseCoordinates(text)).toEqual({
+    lat: expect.closeTo(47.8025, 6),
+    lon: expect.closeTo(-103.2875, 6),
+  });
+});
