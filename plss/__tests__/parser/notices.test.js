@@ -1,6 +1,9 @@
 import { readingOf, rows } from './readings.js';
 
 const DOUBTFUL = rows(`
+  Sec 14 T12N R5W Nwnee => 12N 5W 14 => “Nwnee”
+  Sec 14 T12N R5W, western => 12N 5W 14 => “western”
+  Sec 14-16 T12N R5W => 12N 5W 14 + 12N 5W 15 + 12N 5W 16 => every section from 14 to 16
   S2 NE T35N R21W => 35N 21W 2 NE => “S2”
   NE/4, NW/4 Sec 14 T12N R5W => 12N 5W 14 NENW => “NE/4, NW/4”
   N/2 and SE/4 of the NW/4 of Sec 14 T12N R5W => 12N 5W 14 N2 + 12N 5W 14 SENW => “N/2 and SE/4 of the NW/4”

@@ -29,7 +29,12 @@ function isNearKeyword(word) {
 function isPassingName(item, after, report) {
   const word = report.source(item);
   const ownsLand = isLand(after) && linked(after, OF) && !linked(after, IN);
-  return /^[A-Z][a-z'][A-Za-z' .]+$/.test(word) && !ownsLand && !isNearKeyword(word.toLowerCase());
+  return (
+    /^[A-Z][a-z'][A-Za-z' .]+$/.test(word) &&
+    !ownsLand &&
+    !/^[nsew]+$/i.test(word) &&
+    !isNearKeyword(word.toLowerCase())
+  );
 }
 
 /** Which notice an item that no tract used deserves: 'portion', 'subdivision', 'unread' or none. */
@@ -48,7 +53,7 @@ function concernOf(items, index, isInside, report) {
     case 'travel':
       return leadsIntoLand && linked(after, OF) ? 'unread' : null;
     case 'region':
-      return leadsIntoLand ? 'unread' : null;
+      return leadsIntoLand || !after ? 'unread' : null;
     case 'centre':
       return leadsIntoLand || after?.kind === 'part' || items[index - 1]?.kind === 'part' || !after
         ? null

@@ -79,9 +79,14 @@ function settleAround(items, index, report) {
   } else if (meridianCode(leading.value)) {
     becomeMeridian(leading);
     if (isFigure(following)) becomeSection(following);
-  } else if (isSection(following)) {
-    // An unread number, such as a list's, before a description that is complete without it.
-  } else if (meridianCode(following.value) && leading.value <= LIMITS.section.max) {
+  } else if (isFigure(following)) {
+    settleBothEnds(leading, following, report);
+  }
+}
+
+/** Numbers on both sides of a township and range, of which the first is no meridian. */
+function settleBothEnds(leading, following, report) {
+  if (meridianCode(following.value) && leading.value <= LIMITS.section.max) {
     report.notice(
       `Read ${report.quote(leading, following)} as Section ${leading.value} on meridian ${following.value}.`,
     );
