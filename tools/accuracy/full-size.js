@@ -2,26 +2,26 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { startSurveyCommand } from '../../server/__tests__/support/surveyCommand.js';
 import { startSurveyStandIn } from '../../server/__tests__/support/surveyStandIn.js';
+import { surveyPath } from '../../server/src/survey/store/surveyFile.js';
 import { fullSizeSections } from '../full-size/generate.js';
 import { inScratchFolder, measureCommand } from '../full-size/measure.js';
 
 const DOWNLOAD = ['download', '--sections-only'];
 const KILLS = 8;
 
-/** Kills each run at a random moment, late enough in all to reach most of the download. */
-async function killRepeatedly(options, unbrokenMs) {
+/** Runs a download until it finishes, killing the first runs at random. Gives those moments. */
+async function downloadWithKills(options, unbrokenMs) {
   const moments = [];
-  while (moments.length < KILLS) {
+  for (;;) {
     const afterMs = Math.random() * unbrokenMs * 0.25;
     const { child, finished } = startSurveyCommand(DOWNLOAD, options);
-    const timer = setTimeout(() => child.kill('SIGKILL'), afterMs);
-    const { code, signal, stderr } = await finished;
+    const timer = setTimeout(() => moments.length < KILLS && child.kill('SIGKILL'), afterMs);
+    const { code, stderr } = await finished;
     clearTimeout(timer);
-    if (code === 0) break;
-    if (!signal) throw new Error(`A resumed download failed:\n${stderr}`);
+    if (code === 0) return moments;
+    if (!child.killed) throw new Error(`A resumed download failed:\n${stderr}`);
     moments.push((afterMs / 1000).toFixed(1));
   }
-  return moments;
 }
 
 export async function report() {
@@ -31,12 +31,12 @@ export async function report() {
     await inScratchFolder(async (folder) => {
       const into = (name) => ({ dataDir: path.join(folder, name), standIn });
       const unbroken = await measureCommand('Unbroken download', DOWNLOAD, into('unbroken'));
-      const moments = await killRepeatedly(into('killed'), unbroken.elapsedMs);
+      const moments = await downloadWithKills(into('killed'), unbroken.elapsedMs);
       console.log(
         `Killed ${moments.length} runs of another download, after ${moments.join(', ')} s`,
       );
-      const resumed = await measureCommand('Its last run', DOWNLOAD, into('killed'));
-      const isSame = readFileSync(unbroken.file).equals(readFileSync(resumed.file));
+      const resumedFile = surveyPath(into('killed').dataDir);
+      const isSame = readFileSync(unbroken.file).equals(readFileSync(resumedFile));
       console.log(`The two survey files are ${isSame ? 'the same, byte for byte' : 'DIFFERENT'}`);
       if (!isSame) process.exitCode = 1;
     });
