@@ -1,11 +1,4 @@
-import {
-  containsPoint,
-  describeLots,
-  describeParts,
-  invalidQuery,
-  partBox,
-  wholeSection,
-} from '#plss';
+import { containsPoint, describeLots, describeParts, invalidQuery, partBox } from '#plss';
 import { unite } from '../../survey/geometry/clip.js';
 import { calledPosition, cutBox, fortyAt } from '../../survey/geometry/cut.js';
 import { frameSection } from '../../survey/geometry/frame.js';
@@ -52,7 +45,12 @@ export function divideSection(place, store) {
           ),
     }),
   );
-  const whole = { polygons: place.polygons, basis: isSurveyed ? 'surveyed' : 'estimated' };
+  const wholeAs = (tract, notices) => ({
+    polygons: place.polygons,
+    basis: isSurveyed ? 'surveyed' : 'estimated',
+    tract,
+    notices,
+  });
 
   /** `{polygons, basis, notice}`, or `{refusal}` with the reason that the part cannot be shown. */
   function findParts(parts) {
@@ -85,23 +83,23 @@ export function divideSection(place, store) {
   }
 
   function pointAt(lon, lat) {
-    const piece = subdivisionAt(subdivisions(), lon, lat) ?? {
+    const { parts, lot } = subdivisionAt(subdivisions(), lon, lat) ?? {
       parts: frame() ? fortyAt(frame(), lon, lat) : [],
       lot: null,
     };
-    return { lat, lon, ...piece };
+    return { lat, lon, parts, lot };
   }
 
   function namedLand(tract) {
     const found = [];
     if (tract.parts.length > 0) found.push(findParts(tract.parts));
     if (tract.lots.length > 0) found.push(findLots(tract.lots));
-    if (found.length === 0) return { ...whole, tract, notices: [] };
+    if (found.length === 0) return wholeAs(tract, []);
 
     const refusals = found.map(({ refusal }) => refusal).filter(Boolean);
     if (refusals.length > 0) {
       const notices = refusals.map((refusal) => `${refusal}; showing the section`);
-      return { ...whole, tract: { ...tract, parts: [], lots: [] }, notices };
+      return wholeAs({ ...tract, parts: [], lots: [] }, notices);
     }
     return {
       polygons: unite(found),
@@ -127,7 +125,7 @@ export function divideSection(place, store) {
 
   /** `{tract, polygons, basis, notices, point}`. Its tract is what was found, which may be less exact. */
   function landOf({ parts, lots, footage }) {
-    const tract = { ...wholeSection(place.tract), parts, lots };
+    const tract = { ...place.tract, parts, lots };
     if (!footage) return namedLand(tract);
     const land = withCalledPoint(namedLand({ ...tract, footage }));
     // Surveyed lots can stand in an estimated section, whose lines the call is measured from.

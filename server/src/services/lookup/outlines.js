@@ -22,7 +22,10 @@ export function createOutlines({ store, grid, finder, atlasIndex, production }) 
     const estimated =
       production || surveyed.length > MAX_SECTIONS
         ? []
-        : grid.sectionsIn(bounds, 2 * MAX_SECTIONS + 1).filter(finder.unstoredPlace);
+        : grid
+            .sectionsIn(bounds, 2 * MAX_SECTIONS + 1)
+            .map(finder.unstoredPlace)
+            .filter(Boolean);
     return collect([...surveyed, ...estimated], MAX_SECTIONS, ({ tract, polygons, accuracyM }) => {
       const centre = centreOf(polygons);
       return {

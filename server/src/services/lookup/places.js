@@ -1,13 +1,20 @@
-import { boundsOf, containsPoint, STATE_CODES, STATES, statesOfMeridian } from '#plss';
+import { boundsOf, containsPoint, MERIDIANS, STATES, statesOfMeridian } from '#plss';
 import { unite } from '../../survey/geometry/clip.js';
-import { acresOf, boundsOverlap, metresToEdge, padBounds } from '../../survey/geometry/measure.js';
+import {
+  acresOf,
+  boundsOverlap,
+  metresToEdge,
+  padBounds,
+  roundTo,
+} from '../../survey/geometry/measure.js';
 
 // A "place" is one real section: `{tract, polygons, states, pieces, accuracyM}`. Surveyed places have
 // `pieces`, one record a state; estimated ones have `accuracyM`.
 
 const RIVER_WIDTH_M = 800;
 const LARGEST_CUT_SECTION_ACRES = 1000;
-const ALL_MERIDIANS = [...new Set(STATE_CODES.flatMap((state) => STATES[state].meridians))];
+const ALL_MERIDIANS = Object.keys(MERIDIANS).map(Number);
+const STATES_BY_MERIDIAN = new Map(ALL_MERIDIANS.map((code) => [code, statesOfMeridian(code)]));
 // Half a metre each way: enough to step off a boundary line or across a rounding gap.
 const NUDGES = [0, 5e-6, -5e-6].flatMap((east) => [0, 5e-6, -5e-6].map((north) => [east, north]));
 
@@ -62,7 +69,9 @@ export function createPlaceFinder({ store, grid }) {
     const states = record.states.filter(
       (state) => isOpen(state) && !stored.some(({ tract }) => tract.state === state),
     );
-    return states.length > 0 ? { ...record, states } : null;
+    if (states.length === 0) return null;
+    const ring = record.polygons[0][0].map(([lon, lat]) => [roundTo(6, lon), roundTo(6, lat)]);
+    return { tract: record.tract, polygons: [[ring]], states, accuracyM: record.accuracyM };
   }
 
   const unstoredPlace = (record) => estimatedPlace(record, store.findSections(record.tract));
@@ -70,7 +79,7 @@ export function createPlaceFinder({ store, grid }) {
   function atAddress(address) {
     const stored = store.findSections(address);
     const places = surveyedPlaces(stored);
-    if (!statesOfMeridian(address.meridian).some(isOpen)) return places;
+    if (!STATES_BY_MERIDIAN.get(address.meridian).some(isOpen)) return places;
     for (const record of grid.findSections(address)) {
       const place = estimatedPlace(record, stored);
       const isStored = (piece) =>
@@ -81,10 +90,11 @@ export function createPlaceFinder({ store, grid }) {
   }
 
   /** Every section that fits a tract, whatever its duplicate codes. */
-  const fitting = (tract) =>
-    addressesOf(tract)
-      .flatMap(atAddress)
-      .filter(({ states }) => !tract.state || states.includes(tract.state));
+  function fitting(tract) {
+    const places = [];
+    for (const address of addressesOf(tract)) places.push(...atAddress(address));
+    return tract.state ? places.filter(({ states }) => states.includes(tract.state)) : places;
+  }
 
   /** Whether a section that is nowhere to be found might be in a state that is not yet imported. */
   function couldBeMissing(tract) {
@@ -100,18 +110,15 @@ export function createPlaceFinder({ store, grid }) {
 
   /** The surveyed sections at a point: more than one only where surveys overlap. */
   function surveyedAt(lon, lat) {
+    const places = [];
     for (const [east, north] of NUDGES) {
-      const records = store.sectionsAt(lon + east, lat + north);
-      if (records.length > 0) return records.map(wholePlaceOf);
+      const holdsPoint = ({ polygons }) => containsPoint(polygons, lon + east, lat + north);
+      for (const records of store.namesakesAround(lon + east, lat + north)) {
+        places.push(...surveyedPlaces(records).filter(holdsPoint));
+      }
+      if (places.length > 0) break;
     }
-    return [];
-  }
-
-  function wholePlaceOf(record) {
-    const stored = store.findSections(record.tract);
-    return surveyedPlaces(stored).find(
-      ({ tract, states }) => sameCodes(tract, record.tract) && states.includes(record.tract.state),
-    );
+    return places;
   }
 
   /** The estimated section at a point that no surveyed section holds. */

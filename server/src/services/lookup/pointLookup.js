@@ -17,9 +17,10 @@ export function createPointLookup({ store, finder, countyIndex, production }) {
   function surveyedResult(point, places) {
     const metresTo = ({ polygons }) => distanceMetres(point, measure(polygons));
     const [nearest, ...others] = places.sort((a, b) => metresTo(a) - metresTo(b));
-    const names = new Set(others.map(({ tract }) => formatMtrs(tract)));
-    names.delete(others.length > 0 && formatMtrs(nearest.tract));
-    const notices = [...names].map((name) => `Surveys overlap here; this point is also in ${name}`);
+    const notices = others.map(
+      ({ tract }) =>
+        `Surveys overlap here; this point is also in ${formatMtrs(tract)} (${tract.state})`,
+    );
     return resultAt(point, nearest, notices);
   }
 

@@ -37,9 +37,10 @@ export function createTractLookup({ store, finder, countyIndex, production }) {
 
   /** The sections that fit, each with the reading that it fits as `asked`. */
   function matchesOf(readings, counties) {
-    const places = readings.flatMap((asked) =>
-      finder.fitting(asked).map((place) => ({ ...place, asked })),
-    );
+    const places = [];
+    for (const asked of readings) {
+      for (const place of finder.fitting(asked)) places.push(Object.assign(place, { asked }));
+    }
     const inCounty =
       counties.length > 0 && places.length > 1
         ? places.filter((place) => isNearCounty(place, counties))

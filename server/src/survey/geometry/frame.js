@@ -63,7 +63,7 @@ export function frameSection({ polygons, section, forties = [], hasNeighbourAt }
   const { NE, NW, SE, SW } = square.corners;
   const cell = sectionCell(section);
   // The vertices of a meander are not corners.
-  const vertices = square.isFractional ? [] : polygons.flatMap(([outer]) => outer);
+  const vertices = square.isFractional ? [] : [].concat(...polygons.map(([outer]) => outer));
   const northward = { vertices, scale, closing: cell.row === 5 };
   const westward = { vertices, scale, closing: cell.column === 0 && section <= 36 };
   const lattice = fillLattice({

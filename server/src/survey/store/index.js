@@ -59,6 +59,8 @@ export function openSurveyStore(dataDir) {
   return {
     findSections: (tract) => current().findSections(tract),
     sectionsAt: (lon, lat) => current().sectionsAt(lon, lat),
+    /** For each section whose box holds the point, every record of its MTRS. */
+    namesakesAround: (lon, lat) => current().namesakesAround(lon, lat),
     sectionsIn: (bounds, limit) => current().sectionsIn(bounds, limit),
     subdivisionsOf: (tract) => current().subdivisionsOf(tract),
     isComplete: (state) => current().states[state]?.complete ?? false,

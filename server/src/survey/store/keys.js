@@ -19,6 +19,10 @@ function lineValue(number, direction, directions) {
   return isValid ? number * 8 + side : NaN;
 }
 
+export const firstKeyOfMtrs = (key) => key - (key % KEYS_PER_MTRS);
+
+export const keyRangeFrom = (first) => [first, first + KEYS_PER_MTRS - 1];
+
 /** The first and last key of an MTRS, or null if no record could have it. */
 export function keyRangeOf({ meridian, township, townshipDir, range, rangeDir, section }) {
   const meridianDigit = MERIDIAN_DIGITS.indexOf(meridian);
@@ -26,7 +30,7 @@ export function keyRangeOf({ meridian, township, townshipDir, range, rangeDir, s
   const tier = meridianDigit * LINE_VALUES + lineValue(township, townshipDir, ['N', 'S']);
   const place = tier * LINE_VALUES + lineValue(range, rangeDir, ['E', 'W']);
   const first = (place * NUMBERS + section) * KEYS_PER_MTRS;
-  return Number.isNaN(first) ? null : [first, first + KEYS_PER_MTRS - 1];
+  return Number.isNaN(first) ? null : keyRangeFrom(first);
 }
 
 const duplicateDigit = (code) => (code ? parseInt(code, DUPLICATE_CODES) : 0);

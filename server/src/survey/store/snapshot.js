@@ -1,5 +1,5 @@
 import { containsPoint } from '#plss';
-import { keyOf, keyRangeOf, tractOfKey } from './keys.js';
+import { firstKeyOfMtrs, keyOf, keyRangeFrom, keyRangeOf, tractOfKey } from './keys.js';
 import { decodeBundle, decodeShape } from './shapes.js';
 import { loadSpatialIndex } from './spatialIndex.js';
 import { damagedFile, EXTRAS, openSurveyFile } from './surveyFile.js';
@@ -54,6 +54,8 @@ export function openSnapshot(file) {
   const recordOf = (key, shape) => ({ tract: tractOfKey(key), polygons: decodeShape(shape) });
   const sectionsIn = (bounds, limit) =>
     keysIn(bounds, limit).map((key) => recordOf(key, required(file, tables.sections.get(key))));
+  const recordsIn = ([first, last]) =>
+    tables.sections.between(first, last).map(([key, shape]) => recordOf(key, shape));
   let counties;
 
   return {
@@ -63,9 +65,12 @@ export function openSnapshot(file) {
       sectionsIn([lon, lat, lon, lat]).filter(({ polygons }) => containsPoint(polygons, lon, lat)),
     findSections(tract) {
       const keyRange = keyRangeOf(tract);
-      if (!keyRange) return [];
-      return tables.sections.between(...keyRange).map(([key, shape]) => recordOf(key, shape));
+      return keyRange ? recordsIn(keyRange) : [];
     },
+    namesakesAround: (lon, lat) =>
+      [...new Set(keysIn([lon, lat, lon, lat]).map(firstKeyOfMtrs))].map((first) =>
+        recordsIn(keyRangeFrom(first)),
+      ),
     subdivisionsOf(tract) {
       if (!tables.states[tract.state]?.subdivisions) return [];
       const key = keyOf(tract);
