@@ -97,7 +97,8 @@ test('the sheet is dragged up to its details, and tapped back down', async ({ pa
   await button(page, 'Copy southeast corner').scrollIntoViewIfNeeded();
   await button(page, 'Hide details').click();
   await expect(button(page, 'Navigate')).toBeInViewport({ ratio: 1 });
-  await expect(page.getByText('Legal wording')).not.toBeInViewport();
+  await expect(page.getByText('Legal wording')).toBeHidden();
+  await expect(summary(page).getByText(/Estimated position/)).toBeInViewport({ ratio: 1 });
 });
 
 test('framing the user and the land tells the backend nothing of the user', async ({

@@ -1,3 +1,4 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { gps } from 'expo-location';
 import { useSettingsStore } from '../../src/stores/settingsStore';
@@ -39,8 +40,8 @@ export async function choose(field, option) {
 }
 
 export async function pullSheetUp() {
-  fireEvent(screen.getByTestId('summary'), 'change', 1);
-  await settle();
+  act(() => screen.UNSAFE_getByType(BottomSheet).props.animatedIndex.set(1));
+  await screen.findByText('Legal wording');
 }
 
 export async function moveTo({ lat, lon }, { accuracy = 5, ageMs = 0 } = {}) {

@@ -104,16 +104,16 @@ export default function MapPickScreen() {
       <View style={[styles.dock, { bottom }]}>
         <Card style={styles.card}>
           <LookupFailure lookup={lookup} />
-          <View style={styles.reading}>
-            <View style={styles.words}>
+          <View style={styles.words}>
+            <View style={styles.reading}>
               <Text role="heading" aria-live="polite" style={styles.heading}>
                 {aimedAt?.mtrs ?? heading}
               </Text>
-              <Text testID="crosshair-point" style={styles.coordinates}>
-                {center ? formatCoordinates(center, coordFormat) : ' '}
-              </Text>
+              {aimedAt && isEstimate(aimedAt) && <FactChip kind="notice" label="Estimated" />}
             </View>
-            {aimedAt && isEstimate(aimedAt) && <FactChip kind="notice" label="Estimated" />}
+            <Text testID="crosshair-point" style={styles.coordinates}>
+              {center ? formatCoordinates(center, coordFormat) : ' '}
+            </Text>
           </View>
           <ActionButton
             label="Use this point"

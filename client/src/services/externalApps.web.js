@@ -1,9 +1,7 @@
-import { Linking } from 'react-native';
 import { showToast } from '../stores/toastStore';
 import { copyText } from './clipboard';
 
-/** Opens a new tab; expo-linking would replace the app's own. */
-export const openMapsLink = (url) => Linking.openURL(url);
+export { openLink as openMapsLink } from './openLink';
 
 export const shareText = (message) => copyText(message, 'Text to share');
 

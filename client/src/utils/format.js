@@ -3,7 +3,7 @@ import { isEstimate } from './destination';
 
 const HECTARES_PER_ACRE = 0.40468564;
 
-const withCommas = (number) => number.toLocaleString('en-US', { maximumFractionDigits: 1 });
+export const withCommas = (number) => number.toLocaleString('en-US', { maximumFractionDigits: 1 });
 
 function degreesMinutesSeconds(angle, positive, negative) {
   // Rounding first keeps 59.999 seconds from showing as 60.

@@ -2,6 +2,9 @@ import { boundsOf, LIMITS, METRES_PER_MILE, metresPerDegree, polygonsOf } from '
 
 // Bounds are `[west, south, east, north]`.
 
+// Enough to show where a small parcel lies in its section.
+const LEAST_MARGIN_M = 700;
+
 export const COVERAGE_BOUNDS = [LIMITS.lon.min, LIMITS.lat.min, LIMITS.lon.max, LIMITS.lat.max];
 
 /** Close enough to frame a state on a map, and used for nothing else. */
@@ -57,7 +60,7 @@ export const snapOutward = (bounds) =>
 export function frameLand(result) {
   const bounds = boundsOfLand(result);
   const margin = Math.max(...sizeInMetres(bounds)) * 0.6;
-  return widen(bounds, Math.max(margin, result.accuracyM ?? 0, 250));
+  return widen(bounds, Math.max(margin, result.accuracyM ?? 0, LEAST_MARGIN_M));
 }
 
 export function framePoints(points) {

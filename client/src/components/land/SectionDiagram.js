@@ -39,7 +39,7 @@ export default function SectionDiagram({ boxes, spot, size, label, onQuarterPres
             onPress={() => onQuarterPress(quarter)}
             style={style}
           >
-            <Text style={styles.quarterName}>{quarter}¼</Text>
+            <Text style={[styles.quarterName, styles[quarter]]}>{quarter}¼</Text>
           </Tappable>
         ) : (
           <View key={quarter} style={style} />

@@ -24,13 +24,8 @@ export default function SectionLayer({ sections, view, satellite, keepClear }) {
     <>
       <MapShape polygons={polygons} look={satellite ? looks.sectionsOnSatellite : looks.sections} />
       {numbered.map((section) => (
-        <MapMark
-          key={`${section.mtrs} ${section.centerLon} ${satellite}`}
-          point={centerOf(section)}
-        >
-          <Text style={[styles.sectionNumber, satellite && styles.onSatellite]}>
-            {section.section}
-          </Text>
+        <MapMark key={`${section.mtrs} ${section.centerLon} `} point={centerOf(section)}>
+          <Text style={styles.sectionNumber}>{section.section}</Text>
         </MapMark>
       ))}
     </>

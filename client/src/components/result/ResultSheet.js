@@ -1,21 +1,16 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import PropTypes from 'prop-types';
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHeight } from '../../hooks/useHeight';
+import { useSettled } from '../../hooks/useSettled';
+import { useSheetStage } from '../../hooks/useSheetStage';
 import { styles } from '../../styles/result/ResultSheet.styles';
 import SheetHandle from './SheetHandle';
 
-const ANIMATION = { duration: 220 };
+const GLIDE = { duration: 220 };
 
 // The sheet takes its handle as a component. A new one at each change would drop the focus.
 const HandleProps = createContext(null);
@@ -25,15 +20,15 @@ function Handle() {
 }
 
 // The library's own background is announced as a slider.
-function SheetBackground({ style }) {
+function Background({ style }) {
   return <View style={[style, styles.background]} />;
 }
 
-SheetBackground.propTypes = { style: PropTypes.any };
+Background.propTypes = { style: PropTypes.any };
 
 /**
- * A sheet whose first stop is exactly as tall as `summary`, so that no notice is ever under the
- * fold. `children` are mounted when it is first pulled up.
+ * A sheet whose first stop is exactly as tall as `summary`, so that no notice is under the fold.
+ * `children` are mounted only while it is lifted from there.
  */
 export default function ResultSheet({ place, fullHeight, summary, onRestingHeight, children }) {
   const sheet = useRef(null);
@@ -41,64 +36,54 @@ export default function ResultSheet({ place, fullHeight, summary, onRestingHeigh
   const { bottom } = useSafeAreaInsets();
   const [handleHeight, measureHandle] = useHeight();
   const [summaryHeight, measureSummary] = useHeight();
-  const [expanded, setExpanded] = useState(false);
-  const [pulled, setPulled] = useState(false);
+  const { stage, animatedIndex } = useSheetStage();
+  const expanded = stage === 'expanded';
 
   const measured = handleHeight > 0 && summaryHeight > 0;
-  const wanted = measured ? handleHeight + summaryHeight + bottom : fullHeight / 2;
-  const restingHeight = Math.min(wanted, fullHeight - 1);
+  const placed = useSettled(measured) && measured;
+  const wanted = measured ? handleHeight + summaryHeight + bottom : 1;
+  const overflows = wanted >= fullHeight;
+  const restingHeight = overflows ? fullHeight / 2 : wanted;
   const snapPoints = useMemo(() => [restingHeight, fullHeight], [restingHeight, fullHeight]);
 
   useEffect(() => {
     if (measured) onRestingHeight(restingHeight);
   }, [measured, restingHeight, onRestingHeight]);
 
-  const moveTo = useCallback((index) => {
-    setExpanded(index === 1);
-    if (index === 1) setPulled(true);
-    else scroller.current?.scrollTo({ y: 0, animated: false });
-  }, []);
+  useEffect(() => {
+    if (!expanded) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [expanded, stage]);
 
-  const startPull = () => setPulled(true);
-
-  function toggle() {
-    const index = expanded ? 0 : 1;
-    moveTo(index);
-    sheet.current.snapToIndex(index);
-  }
+  const toggle = () => sheet.current.snapToIndex(expanded ? 0 : 1);
 
   return (
-    <HandleProps
-      value={{ place, expanded, onToggle: toggle, onLayout: measureHandle, onDrag: startPull }}
-    >
+    <HandleProps value={{ place, expanded, onToggle: toggle, onLayout: measureHandle }}>
       <BottomSheet
         ref={sheet}
         snapPoints={snapPoints}
+        // Only the top stop scrolls, so a summary taller than the screen opens there.
+        index={overflows ? 1 : 0}
+        animatedIndex={animatedIndex}
         enableDynamicSizing={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         animateOnMount={false}
-        animationConfigs={ANIMATION}
+        animationConfigs={GLIDE}
+        // Even with `animateOnMount` off, the sheet would slide in to its first stop.
+        overrideReduceMotion={placed ? ReduceMotion.System : ReduceMotion.Always}
         // Otherwise screen readers see the whole sheet as one control.
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel="Result"
         handleComponent={Handle}
-        backgroundComponent={SheetBackground}
+        backgroundComponent={Background}
         containerStyle={styles.container}
-        onAnimate={(_from, to) => to === 1 && startPull()}
-        onChange={moveTo}
       >
         <BottomSheetScrollView ref={scroller} contentContainerStyle={{ paddingBottom: bottom }}>
-          <View
-            testID="summary"
-            style={styles.content}
-            onLayout={measureSummary}
-            onTouchMove={startPull}
-          >
+          <View testID="summary" style={styles.content} onLayout={measureSummary}>
             {summary}
           </View>
-          {pulled && (
-            <View style={[styles.content, styles.details, { marginTop: bottom }]}>{children}</View>
-          )}
+          {stage !== 'resting' && <View style={[styles.content, styles.details]}>{children}</View>}
         </BottomSheetScrollView>
       </BottomSheet>
     </HandleProps>

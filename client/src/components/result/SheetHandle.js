@@ -1,13 +1,28 @@
 import PropTypes from 'prop-types';
+import { useRef } from 'react';
 import { Text, View } from 'react-native';
 import { styles } from '../../styles/result/SheetHandle.styles';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 
+const TAP_SLOP = 10;
+
 /** The top of the sheet. It can be dragged, or tapped by those who cannot drag. */
-export default function SheetHandle({ place, expanded, onToggle, onDrag, onLayout }) {
+export default function SheetHandle({ place, expanded, onToggle, onLayout }) {
+  // A browser ends a mouse drag with a click, which must not undo the drag.
+  const grabbedAt = useRef(null);
+  const grab = ({ nativeEvent }) => {
+    grabbedAt.current = nativeEvent.pointerType === 'mouse' ? nativeEvent.pageY : null;
+  };
+  function release({ nativeEvent }) {
+    const dragged =
+      grabbedAt.current !== null && Math.abs(nativeEvent.pageY - grabbedAt.current) > TAP_SLOP;
+    grabbedAt.current = null;
+    if (!dragged) onToggle();
+  }
+
   return (
-    <View style={styles.handle} onLayout={onLayout} onTouchMove={onDrag}>
+    <View style={styles.handle} onLayout={onLayout}>
       <Text style={styles.place}>{place}</Text>
       <View aria-hidden style={styles.hint}>
         <Text style={styles.hintLabel}>{expanded ? 'Map' : 'Details'}</Text>
@@ -16,7 +31,8 @@ export default function SheetHandle({ place, expanded, onToggle, onDrag, onLayou
       <Tappable
         aria-label={expanded ? 'Hide details' : 'Show details'}
         aria-expanded={expanded}
-        onPress={onToggle}
+        onPointerDown={grab}
+        onPress={release}
         style={styles.target}
       >
         <View style={styles.grabber} />
@@ -29,6 +45,6 @@ SheetHandle.propTypes = {
   place: PropTypes.string.isRequired,
   expanded: PropTypes.bool.isRequired,
   onToggle: PropTypes.func.isRequired,
-  onDrag: PropTypes.func.isRequired,
+
   onLayout: PropTypes.func.isRequired,
 };

@@ -13,20 +13,16 @@ export const styles = StyleSheet.create({
   outlined: { borderWidth: 1.5, borderColor: colors.primary },
   quarter: {
     position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
+
     borderWidth: 0.5,
     borderColor: colors.primary,
   },
-  quarterName: {
-    ...typography.strong,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: radii.chip,
-    overflow: 'hidden',
-    color: colors.primary,
-    backgroundColor: colors.surface,
-  },
+  quarterName: { ...typography.label, position: 'absolute', padding: 6, color: colors.primary },
+  // Each name keeps to its outer corner, clear of most of the shading.
+  NW: { top: 0, left: 0 },
+  NE: { top: 0, right: 0 },
+  SW: { bottom: 0, left: 0 },
+  SE: { bottom: 0, right: 0 },
   spot: {
     position: 'absolute',
     width: 12,

@@ -2,8 +2,15 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing, typography } from '../../theme';
 
 export const styles = StyleSheet.create({
-  sectionNumber: { ...typography.strong, color: colors.primary },
-  onSatellite: { color: colors.surface, textShadowColor: colors.text, textShadowRadius: 3 },
+  sectionNumber: {
+    ...typography.strong,
+    color: colors.primary,
+    paddingHorizontal: 3,
+    borderRadius: radii.chip,
+    overflow: 'hidden',
+    backgroundColor: colors.mapGround,
+  },
+
   countyName: { fontSize: 12, fontWeight: '500', color: colors.detail },
   stateName: {
     ...typography.chip,

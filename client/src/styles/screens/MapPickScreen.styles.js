@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
   },
   card: { width: '100%', maxWidth: CONTENT_WIDTH },
   reading: { flexDirection: 'row', gap: spacing.sm },
-  words: { flex: 1, gap: 2 },
-  heading: typography.title,
+  words: { gap: 2 },
+  heading: { ...typography.title, flex: 1 },
   coordinates: { ...typography.body, color: colors.detail, fontVariant: ['tabular-nums'] },
 });
