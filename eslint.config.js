@@ -33,7 +33,14 @@ export default [
     },
   },
   {
-    files: ['server/**', 'tools/**', 'scripts/**', 'e2e/**', '*.js', 'client/*.config.js'],
+    files: [
+      'server/**',
+      'tools/**',
+      'scripts/**',
+      'e2e/**',
+      '*.js',
+      'client/{*.config.js,native/**}',
+    ],
     languageOptions: { globals: globals.node },
   },
   {

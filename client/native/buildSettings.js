@@ -1,4 +1,3 @@
-/* global __dirname, module */
 const fs = require('node:fs');
 const path = require('node:path');
 const { parseEnv } = require('node:util');

@@ -1,4 +1,3 @@
-/* global module */
 const { withGradleProperties } = require('expo/config-plugins');
 
 // AsyncStorage stops at 6 MB on Android. This is a ceiling, not a reservation, and it has room

@@ -1,5 +1,4 @@
 export const QUARTERS = ['NE', 'NW', 'SE', 'SW'];
-export const HALVES = ['N2', 'S2', 'E2', 'W2'];
 
 /** Where parts lie in a section, as fractions of its sides from the south-west corner. */
 export function partBox(parts) {

@@ -6,7 +6,7 @@ import { oauthHttp } from '../../src/services/auth/oauth';
 import { createFakeServer } from './fakeServer';
 import { newPhone, phone } from './phone';
 
-export function connectTo(server) {
+function connectTo(server) {
   api.defaults.adapter = server.adapter;
   oauthHttp.defaults.adapter = server.adapter;
   phone.useHostedPage = server.useHostedPage;

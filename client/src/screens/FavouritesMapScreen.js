@@ -11,6 +11,7 @@ import { useOpenFavorite } from '../hooks/useOpenFavorite';
 import { CARD_ROOM, styles } from '../styles/screens/FavouritesMapScreen.styles';
 import { destinationOf, isEstimate } from '../utils/destination';
 import { titleOf } from '../utils/favoriteList';
+import { withCommas } from '../utils/format';
 import { COVERAGE_BOUNDS, framePoints } from '../utils/mapBounds';
 import { thinPlaces } from '../utils/thinPlaces';
 
@@ -19,8 +20,6 @@ function toPlace(favorite) {
   const estimated = isEstimate(favorite.result);
   return { id: favorite.id, lat, lon, label: titleOf(favorite), estimated };
 }
-
-const withCommas = (count) => count.toLocaleString('en-US');
 
 export default function FavouritesMapScreen() {
   const navigation = useNavigation();

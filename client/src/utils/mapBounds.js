@@ -22,7 +22,7 @@ export const STATE_BOUNDS = {
 
 export const boundsOfLand = (result) => boundsOf(polygonsOf(result.polygon));
 
-export const boundsOfPoints = (points) => boundsOf([[points.map(({ lat, lon }) => [lon, lat])]]);
+const boundsOfPoints = (points) => boundsOf([[points.map(({ lat, lon }) => [lon, lat])]]);
 
 export const middleOf = ([west, south, east, north]) => ({
   lat: (south + north) / 2,

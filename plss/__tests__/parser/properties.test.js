@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import {
   describeTract,
   formatMtrs,
-  HALVES,
   legalWording,
   makeTract,
   MERIDIANS,
@@ -33,7 +32,7 @@ const REQUIRED = {
 };
 const tractWith = (optional) =>
   fc.record({ ...REQUIRED, ...optional }, { requiredKeys: Object.keys(REQUIRED) }).map(makeTract);
-const parts = fc.array(fc.constantFrom(...QUARTERS, ...HALVES), { maxLength: 4 });
+const parts = fc.array(fc.constantFrom(...QUARTERS, 'N2', 'S2', 'E2', 'W2'), { maxLength: 4 });
 const footage = fc.tuple(call('N', 'S'), call('E', 'W'));
 const extras = {
   lots: fc.uniqueArray(upTo(60), { maxLength: 4 }),

@@ -14,7 +14,7 @@ export const pointAt = (east, north) => ({
   lat: Number((ORIGIN.lat + (north * METRES_PER_CHAIN) / SCALE.lat).toFixed(6)),
 });
 
-export const chainsOf = ({ lon, lat }) => [
+const chainsOf = ({ lon, lat }) => [
   ((lon - ORIGIN.lon) * SCALE.lon) / METRES_PER_CHAIN,
   ((lat - ORIGIN.lat) * SCALE.lat) / METRES_PER_CHAIN,
 ];

@@ -1,10 +1,10 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { styles } from '../../styles/favorites/CountedField.styles';
+import { withCommas } from '../../utils/format';
 import TextField from '../common/TextField';
 
 const lengthOf = (text) => [...text].length;
-const withCommas = (count) => count.toLocaleString('en-US');
 
 /** A form field with a length limit. It has no `maxLength`, which would cut pasted text unseen. */
 export default function CountedField({ form, name, label, limit, ...rest }) {

@@ -22,10 +22,10 @@ export function saveFavorite({ id = randomUUID(), label = '', note = '', result,
   return recordEdit(id, { label, note: note ?? '', result: place, createdAt, deleted: false });
 }
 
-export const deleteFavorite = ({ id, createdAt }) => recordEdit(id, { createdAt, deleted: true });
+const deleteFavorite = ({ id, createdAt }) => recordEdit(id, { createdAt, deleted: true });
 
 /** Does nothing if the favourite is already back, perhaps with another device's later edit. */
-export function restoreFavorite(favorite) {
+function restoreFavorite(favorite) {
   if (useFavoritesStore.getState()[favorite.id]?.deleted) saveFavorite(favorite);
 }
 

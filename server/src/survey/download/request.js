@@ -2,7 +2,7 @@ import pRetry from 'p-retry';
 import { OperatorError } from '../../operatorError.js';
 
 /** The waits between tries double from the first, up to a minute: about five minutes in all. */
-export const DEFAULT_PATIENCE = { timeoutMs: 180_000, retries: 9, firstWaitMs: 1000 };
+const DEFAULT_PATIENCE = { timeoutMs: 180_000, retries: 9, firstWaitMs: 1000 };
 const LONGEST_WAIT_MS = 60_000;
 
 /** The address is wrong or closed to us, and asking again would not help. */
