@@ -128,12 +128,19 @@ test.each([{ lat: '', lon: '-98' }, { lat: '0x27', lon: '-98' }, { lat: '91', lo
   (query) => expect(refusalOf(() => lookup.locatePoint(query)).message).toMatch(/^lat must be/),
 );
 
+test("Minnesota's Northwest Angle is covered, though it lies north of the forms' limit", () => {
+  expect(lookup.locatePoint({ lat: 49.3, lon: -95.05 })).toMatchObject({
+    state: 'MN',
+    county: 'Lake of the Woods',
+  });
+});
+
 test('the centre of any section leads back to that section', () => {
   const grid = loadGrid();
   const degrees = (min, max) =>
     fc.integer({ min: min * 1000, max: max * 1000 }).map((n) => n / 1000);
   fc.assert(
-    fc.property(degrees(-116, -89), degrees(33, 49), (lon, lat) => {
+    fc.property(degrees(-116, -89), degrees(33, 50), (lon, lat) => {
       const [record] = grid.sectionsAt(lon, lat);
       fc.pre(record !== undefined);
       const mtrs = formatMtrs(record.tract);

@@ -1,4 +1,4 @@
-import { distanceMetres, formatMtrs, isInCoverageBox, LocatorError } from '#plss';
+import { distanceMetres, formatMtrs, LocatorError } from '#plss';
 import { measure } from '../../survey/geometry/measure.js';
 import { divideSection } from './land.js';
 import { notInstalled } from './notInstalled.js';
@@ -38,7 +38,6 @@ export function createPointLookup({ store, finder, countyIndex, production }) {
   }
 
   return function locate(point) {
-    if (!isInCoverageBox(point)) throw new LocatorError('outside_coverage');
     const places = finder.surveyedAt(point.lon, point.lat);
     return places.length > 0 ? surveyedResult(point, places) : estimatedResult(point);
   };

@@ -4,13 +4,15 @@ import { decodeBundle, decodeShape } from './shapes.js';
 import { loadSpatialIndex } from './spatialIndex.js';
 import { damagedFile, EXTRAS, openSurveyFile } from './surveyFile.js';
 
+// Holds all nine states' sections, so that a warm lookup reads nothing from the system.
+const LOOKUP_CACHE_KIB = 64 * 1024;
 const NO_RECORDS = { get: () => undefined, between: () => [], inOrder: () => [] };
 const NO_FILE = { sections: NO_RECORDS, subdivisions: NO_RECORDS, extras: NO_RECORDS, close() {} };
 
 /** The tables of a survey file, or empty ones for null, with each state's counts as `states`. */
-export function openTables(file) {
+export function openTables(file, options) {
   if (!file) return { ...NO_FILE, states: {} };
-  const tables = openSurveyFile(file);
+  const tables = openSurveyFile(file, options);
   return closingOnError(tables, () => ({
     ...tables,
     states: JSON.parse(required(file, tables.extras.get(EXTRAS.states))),
@@ -49,7 +51,7 @@ const decodeCounties = (bundle) =>
 
 /** The queries on one version of the survey file, or on no data for null. */
 export function openSnapshot(file) {
-  const tables = openTables(file);
+  const tables = openTables(file, { cacheKib: LOOKUP_CACHE_KIB });
   const keysIn = closingOnError(tables, () => spatialIndexOf(file, tables));
   const recordOf = (key, shape) => ({ tract: tractOfKey(key), polygons: decodeShape(shape) });
   const sectionsIn = (bounds, limit) =>

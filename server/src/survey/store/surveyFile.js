@@ -6,6 +6,7 @@ import { OperatorError } from '../../operatorError.js';
 const FORMAT_MARKER = Buffer.from('PLSS').readInt32BE();
 export const FORMAT_VERSION = 1;
 const CHECKSUM_BYTES = 4;
+const SCAN_CACHE_KIB = 16 * 1024;
 
 // Every table is (key, record). SQLite has no checksums, and a flipped bit in a ring would be a
 // wrong place, so each record ends with a CRC-32 that also covers its key.
@@ -84,13 +85,14 @@ function tableReader(database, file, table) {
 const byTable = (make) => Object.fromEntries(TABLES.map((table) => [table, make(table)]));
 
 /** Readers of verified `[key, bytes]` records, by table. */
-export function openSurveyFile(file) {
+export function openSurveyFile(file, { cacheKib = SCAN_CACHE_KIB } = {}) {
   let database;
   try {
     database = new Database(file, { readonly: true, fileMustExist: true });
     // The file is replaced, never changed, so keep the read lock rather than take it per query.
     database.pragma('locking_mode = EXCLUSIVE');
     checkFormat(database, file);
+    database.pragma(`cache_size = -${cacheKib}`);
     return {
       ...byTable((table) => tableReader(database, file, table)),
       close: () => database.close(),
