@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { signUp } from '../server/__tests__/support/signUp.js';
+import { inScratchFolder } from '../tools/scratchFolder.js';
 import { startServer } from '../tools/startServer.js';
 import { ROOT } from './npm.js';
 
@@ -40,13 +40,10 @@ async function checkInstall(folder, source) {
   console.log(`locate and serve work from ${path.basename(folder)}`);
 }
 
-const scratch = mkdtempSync(path.join(tmpdir(), 'land-locator-package-'));
-try {
+await inScratchFolder(async (scratch) => {
   const tarball = await run(ROOT, 'npm', 'pack', '--silent', '--pack-destination', scratch);
   await Promise.all([
     checkInstall(path.join(scratch, 'tarball'), path.join(scratch, tarball)),
     checkInstall(path.join(scratch, 'git'), `git+${pathToFileURL(ROOT)}`),
   ]);
-} finally {
-  rmSync(scratch, { recursive: true, force: true });
-}
+});

@@ -4,7 +4,8 @@ import { startSurveyCommand } from '../../server/__tests__/support/surveyCommand
 import { startSurveyStandIn } from '../../server/__tests__/support/surveyStandIn.js';
 import { surveyPath } from '../../server/src/survey/store/surveyFile.js';
 import { fullSizeSections } from '../full-size/generate.js';
-import { inScratchFolder, measureCommand } from '../full-size/measure.js';
+import { inScratchFolder } from '../scratchFolder.js';
+import { measureCommand } from '../full-size/measure.js';
 
 const DOWNLOAD = ['download', '--sections-only'];
 const KILLS = 8;

@@ -1,10 +1,10 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { LocatorError } from '#plss';
 import { createLookupService } from '../../server/src/services/lookup/index.js';
 import { importFiles } from '../../server/src/survey/import/index.js';
+import { inScratchFolder } from '../scratchFolder.js';
 
 export const readCsv = (file) => parse(readFileSync(file), { columns: true });
 
@@ -23,14 +23,10 @@ export function attempt(locate) {
 }
 
 /** Runs `use` with a lookup service over a throwaway store of these files. */
-export async function withImported(files, use) {
-  const dataDir = mkdtempSync(path.join(tmpdir(), 'land-locator-accuracy-'));
-  try {
+export const withImported = (files, use) =>
+  inScratchFolder(async (dataDir) => {
     if (files.length > 0) await importFiles(files, { dataDir });
     const lookup = createLookupService({ dataDir, production: false });
     await use(lookup, dataDir);
     lookup.close();
-  } finally {
-    rmSync(dataDir, { recursive: true });
-  }
-}
+  });

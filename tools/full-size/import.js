@@ -1,7 +1,8 @@
 // Usage: node tools/full-size/import.js [SHARE]. The whole needs about 5 GB of temporary space.
 import path from 'node:path';
 import { writeFullSizeForties, writeFullSizeSections } from './generate.js';
-import { inScratchFolder, measureCommand, megabytesOf } from './measure.js';
+import { inScratchFolder } from '../scratchFolder.js';
+import { measureCommand, megabytesOf } from './measure.js';
 
 const share = Number(process.argv[2] ?? 1);
 const WRITERS = { sections: writeFullSizeSections, forties: writeFullSizeForties };

@@ -1,20 +1,9 @@
-import { mkdtempSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { statSync } from 'node:fs';
 import { runSurveyCommand } from '../../server/__tests__/support/surveyCommand.js';
 import { formatCount, formatMegabytes } from '../../server/src/cli/progress.js';
 import { openSurveyStore } from '../../server/src/survey/store/index.js';
 
 const nodeArgs = ['--import', new URL('printPeakMemory.js', import.meta.url).href];
-
-export async function inScratchFolder(work) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'full-size-'));
-  try {
-    return await work(folder);
-  } finally {
-    rmSync(folder, { recursive: true });
-  }
-}
 
 /** Runs a survey command to its end, and prints its time and memory and what the store then holds. */
 export async function measureCommand(title, args, options) {
