@@ -157,6 +157,15 @@ describe("the survey's own forties and lots", () => {
     expect(partOf(alone, '14 NENE')).toMatchObject({ basis: 'surveyed', accuracyM: undefined });
     expect(partOf(alone, '14 NE').basis).toBe('estimated');
   });
+
+  test('a point in such a forty follows it, where the grid would say the next section', async () => {
+    const alone = await lookupOver([subdivisionRow(14, 'ANENE', box(78, 60, 98, 80))]);
+    expect(alone.locatePoint(pointAt(95, 70))).toMatchObject({
+      mtrs: '6 12S 5W 14',
+      point: { parts: ['NE', 'NE'] },
+    });
+    expect(alone.locatePoint(pointAt(95, 50)).mtrs).toBe('6 12S 5W 13');
+  });
 });
 
 describe('footage calls', () => {

@@ -125,13 +125,15 @@ export function createPlaceFinder({ store, grid }) {
   function estimatedAt(lon, lat) {
     const [record] = grid.sectionsAt(lon, lat);
     if (!record) return null;
-    const own = unstoredPlace(record);
+    const nearby = grid.sectionsIn(padBounds([lon, lat, lon, lat], 2 * record.accuracyM), 100);
+    const holdsPoint = ({ polygons }) => containsPoint(polygons, lon, lat);
+    // A forty or lot imported without its section knows better than the grid.
+    const surveyedPart = nearby.find(({ tract }) => store.subdivisionsOf(tract).some(holdsPoint));
+    const own = unstoredPlace(surveyedPart ?? record);
     if (own) return own;
     // The survey says that the point is not in that section, so it can only be in an estimated neighbour.
-    const metresTo = ({ polygons }) =>
-      containsPoint(polygons, lon, lat) ? 0 : metresToEdge(polygons, lon, lat);
-    return grid
-      .sectionsIn(padBounds([lon, lat, lon, lat], record.accuracyM), 25)
+    const metresTo = (place) => (holdsPoint(place) ? 0 : metresToEdge(place.polygons, lon, lat));
+    return nearby
       .map(unstoredPlace)
       .filter((place) => place && metresTo(place) <= place.accuracyM)
       .sort((a, b) => metresTo(a) - metresTo(b))[0];
