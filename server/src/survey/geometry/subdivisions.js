@@ -40,9 +40,12 @@ export const regularForties = (subdivisions) =>
       Math.abs(acresOf(polygons) - 40) < 6,
   );
 
-/** The aliquots inside a box, without those that a larger one repeats. */
-function aliquotsIn(subdivisions, box) {
-  const inside = subdivisions.filter((piece) => piece.box && boxHolds(box, piece.box));
+const aliquotsIn = (subdivisions, box) =>
+  subdivisions.filter((piece) => piece.box && boxHolds(box, piece.box));
+
+/** The surveyed aliquots that make up a box exactly, or null. */
+export function aliquotsFilling(subdivisions, box) {
+  const inside = aliquotsIn(subdivisions, box);
   const isRepeated = (piece, index) =>
     inside.some(
       (other, otherIndex) =>
@@ -51,13 +54,7 @@ function aliquotsIn(subdivisions, box) {
     );
   const distinct = inside.filter((piece, index) => !isRepeated(piece, index));
   const area = distinct.reduce((sum, piece) => sum + boxArea(piece.box), 0);
-  return { pieces: inside, fill: area >= boxArea(box) };
-}
-
-/** The surveyed aliquots that make up a box exactly, or null. */
-export function aliquotsFilling(subdivisions, box) {
-  const { pieces, fill } = aliquotsIn(subdivisions, box);
-  return fill ? pieces : null;
+  return area >= boxArea(box) ? inside : null;
 }
 
 /** The aliquots and lots that make up a box, or null when they leave a gap in it or spill out of it. */
@@ -69,7 +66,7 @@ export function piecesFilling(subdivisions, box, frame, cut) {
   const lots = unnamed.filter(
     ({ polygons }) => acresOf(intersect(polygons, cut)) > LOT_INSIDE_SHARE * acresOf(polygons),
   );
-  const aliquots = aliquotsIn(subdivisions, box).pieces;
+  const aliquots = aliquotsIn(subdivisions, box);
   const isFilled = (forty) => {
     if (aliquots.some((piece) => boxHolds(piece.box, forty))) return true;
     const land = cutBox(frame, forty);
