@@ -22,6 +22,8 @@ export function boundsOf(polygons) {
   return bounds;
 }
 
+export const boundsOverlap = (a, b) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+
 /** A point on a line shared by two polygons belongs to exactly one: that to its north or east. */
 export function containsPoint(polygons, lon, lat) {
   return polygons.some((rings) => {

@@ -29,9 +29,6 @@ export const middleOf = ([west, south, east, north]) => ({
   lon: (west + east) / 2,
 });
 
-export const overlaps = (one, other) =>
-  one[0] <= other[2] && one[2] >= other[0] && one[1] <= other[3] && one[3] >= other[1];
-
 function sizeInMetres([west, south, east, north]) {
   const scale = metresPerDegree((south + north) / 2);
   return [(east - west) * scale.lon, (north - south) * scale.lat];

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { boundsOf, containsPoint, formatMtrs } from '#plss';
+import { boundsOf, boundsOverlap, containsPoint, formatMtrs } from '#plss';
 import { BLM_SECTIONS } from '../../../tools/accuracy/blmCounts.js';
 import { atlasCounties } from '../../src/survey/atlas.js';
-import { boundsOverlap, centreOf, metresToEdge } from '../../src/survey/geometry/measure.js';
+import { centreOf, metresToEdge } from '../../src/survey/geometry/measure.js';
 import { loadGrid } from '../../src/survey/grid/index.js';
 
 const RUNS = { seed: 1785, numRuns: 400 };

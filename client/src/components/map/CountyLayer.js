@@ -1,16 +1,10 @@
-import { STATES } from '@land-locator/plss';
+import { boundsOverlap, STATES } from '@land-locator/plss';
 import { useMemo } from 'react';
 import { Text } from 'react-native';
 import { useOutlines } from '../../hooks/useOutlines';
 import { looks } from '../../styles/map/looks';
 import { styles } from '../../styles/map/marks.styles';
-import {
-  COVERAGE_BOUNDS,
-  middleOf,
-  overlaps,
-  showsSections,
-  STATE_BOUNDS,
-} from '../../utils/mapBounds';
+import { COVERAGE_BOUNDS, middleOf, showsSections, STATE_BOUNDS } from '../../utils/mapBounds';
 import { MapMark, MapShape } from './mapKit';
 import { boundsType } from './mapPropTypes';
 
@@ -30,7 +24,7 @@ export default function CountyLayer({ view }) {
     showsSections(view) ? null : COVERAGE_BOUNDS,
   );
   const polygons = useMemo(() => counties.flatMap((county) => county.polygons), [counties]);
-  const inView = counties.filter((county) => overlaps(county.bounds, view));
+  const inView = counties.filter((county) => boundsOverlap(county.bounds, view));
   const named = inView.length <= MOST_NAMED ? inView : STATE_NAMES;
   return (
     <>

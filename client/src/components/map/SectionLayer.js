@@ -1,11 +1,11 @@
-import { distanceMetres } from '@land-locator/plss';
+import { boundsOverlap, distanceMetres } from '@land-locator/plss';
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 import { Text } from 'react-native';
 import { looks } from '../../styles/map/looks';
 import { styles } from '../../styles/map/marks.styles';
 import { centerOf } from '../../utils/destination';
-import { overlaps, squareMiles } from '../../utils/mapBounds';
+import { squareMiles } from '../../utils/mapBounds';
 import { pointType } from '../../utils/propTypes';
 import { MapMark, MapShape } from './mapKit';
 import { boundsType } from './mapPropTypes';
@@ -17,7 +17,7 @@ const CLEARANCE_M = 200;
 export default function SectionLayer({ sections, view, satellite, keepClear }) {
   const polygons = useMemo(() => sections.flatMap((section) => section.polygons), [sections]);
   const isNumbered = (section) =>
-    overlaps(section.bounds, view) &&
+    boundsOverlap(section.bounds, view) &&
     !(keepClear && distanceMetres(keepClear, centerOf(section)) < CLEARANCE_M);
   const numbered = squareMiles(view) <= MOST_NUMBERED ? sections.filter(isNumbered) : [];
   return (

@@ -1,12 +1,6 @@
-import { boundsOf, containsPoint, MERIDIANS, STATES, statesOfMeridian } from '#plss';
+import { boundsOf, boundsOverlap, containsPoint, MERIDIANS, STATES, statesOfMeridian } from '#plss';
 import { unite } from '../../survey/geometry/clip.js';
-import {
-  acresOf,
-  boundsOverlap,
-  metresToEdge,
-  padBounds,
-  roundTo,
-} from '../../survey/geometry/measure.js';
+import { acresOf, metresToEdge, padBounds, roundTo } from '../../survey/geometry/measure.js';
 
 // A "place" is one real section: `{tract, polygons, states, pieces, accuracyM}`. Surveyed places have
 // `pieces`, one record a state; estimated ones have `accuracyM`.

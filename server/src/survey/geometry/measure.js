@@ -66,8 +66,6 @@ export function padBounds([west, south, east, north], metres) {
   return [west - lon, south - lat, east + lon, north + lat];
 }
 
-export const boundsOverlap = (a, b) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
-
 /** Metres from a point to the nearest edge. */
 export function metresToEdge(polygons, lon, lat) {
   const scale = metresPerDegree(lat);

@@ -1,5 +1,5 @@
-import { boundsOf } from '#plss';
-import { boundsOverlap, metresToEdge, padBounds } from '../geometry/measure.js';
+import { boundsOf, boundsOverlap } from '#plss';
+import { metresToEdge, padBounds } from '../geometry/measure.js';
 import { cellOfTract } from './cells.js';
 import { metresBetween, recordForRivals, sectionFrom, sectionGoverning } from './section.js';
 import { Survey } from './survey.js';
