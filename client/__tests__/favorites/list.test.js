@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { filterFavorites } from '../../src/utils/favoriteList';
-import { thinPlaces } from '../../src/utils/thinPlaces';
+import { thinPins } from '../../src/utils/thinPins';
 import { refusal } from '../support/fakeReplies';
 import { openFavorites } from '../support/favoriteScreens';
 import { phone } from '../support/phone';
@@ -108,8 +108,8 @@ test('the map plots every place, and a marker opens it', async () => {
 test('thousands of markers are thinned, keeping a lone one, and all return on zooming in', () => {
   const crowd = Array.from({ length: 5000 }, (_, index) => ({ lat: 39, lon: -98 + index / 5000 }));
   const lone = { lat: 48, lon: -110 };
-  const overview = thinPlaces([...crowd, lone], [-116, 33, -89, 49]);
+  const overview = thinPins([...crowd, lone], [-116, 33, -89, 49]);
   expect(overview).toContain(lone);
   expect(overview.length).toBeLessThan(200);
-  expect(thinPlaces(crowd, [-98, 38, -97.9801, 40])).toEqual(crowd.slice(0, 100));
+  expect(thinPins(crowd, [-98, 38, -97.9801, 40])).toEqual(crowd.slice(0, 100));
 });

@@ -5,9 +5,12 @@ import {
   formatBearing,
   formatCoordinates,
   formatDistance,
-  formatPlace,
+  formatCountyAndState,
   formatRadius,
+  titleLines,
 } from '../../src/utils/format';
+import { tractOfChoice } from '../../src/utils/readings';
+import { KANSAS_QUARTER } from '../support/sections';
 
 test.each([
   [0, 'mi', '0.00 mi'],
@@ -45,8 +48,16 @@ test('an error radius is rounded up', () => {
   expect([formatRadius(181, 'km'), formatRadius(400, 'mi')]).toEqual(['190 m', '1,320 ft']);
 });
 
-test('area and place leave out what does not apply', () => {
+test('area and county leave out what does not apply', () => {
   expect(formatArea({ areaAcres: 640.8, basis: 'estimated' }, 'mi')).toBe('About 641 acres');
   expect(formatArea({ areaAcres: 640 }, 'km')).toBe('259 ha (640 acres)');
-  expect(formatPlace({ county: null, state: 'KS' })).toBe('Kansas');
+  expect(formatCountyAndState({ county: null, state: 'KS' })).toBe('Kansas');
+});
+
+test('a title has the land over its township, or the whole description if there is no tract', () => {
+  const { description } = KANSAS_QUARTER;
+  const lines = ['NE¼ of Section 14', 'Township 12 South, Range 5 West, 6th P.M.'];
+  expect(titleLines(KANSAS_QUARTER)).toEqual(lines);
+  expect(titleLines({ tract: tractOfChoice({ description }) })).toEqual(lines);
+  expect(titleLines({ description })).toEqual([description, '']);
 });

@@ -1,19 +1,19 @@
 import { soleDirections, STATE_CODES, STATES } from '@land-locator/plss';
 import fc from 'fast-check';
-import { blankForm, formProblems, surveyChange } from '../../src/utils/searchForm';
+import { blankForm, formProblems, meridianChange } from '../../src/utils/searchForm';
 
-const SURVEYS = STATE_CODES.flatMap((state) =>
+const STATE_MERIDIANS = STATE_CODES.flatMap((state) =>
   STATES[state].meridians.map((meridian) => [state, meridian]),
 );
 
 test('a direction that filled itself in never survives into another survey', () => {
-  const journey = fc.array(fc.constantFrom(...SURVEYS), { minLength: 1 });
-  const endsAsItsOwn = (surveys) => {
-    const { townshipDir, rangeDir } = surveys.reduce(
-      (values, survey) => ({ ...values, ...surveyChange(values, ...survey) }),
+  const journey = fc.array(fc.constantFrom(...STATE_MERIDIANS), { minLength: 1 });
+  const endsAsItsOwn = (choices) => {
+    const { townshipDir, rangeDir } = choices.reduce(
+      (values, choice) => ({ ...values, ...meridianChange(values, ...choice) }),
       blankForm(),
     );
-    const sole = soleDirections(...surveys.at(-1));
+    const sole = soleDirections(...choices.at(-1));
     expect({ townshipDir, rangeDir }).toEqual({ townshipDir: null, rangeDir: null, ...sole });
   };
   fc.assert(fc.property(journey, endsAsItsOwn), { seed: 14 });

@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 import { checkAccessQuietly } from '../services/accessService';
 import { sendRevocations } from '../services/auth/revocations';
 import { syncFavorites } from '../services/favorites/sync';
-import { write } from '../services/storage/writeQueue';
 import { useAccessStatus } from '../stores/accessStore';
+import { retryFailedWrites } from '../stores/storageHealthStore';
 
 const RECHECK_MS = 30_000;
 
@@ -13,7 +13,7 @@ const RECHECK_MS = 30_000;
 export function useBackgroundChecks(signedIn) {
   useEffect(() => {
     function catchUp() {
-      write();
+      retryFailedWrites();
       sendRevocations();
       if (!signedIn) return;
       checkAccessQuietly();

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { deleteWithUndo, saveFavorite } from '../services/favorites/edits';
 import { useFavoritesStore } from '../stores/favoritesStore';
 
-// Two points in one section are two places.
-const isSamePlace = (first, second) =>
+// Two points in one section are two results.
+const isSameResult = (first, second) =>
   first.mtrs === second.mtrs &&
   first.state === second.state &&
   first.point?.lat === second.point?.lat &&
@@ -11,7 +11,7 @@ const isSamePlace = (first, second) =>
 
 function findFavorite(favorites, result, favoriteId) {
   const candidates = favoriteId ? [favorites[favoriteId]] : Object.values(favorites);
-  return candidates.find((saved) => saved && !saved.deleted && isSamePlace(saved.result, result));
+  return candidates.find((saved) => saved && !saved.deleted && isSameResult(saved.result, result));
 }
 
 /** The favourite that holds this result, if any, and the star's action. */
@@ -20,7 +20,7 @@ export function useFavorite(result, favoriteId) {
   const lastRemoved = useRef(null);
 
   function toggle() {
-    // Read afresh, so that a double tap cannot save the place twice.
+    // Read afresh, so that a double tap cannot save the result twice.
     const saved = findFavorite(useFavoritesStore.getState(), result, favoriteId);
     if (saved) {
       lastRemoved.current = saved;
@@ -30,7 +30,7 @@ export function useFavorite(result, favoriteId) {
     // Starring again after a slip of the thumb brings the note back too.
     const removed = lastRemoved.current;
     saveFavorite(
-      removed && isSamePlace(removed.result, result) ? removed : { id: favoriteId, result },
+      removed && isSameResult(removed.result, result) ? removed : { id: favoriteId, result },
     );
   }
 

@@ -48,7 +48,7 @@ export function useLookup(onFound) {
       if (controller.signal.aborted) return;
       // The other tracts of a deed are still wanted on the way back; rival places are not.
       setState(({ choices }) => (choices?.code === 'several_tracts' ? { ...IDLE, choices } : IDLE));
-      useSearchStore.setState({ lastPlace: centerOf(result) });
+      useSearchStore.setState({ lastCenter: centerOf(result) });
       onFound({ result, fixAccuracyM: request.fixAccuracyM });
     } catch (error) {
       if (controller.signal.aborted) return;

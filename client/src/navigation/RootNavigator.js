@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ProblemPage from '../components/shell/ProblemPage';
 import { useBackgroundChecks } from '../hooks/useBackgroundChecks';
-import FavouritesMapScreen from '../screens/FavouritesMapScreen';
-import FavouritesScreen from '../screens/FavouritesScreen';
+import FavoritesMapScreen from '../screens/FavoritesMapScreen';
+import FavoritesScreen from '../screens/FavoritesScreen';
 import LaunchScreen from '../screens/LaunchScreen';
 import MapPickScreen from '../screens/MapPickScreen';
 import NoteEditorScreen from '../screens/NoteEditorScreen';
@@ -47,7 +47,7 @@ export default function RootNavigator() {
         </Stack.Screen>
         {lapsed ? (
           <>
-            <Stack.Screen name="Favourites" component={FavouritesScreen} initialParams={PUSHED} />
+            <Stack.Screen name="Favorites" component={FavoritesScreen} initialParams={PUSHED} />
             <Stack.Screen name="Settings" component={SettingsScreen} initialParams={PUSHED} />
           </>
         ) : (
@@ -55,7 +55,7 @@ export default function RootNavigator() {
         )}
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-        <Stack.Screen name="FavouritesMap" component={FavouritesMapScreen} />
+        <Stack.Screen name="FavoritesMap" component={FavoritesMapScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,16 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
-import FavouritesScreen from '../screens/FavouritesScreen';
+import FavoritesScreen from '../screens/FavoritesScreen';
 import SearchScreen from '../screens/SearchScreen';
 import SettingsScreen from '../screens/SettingsScreen';
-import { styles, TAB_BAR_HEIGHT } from '../styles/shell/TabNavigator.styles';
 import { colors } from '../theme';
+
+const TAB_BAR_HEIGHT = 62;
 
 const Tab = createBottomTabNavigator();
 
-const tabOptions = (name, icon) => ({
-  tabBarAccessibilityLabel: name,
+const tabOptions = (title, icon) => ({
+  title,
+  tabBarAccessibilityLabel: title,
   tabBarIcon: ({ focused, color }) => (
     <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
   ),
@@ -30,8 +33,8 @@ export default function TabNavigator() {
     >
       <Tab.Screen name="Search" component={SearchScreen} options={tabOptions('Search', 'search')} />
       <Tab.Screen
-        name="Favourites"
-        component={FavouritesScreen}
+        name="Favorites"
+        component={FavoritesScreen}
         options={tabOptions('Favourites', 'star')}
       />
       <Tab.Screen
@@ -42,3 +45,7 @@ export default function TabNavigator() {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { fontFamily: 'System', fontSize: 13, lineHeight: 18, fontWeight: '600' },
+});

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppMark from '../components/common/AppMark';
-import { styles } from '../styles/screens/LaunchScreen.styles';
+import { colors } from '../theme';
 
 /** Continues the splash screen while stored data is read. */
 export default function LaunchScreen() {
@@ -10,3 +10,12 @@ export default function LaunchScreen() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+  },
+});

@@ -1,4 +1,4 @@
-import { containsPoint } from '@land-locator/plss';
+import { containsPoint, padBounds } from '@land-locator/plss';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Text, View } from 'react-native';
@@ -17,8 +17,8 @@ import { useOutlines } from '../hooks/useOutlines';
 import { pointRequest } from '../services/lookups';
 import { useSearchStore } from '../stores/searchStore';
 import { useSettingsStore } from '../stores/settingsStore';
-import { looks } from '../styles/map/looks';
-import { styles } from '../styles/screens/MapPickScreen.styles';
+import { mapPickScreenStyles as styles } from '../styles/search.styles';
+import { looks } from '../theme';
 import { isEstimate } from '../utils/destination';
 import { formatCoordinates } from '../utils/format';
 import {
@@ -27,17 +27,16 @@ import {
   showsSections,
   snapOutward,
   STATE_BOUNDS,
-  widen,
 } from '../utils/mapBounds';
 
 // Google's logo must stay in view above the card.
 const CARD_CLEARANCE = 170;
-const AROUND_LAST_PLACE_M = 1500;
+const AROUND_LAST_CENTER_M = 1500;
 
 // Never the device's position: the request for section lines would give it away.
 function startingFrame() {
-  const { lastPlace } = useSearchStore.getState();
-  if (lastPlace) return widen(framePoints([lastPlace]), AROUND_LAST_PLACE_M);
+  const { lastCenter } = useSearchStore.getState();
+  if (lastCenter) return padBounds(framePoints([lastCenter]), AROUND_LAST_CENTER_M);
   const { defaultState, lastState } = useSettingsStore.getState();
   return STATE_BOUNDS[defaultState ?? lastState] ?? COVERAGE_BOUNDS;
 }

@@ -2,7 +2,7 @@ import { LIMITS } from '@land-locator/plss';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useEffect, useState } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import ActionButton from '../components/common/ActionButton';
 import Card from '../components/common/Card';
 import CountedField from '../components/favorites/CountedField';
@@ -12,7 +12,7 @@ import StorageBanner from '../components/shell/StorageBanner';
 import { useFavorite } from '../hooks/useFavorite';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { deleteNoteWithUndo, saveFavorite } from '../services/favorites/edits';
-import { styles } from '../styles/screens/NoteEditorScreen.styles';
+import { colors, typography } from '../theme';
 
 export default function NoteEditorScreen() {
   const navigation = useNavigation();
@@ -96,3 +96,8 @@ export default function NoteEditorScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { ...typography.body, color: colors.detail, lineHeight: 22 },
+  note: { minHeight: 180, maxHeight: 240 },
+});

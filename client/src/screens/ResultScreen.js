@@ -1,7 +1,7 @@
-import { METRES_PER_MILE } from '@land-locator/plss';
+import { METRES_PER_MILE, padBounds } from '@land-locator/plss';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import RoundButton from '../components/common/RoundButton';
 import LandLayer from '../components/map/LandLayer';
@@ -17,13 +17,13 @@ import { useDevicePosition } from '../hooks/useDevicePosition';
 import { useHeight } from '../hooks/useHeight';
 import { useLookup } from '../hooks/useLookup';
 import { useOutlines } from '../hooks/useOutlines';
-import { CONTROLS_HEIGHT } from '../styles/map/MapControls.styles';
-import { styles } from '../styles/screens/ResultScreen.styles';
+import { CONTROLS_HEIGHT } from '../styles/map.styles';
+import { colors } from '../theme';
 import { destinationOf } from '../utils/destination';
-import { formatPlace } from '../utils/format';
-import { boundsOfLand, frameLand, framePoints, snapOutward, widen } from '../utils/mapBounds';
+import { formatCountyAndState } from '../utils/format';
+import { boundsOfLand, frameLand, framePoints, snapOutward } from '../utils/mapBounds';
 
-const NEIGHBOURHOOD_M = 2 * METRES_PER_MILE;
+const NEIGHBORHOOD_M = 2 * METRES_PER_MILE;
 const LEAST_MAP_HEIGHT = 120;
 
 export default function ResultScreen() {
@@ -38,8 +38,8 @@ export default function ResultScreen() {
   const lookup = useLookup((params) => navigation.replace('Result', params));
 
   // Asked for around the land, never for the view: that would give away where the user is.
-  const neighbourhood = snapOutward(widen(boundsOfLand(result), NEIGHBOURHOOD_M));
-  const { outlines: sections } = useOutlines('sections', neighbourhood);
+  const neighborhood = snapOutward(padBounds(boundsOfLand(result), NEIGHBORHOOD_M));
+  const { outlines: sections } = useOutlines('sections', neighborhood);
 
   const destination = useMemo(() => destinationOf(result), [result]);
   const covered = Math.min(sheetHeight ?? height / 2, height - top - LEAST_MAP_HEIGHT);
@@ -76,7 +76,7 @@ export default function ResultScreen() {
         )}
       </MapControls>
       <ResultSheet
-        place={formatPlace(result)}
+        countyAndState={formatCountyAndState(result)}
         fullHeight={height - top - CONTROLS_HEIGHT}
         onRestingHeight={setSheetHeight}
         summary={
@@ -95,3 +95,7 @@ export default function ResultScreen() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapGround },
+});

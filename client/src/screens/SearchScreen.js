@@ -18,7 +18,7 @@ import { checkAccessQuietly } from '../services/accessService';
 import { searchRequest } from '../services/searchRequests';
 import { useSearchAccess } from '../stores/accessStore';
 import { useSettingsStore } from '../stores/settingsStore';
-import { surveyChange } from '../utils/searchForm';
+import { meridianChange } from '../utils/searchForm';
 
 export default function SearchScreen() {
   const navigation = useNavigation();
@@ -39,7 +39,7 @@ export default function SearchScreen() {
   const adoptState = useEffectEvent((state) => {
     const { values } = form;
     if (state && state !== values.state && !values.township) {
-      form.change(surveyChange(values, state));
+      form.change(meridianChange(values, state));
     }
   });
   useEffect(() => adoptState(defaultState), [defaultState]);

@@ -8,7 +8,7 @@ import Banner from '../components/common/Banner';
 import { useTask } from '../hooks/useTask';
 import { signIn } from '../services/account';
 import { useSessionStore } from '../stores/sessionStore';
-import { styles } from '../styles/screens/SignInScreen.styles';
+import { signInScreenStyles as styles } from '../styles/account.styles';
 
 const FAILURE = 'Signing in did not finish. Try again.';
 

@@ -12,7 +12,7 @@ import Page from '../components/shell/Page';
 import { useTask } from '../hooks/useTask';
 import { AccessService } from '../services/accessService';
 import { showToast } from '../stores/toastStore';
-import { styles } from '../styles/screens/SubscriptionRequiredScreen.styles';
+import { subscriptionRequiredScreenStyles as styles } from '../styles/account.styles';
 import { colors } from '../theme';
 
 async function refreshStatus() {
@@ -56,7 +56,7 @@ export default function SubscriptionRequiredScreen() {
         <MenuRow
           label="Favourites"
           icon="star-outline"
-          onPress={() => navigation.navigate('Favourites')}
+          onPress={() => navigation.navigate('Favorites')}
         />
         <MenuRow
           label="Settings"

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { erase, read, write } from '../services/storage/writeQueue';
+import { erase, read, write } from '../storage/writeQueue';
 import { useStorageHealthStore } from './storageHealthStore';
 
 const accountPrefix = (accountId) => `account/${encodeURIComponent(accountId)}/`;

@@ -2,7 +2,7 @@ import { createPersistedStore, noOlderVersion } from './createPersistedStore';
 
 const isTime = (text) => !Number.isNaN(Date.parse(text));
 
-const isPlace = (result) =>
+const isStorableResult = (result) =>
   typeof result?.description === 'string' &&
   Number.isFinite(result.centerLat) &&
   Number.isFinite(result.centerLon);
@@ -10,7 +10,7 @@ const isPlace = (result) =>
 export const isFavorite = (favorite) =>
   typeof favorite?.id === 'string' &&
   isTime(favorite.updatedAt) &&
-  (favorite.deleted || (typeof favorite.label === 'string' && isPlace(favorite.result)));
+  (favorite.deleted || (typeof favorite.label === 'string' && isStorableResult(favorite.result)));
 
 /** Favourites by id, deleted ones included. Those not 'synced' are the sync queue. */
 export const useFavoritesStore = createPersistedStore({

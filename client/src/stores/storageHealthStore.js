@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { onWrite, write } from '../storage/writeQueue';
 
 /** What has gone wrong with the phone's storage, for the user to see. */
 export const useStorageHealthStore = create(() => ({
@@ -6,3 +7,7 @@ export const useStorageHealthStore = create(() => ({
   foundNewerData: false,
   foundDamagedData: false,
 }));
+
+onWrite((written) => useStorageHealthStore.setState({ writeFailed: !written }));
+
+export const retryFailedWrites = () => write();

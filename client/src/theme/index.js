@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './mapLooks';
 export * from './navigationTheme';
 export * from './paperTheme';
 export * from './spacing';

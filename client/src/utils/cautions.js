@@ -1,6 +1,6 @@
+import { metresToEdge, polygonsOf } from '@land-locator/plss';
 import { isEstimate, searchedPointOf } from './destination';
 import { formatRadius } from './format';
-import { metresToEdge } from './presence';
 
 /** Everything that a user must know before trusting a result, as sentences. */
 export function cautionsOf(result, units, fixAccuracyM = 0) {
@@ -10,7 +10,7 @@ export function cautionsOf(result, units, fixAccuracyM = 0) {
     isEstimate(result) &&
       `Estimated position, usually within ${formatRadius(result.accuracyM, units)}`,
     searched &&
-      metresToEdge(result, searched) < doubtM - 1 &&
+      metresToEdge(polygonsOf(result.polygon), searched.lon, searched.lat) < doubtM - 1 &&
       'The point is near a section line and may be in the next section',
     ...(result.notices ?? []),
   ].filter(Boolean);

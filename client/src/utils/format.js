@@ -1,4 +1,11 @@
-import { compassPoint, METRES_PER_FOOT, METRES_PER_MILE, STATES } from '@land-locator/plss';
+import {
+  compassPoint,
+  describeLand,
+  describeTownship,
+  METRES_PER_FOOT,
+  METRES_PER_MILE,
+  STATES,
+} from '@land-locator/plss';
 import { isEstimate } from './destination';
 
 const HECTARES_PER_ACRE = 0.40468564;
@@ -44,11 +51,9 @@ export function formatArea(result, units) {
 }
 
 /** "Ottawa County, Kansas", or as much of it as is known. */
-export const formatPlace = ({ county, state }) =>
+export const formatCountyAndState = ({ county, state }) =>
   [county && `${county} County`, STATES[state]?.name].filter(Boolean).join(', ');
 
-/** Splits a description before its township: `['NE¼ of Section 14', 'Township 12 North, …']`. */
-export function splitDescription(description) {
-  const at = description.indexOf(', Township');
-  return at < 0 ? [description, ''] : [description.slice(0, at), description.slice(at + 2)];
-}
+/** `['NE¼ of Section 14', 'Township 12 North, …']`. A stored result may lack its tract. */
+export const titleLines = ({ tract, description }) =>
+  tract ? [describeLand(tract), describeTownship(tract)] : [description, ''];

@@ -1,4 +1,11 @@
-import { boundsOf, LIMITS, METRES_PER_MILE, metresPerDegree, polygonsOf } from '@land-locator/plss';
+import {
+  boundsOf,
+  LIMITS,
+  METRES_PER_MILE,
+  metresPerDegree,
+  padBounds,
+  polygonsOf,
+} from '@land-locator/plss';
 
 // Bounds are `[west, south, east, north]`.
 
@@ -43,12 +50,6 @@ export function squareMiles(bounds) {
 /** Further out, section lines would be a haze, and more than the backend sends at once. */
 export const showsSections = (view) => squareMiles(view) <= 250;
 
-export function widen([west, south, east, north], metres) {
-  const scale = metresPerDegree((south + north) / 2);
-  const [lonMargin, latMargin] = [metres / scale.lon, metres / scale.lat];
-  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
-}
-
 /** Out to the next twentieth of a degree, so that a small pan asks for the same box again. */
 export const snapOutward = (bounds) =>
   bounds.map((degrees, side) => (side < 2 ? Math.floor : Math.ceil)(degrees * 20) / 20);
@@ -57,10 +58,10 @@ export const snapOutward = (bounds) =>
 export function frameLand(result) {
   const bounds = boundsOfLand(result);
   const margin = Math.max(...sizeInMetres(bounds)) * 0.6;
-  return widen(bounds, Math.max(margin, result.accuracyM ?? 0, LEAST_MARGIN_M));
+  return padBounds(bounds, Math.max(margin, result.accuracyM ?? 0, LEAST_MARGIN_M));
 }
 
 export function framePoints(points) {
   const bounds = boundsOfPoints(points);
-  return widen(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.45, METRES_PER_MILE));
+  return padBounds(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.45, METRES_PER_MILE));
 }

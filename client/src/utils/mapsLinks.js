@@ -4,4 +4,4 @@ const pair = ({ lat, lon }) => `${lat.toFixed(6)},${lon.toFixed(6)}`;
 export const directionsUrl = (point) =>
   `https://www.google.com/maps/dir/?api=1&destination=${pair(point)}&travelmode=driving&dir_action=navigate`;
 
-export const placeUrl = (point) => `https://www.google.com/maps/search/?api=1&query=${pair(point)}`;
+export const pinUrl = (point) => `https://www.google.com/maps/search/?api=1&query=${pair(point)}`;

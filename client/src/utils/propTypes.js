@@ -6,7 +6,7 @@ export const pointType = shape({ lat: number.isRequired, lon: number.isRequired 
 
 export const fixType = shape({ lat: number.isRequired, lon: number.isRequired, accuracyM: number });
 
-const tractType = shape({ section: number, parts: array, lots: array, footage: array });
+export const tractType = shape({ section: number, parts: array, lots: array, footage: array });
 
 export const landResultType = shape({
   description: string.isRequired,

@@ -1,16 +1,14 @@
 import {
+  describeTract,
   isInCoverageBox,
   joinWithAnd,
   LocatorError,
-  MERIDIANS,
+  meridianCode,
   missingFields,
   parseCoordinateFields,
   parseCoordinates,
   parseDescription,
 } from '@land-locator/plss';
-
-// People write 4 for Minnesota's meridian, whose code is 46.
-const MINNESOTA_ALIAS = 4;
 
 /** Runs a parser, and returns its refusal as `{error, field}`. */
 function attempt(parse) {
@@ -50,6 +48,10 @@ export function readDescription(text) {
   return { ...reading, several, missing };
 }
 
+/** A lookup's choices carry no tract, but their descriptions read back to one. */
+export const tractOfChoice = ({ description }) =>
+  readDescription(description).tracts?.find((tract) => describeTract(tract) === description);
+
 /** What the text leaves for the lookup to settle, as a sentence. */
 export function openQuestions({ meridian, state, townshipDir, rangeDir }) {
   const open = [
@@ -64,5 +66,5 @@ export function openQuestions({ meridian, state, townshipDir, rangeDir }) {
 /** `6-12N-5W` is Section 6, but may as well be an MTRS whose section is still to come. */
 export const mayBeUnfinishedMtrs = (text, { meridian, section }) =>
   meridian === null &&
-  (section in MERIDIANS || section === MINNESOTA_ALIAS) &&
+  Boolean(meridianCode(section)) &&
   new RegExp(`^\\W*0*${section}\\W+T?\\d[^,]*[EW]\\W*$`, 'i').test(text);

@@ -27,9 +27,9 @@ function soleMeridian(state) {
 
 /**
  * The fields that change with the state or meridian. A direction that filled itself in goes with
- * its survey; one that the user chose stays.
+ * its meridian; one that the user chose stays.
  */
-export function surveyChange(values, state, meridian = soleMeridian(state)) {
+export function meridianChange(values, state, meridian = soleMeridian(state)) {
   const before = soleDirections(values.state, values.meridian);
   const after = soleDirections(state, meridian);
   const change = { state, meridian };
@@ -39,7 +39,7 @@ export function surveyChange(values, state, meridian = soleMeridian(state)) {
   return change;
 }
 
-export const blankForm = (state = null) => ({ ...BLANK, ...surveyChange(BLANK, state) });
+export const blankForm = (state = null) => ({ ...BLANK, ...meridianChange(BLANK, state) });
 
 export const tractOfForm = (values) =>
   makeTract({

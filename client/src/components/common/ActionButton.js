@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { ActivityIndicator, Text } from 'react-native';
-import { styles } from '../../styles/common/ActionButton.styles';
+import { actionButtonStyles as styles } from '../../styles/controls.styles';
 import { colors } from '../../theme';
 import Icon from './Icon';
 import Tappable from './Tappable';

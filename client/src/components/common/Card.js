@@ -1,9 +1,19 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
-import { styles } from '../../styles/common/Card.styles';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, softShadow, spacing } from '../../theme';
 
 export default function Card({ style, ...rest }) {
   return <View style={[styles.card, style]} {...rest} />;
 }
 
 Card.propTypes = { style: PropTypes.any };
+
+const styles = StyleSheet.create({
+  card: {
+    ...softShadow,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});

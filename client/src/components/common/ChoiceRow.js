@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/common/ChoiceRow.styles';
+import { choiceRowStyles as styles } from '../../styles/controls.styles';
 import FieldFrame from './FieldFrame';
 import Tappable from './Tappable';
 

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/common/EmptyState.styles';
+import { emptyStateStyles as styles } from '../../styles/common.styles';
 import Icon from './Icon';
 
 export default function EmptyState({ icon, message, children }) {

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/common/FactChip.styles';
+import { factChipStyles as styles } from '../../styles/common.styles';
 import { colors } from '../../theme';
 import Icon from './Icon';
 

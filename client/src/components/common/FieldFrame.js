@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
-import { styles } from '../../styles/common/FieldFrame.styles';
+import { StyleSheet, Text, View } from 'react-native';
+import { typography } from '../../theme';
 
 /** A control with its label above and its error below. */
 export default function FieldFrame({ label, error, style, children }) {
@@ -23,3 +23,9 @@ FieldFrame.propTypes = {
   style: PropTypes.any,
   children: PropTypes.node.isRequired,
 };
+
+const styles = StyleSheet.create({
+  frame: { gap: 6 },
+  label: typography.label,
+  error: typography.error,
+});

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { styles } from '../../styles/common/PickerPanel.styles';
+import { pickerPanelStyles as styles } from '../../styles/controls.styles';
 import RoundButton from './RoundButton';
 
 /** A list to choose from, over the screen and within reach of a thumb. */

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { styles } from '../../styles/common/RoundButton.styles';
+import { roundButtonStyles as styles } from '../../styles/controls.styles';
 import Icon from './Icon';
 import Tappable from './Tappable';
 

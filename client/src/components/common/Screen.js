@@ -1,15 +1,17 @@
 import PropTypes from 'prop-types';
 import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { styles } from '../../styles/common/Screen.styles';
+import { screenStyles as styles } from '../../styles/common.styles';
+import RoundButton from './RoundButton';
 
 /**
  * A page that keeps clear of the status bar and the keyboard. `accessory` sits beside the title,
- * and `footer` stays in view under the content. Outside the tabs, add 'bottom' to `edges`.
+ * and `footer` stays in view under the content. Outside the tabs, use a Page.
  */
 export default function Screen({
   title,
   accessory,
+  onBack,
   footer,
   scroll = true,
   scrollRef,
@@ -19,7 +21,16 @@ export default function Screen({
   const content = (
     <>
       {Boolean(title) && (
-        <View style={styles.header}>
+        <View style={[styles.header, onBack && styles.headerWithBack]}>
+          {onBack && (
+            <RoundButton
+              plain
+              label="Back"
+              icon="arrow-back"
+              onPress={onBack}
+              style={styles.back}
+            />
+          )}
           <Text role="heading" style={styles.title}>
             {title}
           </Text>
@@ -52,6 +63,7 @@ export default function Screen({
 Screen.propTypes = {
   title: PropTypes.string,
   accessory: PropTypes.node,
+  onBack: PropTypes.func,
   footer: PropTypes.node,
   scroll: PropTypes.bool,
   scrollRef: PropTypes.object,

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { Keyboard, Text, View } from 'react-native';
-import { styles } from '../../styles/common/SelectField.styles';
+import { selectFieldStyles as styles } from '../../styles/controls.styles';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import PickerPanel from './PickerPanel';

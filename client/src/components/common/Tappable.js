@@ -1,6 +1,5 @@
 import PropTypes from 'prop-types';
-import { Pressable } from 'react-native';
-import { styles } from '../../styles/common/Tappable.styles';
+import { Pressable, StyleSheet } from 'react-native';
 
 /** A button that shows that it was pressed. */
 export default function Tappable({ style, ...rest }) {
@@ -14,3 +13,7 @@ export default function Tappable({ style, ...rest }) {
 }
 
 Tappable.propTypes = { style: PropTypes.any };
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+});

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { styles } from '../../styles/common/TextField.styles';
+import { textFieldStyles as styles } from '../../styles/controls.styles';
 import { colors } from '../../theme';
 import FieldFrame from './FieldFrame';
 

@@ -1,6 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { dismissToast, useToastStore } from '../../stores/toastStore';
-import { styles } from '../../styles/common/Toast.styles';
+import { CONTENT_WIDTH, radii, TOUCH_TARGET } from '../../theme';
 
 const READING_TIME_MS = 2500;
 const UNDO_TIME_MS = 7000;
@@ -26,3 +27,10 @@ export default function Toast() {
     </Snackbar>
   );
 }
+
+const styles = StyleSheet.create({
+  // Clear of the tab bar and of the Result sheet's actions.
+  wrapper: { bottom: 84, alignItems: 'center' },
+  toast: { width: '92%', maxWidth: CONTENT_WIDTH, borderRadius: radii.control },
+  action: { minHeight: TOUCH_TARGET },
+});

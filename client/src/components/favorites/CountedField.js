@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
-import { styles } from '../../styles/favorites/CountedField.styles';
+import { StyleSheet, Text, View } from 'react-native';
+import { typography } from '../../theme';
 import { withCommas } from '../../utils/format';
 import TextField from '../common/TextField';
 
@@ -38,3 +38,7 @@ CountedField.propTypes = {
   label: PropTypes.string.isRequired,
   limit: PropTypes.number.isRequired,
 };
+
+const styles = StyleSheet.create({
+  count: { ...typography.detail, position: 'absolute', top: 0, right: 0 },
+});

@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { memo, useCallback, useRef } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { deleteWithUndo } from '../../services/favorites/edits';
-import { styles } from '../../styles/favorites/FavoriteRow.styles';
+import { colors, spacing, TOUCH_TARGET, typography } from '../../theme';
 import { isEstimate } from '../../utils/destination';
 import { titleOf } from '../../utils/favoriteList';
 import { landResultType } from '../../utils/propTypes';
@@ -78,3 +78,13 @@ FavoriteRow.propTypes = {
 };
 
 export default memo(FavoriteRow);
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs, padding: spacing.lg },
+  title: { ...typography.heading, marginRight: TOUCH_TARGET - spacing.md },
+  description: { ...typography.detail, lineHeight: 20 },
+  note: { ...typography.detail, color: colors.text, lineHeight: 20 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+  error: typography.error,
+  delete: { position: 'absolute', top: 0, right: spacing.xs },
+});

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { Text, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { styles } from '../../styles/favorites/SwipeToDelete.styles';
+import { swipeToDeleteStyles as styles } from '../../styles/favorites.styles';
 import { colors } from '../../theme';
 import Icon from '../common/Icon';
 

@@ -1,7 +1,9 @@
+import { describeTract } from '@land-locator/plss';
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
-import { styles } from '../../styles/land/LandTitle.styles';
-import { splitDescription } from '../../utils/format';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, typography } from '../../theme';
+import { titleLines } from '../../utils/format';
+import { tractType } from '../../utils/propTypes';
 
 // A line must not break between a number and its direction.
 const keepTogether = (text) =>
@@ -9,9 +11,9 @@ const keepTogether = (text) =>
     words.replaceAll(' ', '\u00A0'),
   );
 
-/** A description with the land stressed, over its township, range and meridian. */
-export default function LandTitle({ description, large = false }) {
-  const [land, survey] = splitDescription(description);
+/** A tract with its land stressed, over its township. Without one, `description` is shown whole. */
+export default function LandTitle({ tract, description = describeTract(tract), large = false }) {
+  const [land, township] = titleLines({ tract, description });
   return (
     <View
       accessible
@@ -20,9 +22,16 @@ export default function LandTitle({ description, large = false }) {
       style={styles.title}
     >
       <Text style={[styles.land, large && styles.large]}>{land}</Text>
-      {Boolean(survey) && <Text style={styles.survey}>{keepTogether(survey)}</Text>}
+      {Boolean(township) && <Text style={styles.township}>{keepTogether(township)}</Text>}
     </View>
   );
 }
 
-LandTitle.propTypes = { description: PropTypes.string.isRequired, large: PropTypes.bool };
+LandTitle.propTypes = { tract: tractType, description: PropTypes.string, large: PropTypes.bool };
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1, gap: 2 },
+  land: { ...typography.heading, color: colors.primary },
+  large: typography.title,
+  township: { ...typography.detail, fontSize: 15, color: colors.text },
+});

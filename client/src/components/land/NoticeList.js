@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
-import { styles } from '../../styles/land/NoticeList.styles';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../../theme';
 import Banner from '../common/Banner';
 
 export default function NoticeList({ notices = [] }) {
@@ -17,3 +17,9 @@ export default function NoticeList({ notices = [] }) {
 }
 
 NoticeList.propTypes = { notices: PropTypes.arrayOf(PropTypes.string) };
+
+const styles = StyleSheet.create({
+  // Several notices share one block, to leave room for the map.
+  list: { paddingVertical: 6, borderRadius: radii.control, backgroundColor: colors.noticeGround },
+  notice: { marginVertical: -6, backgroundColor: colors.transparent },
+});

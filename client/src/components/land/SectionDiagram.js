@@ -1,12 +1,12 @@
 import { QUARTERS, partBox } from '@land-locator/plss';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/land/SectionDiagram.styles';
+import { sectionDiagramStyles as styles } from '../../styles/land.styles';
 import Tappable from '../common/Tappable';
 
 const percent = (fraction) => `${fraction * 100}%`;
 
-const placeBox = ({ west, south, east, north }) => ({
+const boxStyle = ({ west, south, east, north }) => ({
   left: percent(west),
   bottom: percent(south),
   width: percent(east - west),
@@ -21,17 +21,17 @@ export default function SectionDiagram({ boxes, spot, size, label, onQuarterPres
   return (
     <View style={[styles.section, { width: size, height: size }]} {...imageProps}>
       {FORTIES.map((box, index) => (
-        <View key={index} style={[styles.forty, placeBox(box)]} />
+        <View key={index} style={[styles.forty, boxStyle(box)]} />
       ))}
       {boxes.map((box, index) => (
         <View
           key={index}
           testID="shaded-land"
-          style={[styles.land, boxes.length === 1 && styles.outlined, placeBox(box)]}
+          style={[styles.land, boxes.length === 1 && styles.outlined, boxStyle(box)]}
         />
       ))}
       {QUARTERS.map((quarter) => {
-        const style = [styles.quarter, placeBox(partBox([quarter]))];
+        const style = [styles.quarter, boxStyle(partBox([quarter]))];
         return onQuarterPress ? (
           <Tappable
             key={quarter}

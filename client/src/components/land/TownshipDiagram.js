@@ -1,7 +1,7 @@
 import { sectionAtCell } from '@land-locator/plss';
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/land/TownshipDiagram.styles';
+import { townshipDiagramStyles as styles } from '../../styles/land.styles';
 import Tappable from '../common/Tappable';
 
 const STEPS = [0, 1, 2, 3, 4, 5];

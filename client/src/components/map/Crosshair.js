@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { styles } from '../../styles/map/Crosshair.styles';
+import { crosshairStyles as styles } from '../../styles/map.styles';
 
 /** Marks the middle of its parent, and leaves the point itself uncovered. */
 export default function Crosshair() {

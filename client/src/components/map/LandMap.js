@@ -15,7 +15,7 @@ const NO_INSETS = { top: 0, bottom: 0 };
 const Sections = memo(SectionLayer);
 
 /**
- * Fills its parent. It shows `frame`, again whenever that is a new array, or else all its `places`.
+ * Fills its parent. It shows `frame`, again whenever that is a new array, or else all its `pins`.
  * `insets` are the heights covered by whatever floats on it. Children are further layers.
  */
 export default function LandMap({
@@ -25,14 +25,14 @@ export default function LandMap({
   satellite = false,
   sections = NONE,
   keepClear,
-  places = NONE,
-  onPlacePress,
+  pins = NONE,
+  onPinPress,
   onViewChange,
   children,
 }) {
   const [view, setView] = useState(null);
-  const placesBox = (places.length > 0 ? framePoints(places) : COVERAGE_BOUNDS).join();
-  const placesFrame = useMemo(() => placesBox.split(',').map(Number), [placesBox]);
+  const pinsBox = (pins.length > 0 ? framePoints(pins) : COVERAGE_BOUNDS).join();
+  const pinsFrame = useMemo(() => pinsBox.split(',').map(Number), [pinsBox]);
   const zoomedIn = view && showsSections(view);
 
   function changeView(bounds, center) {
@@ -43,7 +43,7 @@ export default function LandMap({
   return (
     <MapCanvas
       ref={ref}
-      frame={frame ?? placesFrame}
+      frame={frame ?? pinsFrame}
       insets={insets}
       satellite={satellite}
       onViewChange={changeView}
@@ -52,16 +52,16 @@ export default function LandMap({
       {zoomedIn && (
         <Sections sections={sections} view={view} satellite={satellite} keepClear={keepClear} />
       )}
-      {places.map((place) => (
+      {pins.map((pin) => (
         <MapMark
-          key={`${place.id} ${place.label}`}
-          point={place}
+          key={`${pin.id} ${pin.label}`}
+          point={pin}
           anchor="bottom"
           level={1}
-          label={place.estimated ? `${place.label}, estimated` : place.label}
-          onPress={() => onPlacePress(place)}
+          label={pin.estimated ? `${pin.label}, estimated` : pin.label}
+          onPress={() => onPinPress(pin)}
         >
-          <MapPin label={place.label} estimated={place.estimated} />
+          <MapPin label={pin.label} estimated={pin.estimated} />
         </MapMark>
       ))}
       {children}
@@ -76,7 +76,7 @@ LandMap.propTypes = {
   satellite: PropTypes.bool,
   sections: PropTypes.array,
   keepClear: pointType,
-  places: PropTypes.arrayOf(
+  pins: PropTypes.arrayOf(
     PropTypes.shape({
       id: PropTypes.string.isRequired,
       lat: PropTypes.number.isRequired,
@@ -85,7 +85,7 @@ LandMap.propTypes = {
       estimated: PropTypes.bool,
     }),
   ),
-  onPlacePress: PropTypes.func,
+  onPinPress: PropTypes.func,
   onViewChange: PropTypes.func,
   children: PropTypes.node,
 };

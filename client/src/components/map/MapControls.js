@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styles } from '../../styles/map/MapControls.styles';
+import { mapControlsStyles as styles } from '../../styles/map.styles';
 import RoundButton from '../common/RoundButton';
 import { HAS_BASE_MAP } from './mapKit';
 

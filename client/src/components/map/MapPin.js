@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/map/MapPin.styles';
+import { mapPinStyles as styles } from '../../styles/map.styles';
 
 /** A label on a stem, whose foot is the point. */
 export default function MapPin({ label, estimated = false }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { looks } from '../../styles/map/looks';
-import { styles } from '../../styles/map/marks.styles';
+import { markStyles as styles } from '../../styles/map.styles';
+import { looks } from '../../theme';
 import { fixType } from '../../utils/propTypes';
 import { MapCircle, MapMark } from './mapKit';
 

@@ -3,7 +3,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import MapView, { Circle, Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useFitting } from '../../hooks/useFitting';
-import { styles } from '../../styles/map/mapKit.styles';
+import { mapKitStyles as styles } from '../../styles/map.styles';
 import { middleOf } from '../../utils/mapBounds';
 import EmptyState from '../common/EmptyState';
 import { canvasPropTypes, circlePropTypes, markPropTypes, shapePropTypes } from './mapPropTypes';

@@ -1,5 +1,4 @@
 import Leaflet from 'leaflet';
-import 'leaflet/dist/leaflet.css';
 import {
   createContext,
   useContext,
@@ -13,7 +12,8 @@ import {
 import { createPortal } from 'react-dom';
 import { Pressable, View } from 'react-native';
 import { useFitting } from '../../hooks/useFitting';
-import { leafletStyle, styles } from '../../styles/map/mapKit.styles';
+import { leafletStyle, mapKitStyles as styles } from '../../styles/map.styles';
+import './leafletPanes.css';
 import { canvasPropTypes, circlePropTypes, markPropTypes, shapePropTypes } from './mapPropTypes';
 
 export const HAS_BASE_MAP = false;

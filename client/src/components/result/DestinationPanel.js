@@ -1,7 +1,7 @@
 import { bearingDegrees, distanceMetres } from '@land-locator/plss';
 import { Text, View } from 'react-native';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { styles } from '../../styles/result/DestinationPanel.styles';
+import { destinationPanelStyles as styles } from '../../styles/result.styles';
 import { colors } from '../../theme';
 import { destinationOf } from '../../utils/destination';
 import { formatBearing, formatCoordinates, formatDistance } from '../../utils/format';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
-import { styles } from '../../styles/result/DetailGroup.styles';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, typography } from '../../theme';
 
 export default function DetailGroup({ title, caption, children }) {
   return (
@@ -21,3 +21,10 @@ DetailGroup.propTypes = {
   caption: PropTypes.string,
   children: PropTypes.node,
 };
+
+const styles = StyleSheet.create({
+  group: { gap: 10 },
+  header: { gap: 2 },
+  title: { ...typography.heading, color: colors.primary },
+  caption: typography.detail,
+});

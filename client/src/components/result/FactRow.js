@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { copyText } from '../../services/clipboard';
-import { styles } from '../../styles/result/FactRow.styles';
+import { colors, spacing, TOUCH_TARGET, typography } from '../../theme';
 import RoundButton from '../common/RoundButton';
 
 /** A labelled value. `copyAs` names it and adds a copy button; `children` are further buttons. */
@@ -34,3 +34,11 @@ FactRow.propTypes = {
   divided: PropTypes.bool,
   children: PropTypes.node,
 };
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+  divided: { borderTopWidth: 1, borderColor: colors.divider },
+  words: { flex: 1, gap: 1, paddingVertical: spacing.sm },
+  label: { ...typography.detail, fontSize: 13 },
+  value: { ...typography.body, fontWeight: '500', fontVariant: ['tabular-nums'] },
+});

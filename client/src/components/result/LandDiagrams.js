@@ -1,8 +1,7 @@
 import { formatMtrs, wholeSection } from '@land-locator/plss';
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { textRequest } from '../../services/lookups';
-import { styles } from '../../styles/result/LandDiagrams.styles';
 import { landResultType } from '../../utils/propTypes';
 import { sketchOfResult } from '../../utils/sectionSketch';
 import SectionDiagram from '../land/SectionDiagram';
@@ -53,3 +52,7 @@ LandDiagrams.propTypes = {
   sections: PropTypes.array.isRequired,
   onOpen: PropTypes.func.isRequired,
 };
+
+const styles = StyleSheet.create({
+  diagram: { alignItems: 'center' },
+});

@@ -1,7 +1,12 @@
 import { joinWithAnd, legalWording, STATES } from '@land-locator/plss';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { centerOf, isEstimate } from '../../utils/destination';
-import { formatArea, formatCoordinates, formatPlace, formatRadius } from '../../utils/format';
+import {
+  formatArea,
+  formatCoordinates,
+  formatCountyAndState,
+  formatRadius,
+} from '../../utils/format';
 import { landResultType } from '../../utils/propTypes';
 import DetailGroup from './DetailGroup';
 import FactRow from './FactRow';
@@ -24,7 +29,7 @@ export default function LandFacts({ result }) {
       <FactRow label="MTRS" value={result.mtrs} copyAs="MTRS" />
       <FactRow
         label="Legal wording"
-        value={`${legalWording(result.tract)}, ${straddles ? STATES[result.state].name : formatPlace(result)}`}
+        value={`${legalWording(result.tract)}, ${straddles ? STATES[result.state].name : formatCountyAndState(result)}`}
         copyAs="legal wording"
       />
       <FactRow

@@ -1,6 +1,6 @@
 import { ActivityIndicator, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styles } from '../../styles/result/LookupProgress.styles';
+import { lookupProgressStyles as styles } from '../../styles/result.styles';
 import { colors } from '../../theme';
 import { lookupType } from '../../utils/propTypes';
 import Card from '../common/Card';

@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { navigateTo, shareResult } from '../../services/handOffs';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { styles } from '../../styles/result/ResultActions.styles';
+import { resultActionsStyles as styles } from '../../styles/result.styles';
 import { destinationOf } from '../../utils/destination';
 import { landResultType } from '../../utils/propTypes';
 import ActionButton from '../common/ActionButton';

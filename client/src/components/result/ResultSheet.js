@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHeight } from '../../hooks/useHeight';
 import { useSettled } from '../../hooks/useSettled';
 import { useSheetStage } from '../../hooks/useSheetStage';
-import { styles } from '../../styles/result/ResultSheet.styles';
+import { resultSheetStyles as styles } from '../../styles/result.styles';
 import SheetHandle from './SheetHandle';
 
 const GLIDE = { duration: 220 };
@@ -30,7 +30,13 @@ Background.propTypes = { style: PropTypes.any };
  * A sheet whose first stop is exactly as tall as `summary`, so that no notice is under the fold.
  * `children` are mounted only while it is lifted from there.
  */
-export default function ResultSheet({ place, fullHeight, summary, onRestingHeight, children }) {
+export default function ResultSheet({
+  countyAndState,
+  fullHeight,
+  summary,
+  onRestingHeight,
+  children,
+}) {
   const sheet = useRef(null);
   const scroller = useRef(null);
   const { bottom } = useSafeAreaInsets();
@@ -40,7 +46,7 @@ export default function ResultSheet({ place, fullHeight, summary, onRestingHeigh
   const expanded = stage === 'expanded';
 
   const measured = handleHeight > 0 && summaryHeight > 0;
-  const placed = useSettled(measured) && measured;
+  const settled = useSettled(measured) && measured;
   const wanted = measured ? handleHeight + summaryHeight + bottom : 1;
   const overflows = wanted >= fullHeight;
   const restingHeight = overflows ? fullHeight / 2 : wanted;
@@ -57,7 +63,7 @@ export default function ResultSheet({ place, fullHeight, summary, onRestingHeigh
   const toggle = () => sheet.current.snapToIndex(expanded ? 0 : 1);
 
   return (
-    <HandleProps value={{ place, expanded, onToggle: toggle, onLayout: measureHandle }}>
+    <HandleProps value={{ countyAndState, expanded, onToggle: toggle, onLayout: measureHandle }}>
       <BottomSheet
         ref={sheet}
         snapPoints={snapPoints}
@@ -70,7 +76,7 @@ export default function ResultSheet({ place, fullHeight, summary, onRestingHeigh
         animateOnMount={false}
         animationConfigs={GLIDE}
         // Even with `animateOnMount` off, the sheet would slide in to its first stop.
-        overrideReduceMotion={placed ? ReduceMotion.System : ReduceMotion.Always}
+        overrideReduceMotion={settled ? ReduceMotion.System : ReduceMotion.Always}
         // Otherwise screen readers see the whole sheet as one control.
         accessible={false}
         accessibilityRole="none"
@@ -91,7 +97,7 @@ export default function ResultSheet({ place, fullHeight, summary, onRestingHeigh
 }
 
 ResultSheet.propTypes = {
-  place: PropTypes.string.isRequired,
+  countyAndState: PropTypes.string.isRequired,
   fullHeight: PropTypes.number.isRequired,
   summary: PropTypes.node.isRequired,
   onRestingHeight: PropTypes.func.isRequired,

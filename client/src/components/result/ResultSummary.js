@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useFavorite } from '../../hooks/useFavorite';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { styles } from '../../styles/result/ResultSummary.styles';
+import { typography } from '../../theme';
 import { cautionsOf } from '../../utils/cautions';
 import { isEstimate, searchedPointOf } from '../../utils/destination';
 import { formatArea } from '../../utils/format';
@@ -22,7 +22,7 @@ export default function ResultSummary({ result, favoriteId, fix, fixAccuracyM })
   const searched = searchedPointOf(result);
   return (
     <>
-      <LandTitle large description={result.description} />
+      <LandTitle large tract={result.tract} description={result.description} />
       <View style={styles.chips}>
         {Boolean(favorite?.label) && <FactChip icon="star" label={favorite.label} />}
         <FactChip label={result.mtrs} />
@@ -54,3 +54,8 @@ ResultSummary.propTypes = {
   fix: fixType,
   fixAccuracyM: PropTypes.number,
 };
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  note: { ...typography.detail, fontStyle: 'italic' },
+});

@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { navigateTo } from '../../services/handOffs';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { styles } from '../../styles/result/SearchedPointPanel.styles';
+import { searchedPointPanelStyles as styles } from '../../styles/result.styles';
 import { formatCoordinates, formatFixAccuracy } from '../../utils/format';
 import ActionButton from '../common/ActionButton';
 

@@ -1,14 +1,14 @@
 import PropTypes from 'prop-types';
 import { useRef } from 'react';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/result/SheetHandle.styles';
+import { sheetHandleStyles as styles } from '../../styles/result.styles';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 
 const TAP_SLOP = 10;
 
 /** The top of the sheet. It can be dragged, or tapped by those who cannot drag. */
-export default function SheetHandle({ place, expanded, onToggle, onLayout }) {
+export default function SheetHandle({ countyAndState, expanded, onToggle, onLayout }) {
   // A browser ends a mouse drag with a click, which must not undo the drag.
   const grabbedAt = useRef(null);
   const grab = ({ nativeEvent }) => {
@@ -23,7 +23,7 @@ export default function SheetHandle({ place, expanded, onToggle, onLayout }) {
 
   return (
     <View style={styles.handle} onLayout={onLayout}>
-      <Text style={styles.place}>{place}</Text>
+      <Text style={styles.countyAndState}>{countyAndState}</Text>
       <View aria-hidden style={styles.hint}>
         <Text style={styles.hintLabel}>{expanded ? 'Map' : 'Details'}</Text>
         <Icon name={expanded ? 'chevron-down' : 'chevron-up'} size={18} />
@@ -42,7 +42,7 @@ export default function SheetHandle({ place, expanded, onToggle, onLayout }) {
 }
 
 SheetHandle.propTypes = {
-  place: PropTypes.string.isRequired,
+  countyAndState: PropTypes.string.isRequired,
   expanded: PropTypes.bool.isRequired,
   onToggle: PropTypes.func.isRequired,
 

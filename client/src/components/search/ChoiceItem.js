@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { styles } from '../../styles/search/ChoiceItem.styles';
+import { choiceItemStyles as styles } from '../../styles/search.styles';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 

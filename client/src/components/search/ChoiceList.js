@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { ActivityIndicator, Text } from 'react-native';
+import { ActivityIndicator, StyleSheet, Text } from 'react-native';
 import { choiceRequest } from '../../services/lookups';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { styles } from '../../styles/search/ChoiceList.styles';
-import { colors } from '../../theme';
-import { formatPlace } from '../../utils/format';
+import { colors, spacing, typography } from '../../theme';
+import { formatCountyAndState } from '../../utils/format';
 import { lookupType } from '../../utils/propTypes';
+import { tractOfChoice } from '../../utils/readings';
 import PickerPanel from '../common/PickerPanel';
 import LandTitle from '../land/LandTitle';
 import NoticeList from '../land/NoticeList';
@@ -42,22 +42,22 @@ export default function ChoiceList({ lookup }) {
       </Text>
       <NoticeList notices={notices} />
       {(rivals ? stateFirst(candidates, defaultState) : candidates).map((candidate, index) => {
-        const place = formatPlace(candidate) || 'Place not settled yet';
+        const countyAndState = formatCountyAndState(candidate) || 'Place not settled yet';
         return (
           <ChoiceItem
             key={index}
-            label={`${place}: ${candidate.description}`}
+            label={`${countyAndState}: ${candidate.description}`}
             onPress={() => lookup.run(choiceRequest(candidate, notices))}
           >
             {rivals ? (
               <>
-                <Text style={styles.place}>{place}</Text>
+                <Text style={styles.countyAndState}>{countyAndState}</Text>
                 <Text style={styles.detail}>{candidate.description}</Text>
               </>
             ) : (
               <>
-                <LandTitle description={candidate.description} />
-                <Text style={styles.detail}>{place}</Text>
+                <LandTitle tract={tractOfChoice(candidate)} description={candidate.description} />
+                <Text style={styles.detail}>{countyAndState}</Text>
               </>
             )}
           </ChoiceItem>
@@ -68,3 +68,10 @@ export default function ChoiceList({ lookup }) {
 }
 
 ChoiceList.propTypes = { lookup: lookupType.isRequired };
+
+const styles = StyleSheet.create({
+  advice: { ...typography.body, color: colors.detail },
+  countyAndState: { ...typography.heading, color: colors.primary },
+  detail: typography.detail,
+  busy: { padding: spacing.sm },
+});

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
-import { Platform, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { useSettled } from '../../hooks/useSettled';
 import { pasteText } from '../../services/clipboard';
 import { showToast } from '../../stores/toastStore';
-import { styles } from '../../styles/search/CoordinateFields.styles';
+import { typography } from '../../theme';
 import { searchFormType } from '../../utils/propTypes';
 import { readCoordinates, readPair } from '../../utils/readings';
 import ActionButton from '../common/ActionButton';
@@ -77,3 +77,8 @@ export default function CoordinateFields({ form }) {
 }
 
 CoordinateFields.propTypes = { form: searchFormType.isRequired };
+
+const styles = StyleSheet.create({
+  coordinate: { fontSize: 18 },
+  hint: typography.detail,
+});

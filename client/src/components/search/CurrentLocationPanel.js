@@ -1,8 +1,7 @@
 import PropTypes from 'prop-types';
-import { ActivityIndicator, Text } from 'react-native';
+import { ActivityIndicator, StyleSheet, Text } from 'react-native';
 import { openLocationSettings } from '../../services/handOffs';
-import { styles } from '../../styles/search/CurrentLocationPanel.styles';
-import { colors } from '../../theme';
+import { colors, spacing, typography } from '../../theme';
 import { formatFixAccuracy } from '../../utils/format';
 import { fixType } from '../../utils/propTypes';
 import ActionButton from '../common/ActionButton';
@@ -59,3 +58,10 @@ export default function CurrentLocationPanel({ position: { status, fix } }) {
 CurrentLocationPanel.propTypes = {
   position: PropTypes.shape({ status: PropTypes.string.isRequired, fix: fixType }).isRequired,
 };
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: spacing.xl },
+  badge: { alignSelf: 'center', minHeight: 52 },
+  heading: { ...typography.title, color: colors.text, textAlign: 'center' },
+  explanation: { ...typography.body, color: colors.detail, textAlign: 'center' },
+});

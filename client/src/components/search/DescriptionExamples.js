@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
-import { styles } from '../../styles/search/DescriptionExamples.styles';
+import { StyleSheet, Text, View } from 'react-native';
+import { spacing, typography } from '../../theme';
 import ChoiceItem from './ChoiceItem';
 
 const EXAMPLES = [
@@ -32,3 +32,10 @@ export default function DescriptionExamples({ onPick }) {
 }
 
 DescriptionExamples.propTypes = { onPick: PropTypes.func.isRequired };
+
+const styles = StyleSheet.create({
+  examples: { gap: spacing.sm },
+  heading: typography.label,
+  text: { ...typography.strong, fontSize: 15 },
+  form: typography.detail,
+});

@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useSettled } from '../../hooks/useSettled';
 import { pasteText } from '../../services/clipboard';
-import { styles } from '../../styles/search/DescriptionField.styles';
+import { spacing, typography } from '../../theme';
 import { searchFormType } from '../../utils/propTypes';
 import { readDescription } from '../../utils/readings';
 import ActionButton from '../common/ActionButton';
@@ -75,3 +75,11 @@ DescriptionField.propTypes = {
   form: searchFormType.isRequired,
   onOpenTract: PropTypes.func.isRequired,
 };
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: spacing.xs },
+  short: { minHeight: 88, maxHeight: 150 },
+  tall: { minHeight: 128, maxHeight: 150 },
+  tools: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  label: { ...typography.label, flex: 1 },
+});

@@ -1,8 +1,8 @@
 import { describeTract } from '@land-locator/plss';
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { styles } from '../../styles/search/DescriptionPreview.styles';
+import { spacing, typography } from '../../theme';
 import { formatCoordinates } from '../../utils/format';
 import { sketchOfTract } from '../../utils/sectionSketch';
 import Card from '../common/Card';
@@ -20,13 +20,13 @@ function tractList(tracts, onOpenTract) {
       leading={<SectionDiagram size={48} label="Section diagram" {...sketchOfTract(tract)} />}
       onPress={() => onOpenTract(index)}
     >
-      <LandTitle description={describeTract(tract)} />
+      <LandTitle tract={tract} />
     </ChoiceItem>
   ));
 }
 
 function rivalReadings(tracts) {
-  return tracts.map((tract, index) => <LandTitle key={index} description={describeTract(tract)} />);
+  return tracts.map((tract, index) => <LandTitle key={index} tract={tract} />);
 }
 
 /** How the text is read, as it is typed. */
@@ -66,3 +66,9 @@ DescriptionPreview.propTypes = {
   reading: PropTypes.object.isRequired,
   onOpenTract: PropTypes.func.isRequired,
 };
+
+const styles = StyleSheet.create({
+  preview: { gap: spacing.sm },
+  heading: typography.label,
+  body: { gap: spacing.sm },
+});

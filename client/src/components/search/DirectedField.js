@@ -1,6 +1,6 @@
 import { soleDirections } from '@land-locator/plss';
 import PropTypes from 'prop-types';
-import { styles } from '../../styles/search/DirectedField.styles';
+import { StyleSheet } from 'react-native';
 import { searchFormType } from '../../utils/propTypes';
 import Banner from '../common/Banner';
 import ChoiceRow from '../common/ChoiceRow';
@@ -61,3 +61,7 @@ DirectedField.propTypes = {
   name: PropTypes.oneOf(Object.keys(FIELDS)).isRequired,
   nextInput: PropTypes.object.isRequired,
 };
+
+const styles = StyleSheet.create({
+  directions: { width: '48%' },
+});

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { styles } from '../../styles/search/ModePicker.styles';
+import { modePickerStyles as styles } from '../../styles/search.styles';
 import { colors } from '../../theme';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';

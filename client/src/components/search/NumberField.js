@@ -1,6 +1,6 @@
 import { LIMITS, numberFieldError } from '@land-locator/plss';
 import PropTypes from 'prop-types';
-import { styles } from '../../styles/search/NumberField.styles';
+import { StyleSheet } from 'react-native';
 import { searchFormType } from '../../utils/propTypes';
 import TextField from '../common/TextField';
 
@@ -35,3 +35,7 @@ NumberField.propTypes = {
   name: PropTypes.oneOf(['township', 'range', 'section']).isRequired,
   onFull: PropTypes.func,
 };
+
+const styles = StyleSheet.create({
+  number: { fontSize: 18 },
+});

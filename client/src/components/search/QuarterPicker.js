@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
+import { StyleSheet } from 'react-native';
 import ChoiceRow from '../common/ChoiceRow';
-import { styles } from '../../styles/search/QuarterPicker.styles';
 
 const AS_ON_A_MAP = ['NW', 'NE', 'SW', 'SE'];
 
@@ -23,3 +23,8 @@ QuarterPicker.propTypes = {
   value: PropTypes.string,
   onChange: PropTypes.func.isRequired,
 };
+
+const styles = StyleSheet.create({
+  picker: { flex: 1, justifyContent: 'space-between' },
+  quarter: { flexBasis: '40%' },
+});

@@ -1,9 +1,9 @@
 import { describeParts, joinWithAnd, MERIDIANS, STATE_CODES, STATES } from '@land-locator/plss';
 import { useRef } from 'react';
-import { Keyboard, Text, View } from 'react-native';
-import { styles } from '../../styles/search/TractFields.styles';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { colors, spacing, typography } from '../../theme';
 import { searchFormType } from '../../utils/propTypes';
-import { surveyChange, tractOfForm } from '../../utils/searchForm';
+import { meridianChange, tractOfForm } from '../../utils/searchForm';
 import Card from '../common/Card';
 import SelectField from '../common/SelectField';
 import DirectedField from './DirectedField';
@@ -32,14 +32,14 @@ export default function TractFields({ form }) {
           label="State"
           options={STATE_OPTIONS}
           value={values.state}
-          onChange={(state) => change(surveyChange(values, state))}
+          onChange={(state) => change(meridianChange(values, state))}
           style={styles.state}
         />
         <SelectField
           label="Meridian"
           options={meridianOptions(values.state)}
           value={values.meridian}
-          onChange={(meridian) => change(surveyChange(values, values.state, meridian))}
+          onChange={(meridian) => change(meridianChange(values, values.state, meridian))}
           style={styles.meridian}
         />
       </View>
@@ -81,3 +81,13 @@ export default function TractFields({ form }) {
 }
 
 TractFields.propTypes = { form: searchFormType.isRequired };
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  pair: { flexDirection: 'row', gap: spacing.sm },
+  state: { flex: 1 },
+  meridian: { width: '48%' },
+  quarters: { flexDirection: 'row', gap: spacing.xl },
+  reading: { ...typography.heading, color: colors.primary, textAlign: 'center' },
+  hint: typography.detail,
+});

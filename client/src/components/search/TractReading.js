@@ -1,8 +1,8 @@
-import { describeTract, joinWithAnd } from '@land-locator/plss';
+import { joinWithAnd } from '@land-locator/plss';
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
-import { styles } from '../../styles/search/TractReading.styles';
-import { formatPlace } from '../../utils/format';
+import { StyleSheet, Text, View } from 'react-native';
+import { spacing, typography } from '../../theme';
+import { formatCountyAndState } from '../../utils/format';
 import { mayBeUnfinishedMtrs, openQuestions } from '../../utils/readings';
 import { sketchOfTract } from '../../utils/sectionSketch';
 import Banner from '../common/Banner';
@@ -13,7 +13,10 @@ import SectionDiagram from '../land/SectionDiagram';
 /** One tract spelled out, with its diagram and whatever the text leaves unsaid. */
 export default function TractReading({ text, reading: { tracts, counties, missing } }) {
   const [tract] = tracts;
-  const place = formatPlace({ county: joinWithAnd(counties), state: tract.state });
+  const countyAndState = formatCountyAndState({
+    county: joinWithAnd(counties),
+    state: tract.state,
+  });
   const unfinished = mayBeUnfinishedMtrs(text, tract);
   const open = !missing && !unfinished && counties.length === 0 && openQuestions(tract);
   return (
@@ -21,8 +24,8 @@ export default function TractReading({ text, reading: { tracts, counties, missin
       <View style={styles.reading}>
         <SectionDiagram size={80} label="Section diagram" {...sketchOfTract(tract)} />
         <View style={styles.words}>
-          <LandTitle description={describeTract(tract)} />
-          {Boolean(place) && <FactChip label={place} />}
+          <LandTitle tract={tract} />
+          {Boolean(countyAndState) && <FactChip label={countyAndState} />}
         </View>
       </View>
       {unfinished && (
@@ -50,3 +53,11 @@ TractReading.propTypes = {
     missing: PropTypes.string,
   }).isRequired,
 };
+
+const styles = StyleSheet.create({
+  reading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  words: { flex: 1, gap: 6 },
+  stress: { fontWeight: '800' },
+  missing: typography.strong,
+  hint: typography.detail,
+});

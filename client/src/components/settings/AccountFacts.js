@@ -1,6 +1,6 @@
 import { Text, View } from 'react-native';
 import { useAccessStatus, useProfile } from '../../stores/accessStore';
-import { styles } from '../../styles/settings/AccountFacts.styles';
+import { accountFactsStyles as styles } from '../../styles/account.styles';
 import { describeAccess } from '../../utils/accessWording';
 
 export default function AccountFacts() {

@@ -1,7 +1,8 @@
 import PropTypes from 'prop-types';
 import { Children, Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { styles } from '../../styles/settings/Menu.styles';
+import { spacing } from '../../theme';
 import Card from '../common/Card';
 
 export default function Menu({ children }) {
@@ -18,3 +19,8 @@ export default function Menu({ children }) {
 }
 
 Menu.propTypes = { children: PropTypes.node.isRequired };
+
+const styles = StyleSheet.create({
+  menu: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs },
+  divider: { marginLeft: 50 },
+});

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text } from 'react-native';
-import { styles } from '../../styles/settings/MenuRow.styles';
+import { menuRowStyles as styles } from '../../styles/account.styles';
 import { colors } from '../../theme';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';

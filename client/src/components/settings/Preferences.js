@@ -1,6 +1,6 @@
 import { STATE_CODES, STATES } from '@land-locator/plss';
+import { StyleSheet } from 'react-native';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { styles } from '../../styles/settings/Preferences.styles';
 import Card from '../common/Card';
 import ChoiceRow from '../common/ChoiceRow';
 
@@ -43,3 +43,8 @@ export default function Preferences() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  twoAcross: { flexBasis: '40%' },
+  fiveAcross: { flexBasis: '17%', paddingHorizontal: 0 },
+});

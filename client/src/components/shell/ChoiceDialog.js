@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { ScrollView, Text } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
-import { styles } from '../../styles/shell/ChoiceDialog.styles';
+import { choiceDialogStyles as styles } from '../../styles/common.styles';
 import ActionButton from '../common/ActionButton';
 
 /** A question whose answers are the buttons given as children, and a way out. */

@@ -1,5 +1,4 @@
-import { write } from '../../services/storage/writeQueue';
-import { useStorageHealthStore } from '../../stores/storageHealthStore';
+import { retryFailedWrites, useStorageHealthStore } from '../../stores/storageHealthStore';
 import Banner from '../common/Banner';
 
 const dismissDamage = () => useStorageHealthStore.setState({ foundDamagedData: false });
@@ -9,7 +8,7 @@ export default function StorageBanner() {
   return (
     <>
       {writeFailed && (
-        <Banner kind="error" action={{ label: 'Try again', onPress: () => write() }}>
+        <Banner kind="error" action={{ label: 'Try again', onPress: retryFailedWrites }}>
           This phone could not store your latest changes. Free some space before closing the app.
         </Banner>
       )}

@@ -17,9 +17,7 @@ function recordEdit(id, content) {
 
 /** Adds a favourite, or changes the one with this id. Resolves to whether the phone stored it. */
 export function saveFavorite({ id = randomUUID(), label = '', note = '', result, createdAt }) {
-  // Distance and bearing would give away where the phone was.
-  const { distanceM: _distanceM, bearingDeg: _bearingDeg, ...place } = result;
-  return recordEdit(id, { label, note: note ?? '', result: place, createdAt, deleted: false });
+  return recordEdit(id, { label, note: note ?? '', result, createdAt, deleted: false });
 }
 
 const deleteFavorite = ({ id, createdAt }) => recordEdit(id, { createdAt, deleted: true });
@@ -37,7 +35,7 @@ export function deleteWithUndo(favorite) {
   });
 }
 
-/** Keeps the place and its label. */
+/** Keeps the favorite and its label. */
 export function deleteNoteWithUndo(favorite) {
   saveFavorite({ ...favorite, note: '' });
   showToast('Note deleted', {

@@ -1,6 +1,0 @@
-import { StyleSheet } from 'react-native';
-import { colors } from '../../theme';
-
-export const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapGround },
-});
