@@ -1,3 +1,4 @@
+import { builtinModules } from 'node:module';
 import js from '@eslint/js';
 import importRules from 'eslint-plugin-import';
 import jest from 'eslint-plugin-jest';
@@ -8,6 +9,13 @@ import globals from 'globals';
 const forbidImports = (message, ...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
+
+const inApp = (...folders) => folders.map((folder) => `client/src/${folder}`);
+
+const NOT_IN_HERMES = 'Hermes, which runs this code on phones, lacks it.';
+const ITERATOR_SOURCES = '/^(keys|values|entries|matchAll)$/';
+const ITERATOR_HELPERS =
+  '/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/';
 
 export default [
   { ignores: ['client/dist*/', 'client/.expo/', 'client/android/', 'client/ios/', 'data/'] },
@@ -24,9 +32,12 @@ export default [
         {
           basePath: import.meta.dirname,
           zones: [
-            { target: 'plss', from: ['client', 'server', 'tools'] },
+            { target: 'plss', from: ['locator', 'client', 'server', 'tools'] },
+            { target: 'locator/src', from: ['client', 'server', 'tools'] },
             { target: 'client', from: ['server', 'tools'] },
             { target: 'server/src', from: ['client', 'tools'] },
+            { target: 'client/src/storage', from: inApp('stores', 'services', 'hooks') },
+            { target: 'client/src/stores', from: inApp('services', 'hooks') },
           ],
         },
       ],
@@ -57,10 +68,51 @@ export default [
     },
   },
   {
+    files: ['locator/src/**'],
+    languageOptions: { globals: { TextDecoder: 'readonly', TextEncoder: 'readonly' } },
+    rules: forbidImports(
+      'The locator runs on the server and the phone alike, and opens nothing itself.',
+      ...[
+        'node:*',
+        ...builtinModules.map((name) => `/${name}`),
+        'better-sqlite3',
+        'react*',
+        'expo*',
+      ],
+    ),
+  },
+  {
+    files: ['plss/src/**', 'locator/src/**', 'client/src/**', 'client/App.js'],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'Iterator', message: NOT_IN_HERMES }],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: NOT_IN_HERMES },
+        { object: 'Object', property: 'groupBy', message: NOT_IN_HERMES },
+        { object: 'Map', property: 'groupBy', message: NOT_IN_HERMES },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `MemberExpression[property.name=${ITERATOR_HELPERS}][object.callee.property.name=${ITERATOR_SOURCES}][object.callee.object.name!='Object']`,
+          message: `This is an iterator helper. ${NOT_IN_HERMES}`,
+        },
+      ],
+    },
+  },
+  {
     files: ['server/src/routes/**'],
     rules: forbidImports(
       'Routes hold no SQL or geometry; call a service.',
-      ...['kysely', 'pg', 'better-sqlite3', 'clipper2-ts', '**/survey/**', '**/database/**'],
+      ...[
+        'kysely',
+        'pg',
+        'better-sqlite3',
+        '\\#locator',
+        '**/locator/**',
+        '**/survey/**',
+        '**/database/**',
+      ],
     ),
   },
   {

@@ -14,10 +14,13 @@ const project = (platform, testMatch) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
-  // plss is linked from outside this folder, and finds Babel's helpers here.
+  // plss and the locator are linked from outside this folder, and find Babel's helpers here.
   modulePaths: ['<rootDir>/node_modules'],
   transformIgnorePatterns: [
-    expoModules.replace('(?!(', '(?!(@shopify|react-error-boundary|'),
+    expoModules.replace(
+      '(?!(',
+      '(?!(@shopify|react-error-boundary|clipper2-ts|flatbush|flatqueue|pbf|polylabel|tinyqueue|',
+    ),
     ...otherIgnored,
   ],
 });

@@ -3,8 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// plss is linked from outside this folder, and has no node_modules of its own for Babel's helpers.
-config.watchFolders = [path.join(__dirname, '../plss')];
+// These are linked from outside this folder, and take their packages and Babel's helpers from here.
+config.watchFolders = ['../plss', '../locator'].map((folder) => path.join(__dirname, folder));
 config.resolver.nodeModulesPaths = [path.join(__dirname, 'node_modules')];
 
 module.exports = config;

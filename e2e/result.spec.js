@@ -1,4 +1,4 @@
-import { centreOf, choice, locate, openResult, summary } from './search.helpers.js';
+import { centerOf, choice, locate, openResult, summary } from './search.helpers.js';
 import { button, expect, test } from './support/index.js';
 
 const KANSAS = '6 12S 5W 14';
@@ -63,7 +63,7 @@ test('check 11: Navigate opens driving directions to the centre', async ({
   await expect.poll(() => outsideRequests.length).toBeGreaterThan(0);
   const { origin, pathname, searchParams } = new URL(outsideRequests[0]);
   expect(origin + pathname).toBe('https://www.google.com/maps/dir/');
-  expect(searchParams.get('destination')).toBe(centreOf(await locate(KANSAS)).replace(' ', ''));
+  expect(searchParams.get('destination')).toBe(centerOf(await locate(KANSAS)).replace(' ', ''));
   expect(searchParams.get('travelmode')).toBe('driving');
   await expect(summary(page)).toBeVisible();
 });

@@ -9,7 +9,7 @@ export const summary = (page) => page.getByTestId('summary');
 /** What the backend's own command line says of a description. */
 export const locate = async (text) => JSON.parse(await runCli('locate', text, '--json'));
 
-export const centreOf = (result) =>
+export const centerOf = (result) =>
   `${result.centerLat.toFixed(6)}, ${result.centerLon.toFixed(6)}`;
 
 export async function startIn(page, mode) {

@@ -1,4 +1,4 @@
-import { centreOf, choice, input, locate, startIn, summary } from './search.helpers.js';
+import { centerOf, choice, input, locate, startIn, summary } from './search.helpers.js';
 import { button, expect, test } from './support/index.js';
 
 async function fillKansas(page, section) {
@@ -20,7 +20,7 @@ test('check 2: a section search shows the county, centre, MTRS and polygon', asy
 
   await expect(page.getByText('Ottawa County, Kansas')).toBeInViewport();
   await expect(summary(page).getByText('6 12S 5W 14')).toBeInViewport();
-  await expect(summary(page).getByText(centreOf(await locate('6 12S 5W 14')))).toBeInViewport();
+  await expect(summary(page).getByText(centerOf(await locate('6 12S 5W 14')))).toBeInViewport();
   await expect(summary(page).getByText(/Estimated position/)).toBeInViewport();
   await expect(page.locator('.estimate-radius')).toBeVisible();
 
@@ -62,7 +62,7 @@ test('check 5: an MTRS previews its quarter, and Result shows that quarter’s c
   await page.keyboard.press('Enter');
 
   const [quarter, section] = await Promise.all(['6 12N 5W 14 NE', '6 12N 5W 14'].map(locate));
-  await expect(summary(page).getByText(centreOf(quarter))).toBeInViewport();
+  await expect(summary(page).getByText(centerOf(quarter))).toBeInViewport();
   expect(quarter.centerLat).toBeGreaterThan(section.centerLat + 0.003);
   expect(quarter.centerLon).toBeGreaterThan(section.centerLon + 0.004);
 });

@@ -2,7 +2,7 @@ import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { CLIENT, installMissing, npm, ROOT } from './npm.js';
 
-const WEB_SOURCES = ['client/src', 'client/assets', 'plss/src'];
+const WEB_SOURCES = ['client/src', 'client/assets', 'locator/src', 'plss/src'];
 
 const modifiedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 

@@ -1,4 +1,5 @@
 // "Polygons" are the coordinates of a GeoJSON MultiPolygon: closed rings of [lon, lat], outer ring first.
+import { metresPerDegree } from './geodesy.js';
 
 export const polygonsOf = (geometry) =>
   geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
@@ -41,4 +42,29 @@ export function containsPoint(polygons, lon, lat) {
     }
     return inside;
   });
+}
+
+/** `[west, south, east, north]`, grown on every side. */
+export function padBounds([west, south, east, north], metres) {
+  const scale = metresPerDegree(south);
+  const lon = metres / scale.lon;
+  const lat = metres / scale.lat;
+  return [west - lon, south - lat, east + lon, north + lat];
+}
+
+/** Metres from a point to the nearest edge. */
+export function metresToEdge(polygons, lon, lat) {
+  const scale = metresPerDegree(lat);
+  let nearest = Infinity;
+  for (const ring of polygons.flat()) {
+    for (let index = 1; index < ring.length; index += 1) {
+      const x = (ring[index - 1][0] - lon) * scale.lon;
+      const y = (ring[index - 1][1] - lat) * scale.lat;
+      const runX = (ring[index][0] - lon) * scale.lon - x;
+      const runY = (ring[index][1] - lat) * scale.lat - y;
+      const share = Math.max(0, Math.min(1, -(x * runX + y * runY) / (runX ** 2 + runY ** 2) || 0));
+      nearest = Math.min(nearest, Math.hypot(x + share * runX, y + share * runY));
+    }
+  }
+  return nearest;
 }

@@ -25,8 +25,22 @@ export const STATES = {
 
 export const STATE_CODES = Object.keys(STATES);
 
-export const statesOfMeridian = (meridian) =>
-  STATE_CODES.filter((state) => STATES[state].meridians.includes(meridian));
+/** BLM's code for a meridian's number as people write it, or null. */
+export function meridianCode(number) {
+  if (number === 4) return 46;
+  return MERIDIANS[number] ? number : null;
+}
+
+export const usesMeridian = (state, meridian) => STATES[state].meridians.includes(meridian);
+
+const STATES_BY_MERIDIAN = Object.fromEntries(
+  Object.keys(MERIDIANS).map((code) => [
+    code,
+    STATE_CODES.filter((state) => usesMeridian(state, Number(code))),
+  ]),
+);
+
+export const statesOfMeridian = (meridian) => STATES_BY_MERIDIAN[meridian] ?? [];
 
 const SOLE_DIRECTIONS = {
   'CO 6': { rangeDir: 'W' },

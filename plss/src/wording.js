@@ -29,26 +29,39 @@ function describeDivision(name, number, direction, duplicate) {
 const describeCall = ({ feet, from }) =>
   `${feet} ft from the ${DIRECTION_NAMES[from].toLowerCase()} line`;
 
-function compose(tract, partsText, meridianText) {
-  const pieces = [partsText, tract.lots.length > 0 && describeLots(tract.lots)].filter(Boolean);
+const joinKnown = (pieces, separator) => pieces.filter(Boolean).join(separator);
+
+function composeLand(tract, partsText) {
+  const land = joinKnown([partsText, tract.lots.length > 0 && describeLots(tract.lots)], ' and ');
   const section = describeDivision('Section', tract.section, null, tract.sectionDup);
-  return [
-    [pieces.join(' and '), section].filter(Boolean).join(' of '),
-    describeDivision('Township', tract.township, tract.townshipDir, tract.townshipDup),
-    describeDivision('Range', tract.range, tract.rangeDir),
-    meridianText,
-    tract.footage?.map(describeCall).join(' and '),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  return joinKnown([land, section], ' of ');
 }
+
+const composeTownship = (tract, meridianText) =>
+  joinKnown(
+    [
+      describeDivision('Township', tract.township, tract.townshipDir, tract.townshipDup),
+      describeDivision('Range', tract.range, tract.rangeDir),
+      meridianText,
+      tract.footage?.map(describeCall).join(' and '),
+    ],
+    ', ',
+  );
+
+/** "NE¼ of Section 14". */
+export const describeLand = (tract) => composeLand(tract, describeParts(tract.parts));
+
+/** "Township 12 North, Range 5 West, 6th P.M.", and any footages. */
+export const describeTownship = (tract) =>
+  composeTownship(tract, MERIDIANS[tract.meridian]?.shortName);
 
 /** "NE¼ of Section 14, Township 12 North, Range 5 West, 6th P.M." Unknown pieces are left out. */
 export const describeTract = (tract) =>
-  compose(tract, describeParts(tract.parts), MERIDIANS[tract.meridian]?.shortName);
+  joinKnown([describeLand(tract), describeTownship(tract)], ', ');
 
 /** The wording of a deed: "The Northeast Quarter of Section 14, … Sixth Principal Meridian". */
 export function legalWording(tract) {
   const partsText = tract.parts.length > 0 && `The ${tract.parts.map(partName).join(' of the ')}`;
-  return compose(tract, partsText, MERIDIANS[tract.meridian]?.name);
+  const township = composeTownship(tract, MERIDIANS[tract.meridian]?.name);
+  return joinKnown([composeLand(tract, partsText), township], ', ');
 }

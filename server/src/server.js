@@ -1,13 +1,13 @@
 import { createApp } from './app.js';
 import { registerClients } from './auth/clients.js';
-import { createAuth } from './auth/index.js';
+import { createAuth } from './auth/createAuth.js';
 import { loadSecret } from './auth/secret.js';
 import { listen } from './httpServer.js';
 import { createLog } from './log.js';
 import { ownOrigins } from './origins.js';
 import { startCleanUp } from './services/cleanUp.js';
-import { openAccountServices } from './services/index.js';
-import { createLookupService } from './services/lookup/index.js';
+import { openAccountServices } from './services/accountServices.js';
+import { createLookupService } from './services/lookup.js';
 
 /** Opens the data and serves it. `close()` finishes the requests under way, then closes all. */
 export async function startServer(settings, log = createLog(settings.logLevel)) {

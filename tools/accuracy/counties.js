@@ -1,11 +1,11 @@
 import path from 'node:path';
 import { distanceMetres, formatMtrs, makeTract } from '#plss';
-import { atlasCounties } from '../../server/src/survey/atlas.js';
-import { createCountyIndex } from '../../server/src/survey/counties/index.js';
+import { loadBoundaries } from '../../server/src/builtIn/builtIn.js';
+import { createCountyIndex } from '../../locator/src/counties/countyIndex.js';
 import { groupBy } from '../grid-fit/statistics.js';
 import { attempt, readCsv, share, withImported } from './reference.js';
 
-const COUNTIES = atlasCounties();
+const COUNTIES = loadBoundaries().counties;
 const SAME_PLACE_M = 2000;
 const NEAR_LINE_M = 1600;
 
@@ -19,11 +19,11 @@ function causeOfMiss({ row, result }, countyIndex) {
   const isNamed = ({ name }) => comparable(name) === comparable(row.county);
   if (!COUNTIES.some(isNamed)) return 'the record names no real county (a misspelling)';
   if (result.refused) return `the section is refused (${result.refused})`;
-  const centre = { lat: result.centerLat, lon: result.centerLon };
-  if (distanceMetres(centre, { lat: Number(row.lat), lon: Number(row.lon) }) > SAME_PLACE_M) {
+  const center = { lat: result.centerLat, lon: result.centerLon };
+  if (distanceMetres(center, { lat: Number(row.lat), lon: Number(row.lon) }) > SAME_PLACE_M) {
     return "the record's own coordinates are over 2 km from its section";
   }
-  return countyIndex.near(centre, NEAR_LINE_M).some(isNamed)
+  return countyIndex.near(center, NEAR_LINE_M).some(isNamed)
     ? 'the section is within a mile of the line of the county on record'
     : 'the county on record is over a mile from the section and from its coordinates';
 }

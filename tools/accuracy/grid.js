@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { formatMtrs, polygonsOf, STATE_CODES } from '#plss';
-import { centreOf, measure } from '../../server/src/survey/geometry/measure.js';
-import { loadGrid } from '../../server/src/survey/grid/index.js';
-import { parseSectionId } from '../../server/src/survey/import/blmIds.js';
+import { centerOf, measure } from '../../locator/src/geometry/measure.js';
+import { loadGrid } from '../../server/src/builtIn/builtIn.js';
+import { parseSectionId } from '../../server/src/survey/import/rowIds.js';
 import { readControl } from '../grid-fit/control.js';
 import { groupBy, quantile } from '../grid-fit/statistics.js';
 import { BLM_SECTIONS } from './blmCounts.js';
@@ -60,7 +60,7 @@ function printCounts(grid) {
   let [total, ledBack] = [0, 0];
   for (const { tract, states, polygons } of grid.allSections()) {
     for (const state of states) counts[state] += 1;
-    const { lon, lat } = centreOf(polygons);
+    const { lon, lat } = centerOf(polygons);
     const back = grid.sectionsAt(lon, lat)[0]?.tract;
     total += 1;
     if (back?.state === tract.state && formatMtrs(back) === formatMtrs(tract)) ledBack += 1;

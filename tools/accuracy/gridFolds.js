@@ -1,7 +1,8 @@
 import { distanceMetres } from '#plss';
-import { between } from '../../server/src/survey/geometry/sideCorners.js';
-import { createGrid } from '../../server/src/survey/grid/grid.js';
-import { decodeModel } from '../../server/src/survey/grid/modelFile.js';
+import { between } from '../../locator/src/geometry/sideCorners.js';
+import { createGrid } from '../../locator/src/grid/grid.js';
+import { decodeModel } from '../../locator/src/grid/modelFile.js';
+import { loadBoundaries } from '../../server/src/builtIn/builtIn.js';
 import { hashOf } from '../grid-fit/control.js';
 import { fitModel } from '../grid-fit/fitModel.js';
 import { groupBy } from '../grid-fit/statistics.js';
@@ -50,6 +51,6 @@ export function checkFold(control, fold, side = 1) {
   const squareOf = ({ tract, u, v }) =>
     `${tract.meridian} ${Math.floor(u / side)} ${Math.floor(v / side)}`;
   const sets = groupBy(control, (point) => hashOf(`fold ${squareOf(point)}`) % FOLDS === fold);
-  const grid = createGrid(decodeModel(fitModel(sets.get(false))));
+  const grid = createGrid(decodeModel(fitModel(sets.get(false))), loadBoundaries().states);
   return testPointsOf(sets.get(true)).map((point) => checkPoint(grid, point));
 }

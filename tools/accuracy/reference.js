@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { LocatorError } from '#plss';
-import { createLookupService } from '../../server/src/services/lookup/index.js';
-import { importFiles } from '../../server/src/survey/import/index.js';
+import { createLookupService } from '../../server/src/services/lookup.js';
+import { importFiles } from '../../server/src/survey/import/importFiles.js';
 import { inScratchFolder } from '../scratchFolder.js';
 
 export const readCsv = (file) => parse(readFileSync(file), { columns: true });
@@ -26,7 +26,7 @@ export function attempt(locate) {
 export const withImported = (files, use) =>
   inScratchFolder(async (dataDir) => {
     if (files.length > 0) await importFiles(files, { dataDir });
-    const lookup = createLookupService({ dataDir, production: false });
+    const lookup = createLookupService({ dataDir, allowsEstimates: true });
     await use(lookup, dataDir);
     lookup.close();
   });

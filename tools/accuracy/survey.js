@@ -1,14 +1,14 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { distanceMetres, formatMtrs, makeTract, polygonsOf } from '#plss';
-import { measure } from '../../server/src/survey/geometry/measure.js';
-import { cornerPositions } from '../../server/src/survey/geometry/wholeSquare.js';
-import { parseSectionId, parseSubdivisionId } from '../../server/src/survey/import/blmIds.js';
+import { measure } from '../../locator/src/geometry/measure.js';
+import { cornerPositions } from '../../locator/src/geometry/wholeSquare.js';
+import { parseSectionId, parseSubdivisionId } from '../../server/src/survey/import/rowIds.js';
 import { quantile } from '../grid-fit/statistics.js';
 import { attempt, filesIn, readCsv, share, withImported } from './reference.js';
 
 const readFeatures = (file) => JSON.parse(readFileSync(file, 'utf8')).features;
-const centreOf = ({ centerLat, centerLon }) => ({ lat: centerLat, lon: centerLon });
+const centerOf = ({ centerLat, centerLon }) => ({ lat: centerLat, lon: centerLon });
 const locateTract = (lookup, tract) =>
   attempt(() => lookup.locateText(formatMtrs(tract), { state: tract.state }));
 
@@ -28,7 +28,7 @@ function reportRoundTrips(lookup, sectionFiles) {
   const results = [...ids].map((id) => locateTract(lookup, makeTract(parseSectionId(id).tract)));
   const found = results.filter(({ basis }) => basis === 'surveyed');
   const ledBack = found.filter(
-    (result) => attempt(() => lookup.locatePoint(centreOf(result))).mtrs === result.mtrs,
+    (result) => attempt(() => lookup.locatePoint(centerOf(result))).mtrs === result.mtrs,
   );
   console.log(`  Sections found by their MTRS: ${share(found.length, ids.size)}`);
   console.log(`  Centres that lead back: ${share(ledBack.length, ids.size)}`);
@@ -51,7 +51,7 @@ function reportComputedForties(lookup, title, parts) {
   const misses = parts
     .filter(({ tract }) => tract.parts.length === 2)
     .map(({ tract, geometry }) =>
-      distanceMetres(centreOf(locateTract(lookup, tract)), measure(polygonsOf(geometry))),
+      distanceMetres(centerOf(locateTract(lookup, tract)), measure(polygonsOf(geometry))),
     );
   const [median, high, worst] = [0.5, 0.95, 1].map((at) => quantile(misses, at).toFixed(2));
   console.log(

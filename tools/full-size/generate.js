@@ -1,6 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { loadGrid } from '../../server/src/survey/grid/index.js';
+import { loadGrid } from '../../server/src/builtIn/builtIn.js';
 
 /** Real quarter corners lie a metre or so off the straight line, which costs bytes to store. */
 const BEND_DEGREES = 1e-5;

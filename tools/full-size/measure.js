@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import { runSurveyCommand } from '../../server/__tests__/support/surveyCommand.js';
 import { formatCount, formatMegabytes } from '../../server/src/cli/progress.js';
-import { openSurveyStore } from '../../server/src/survey/store/index.js';
+import { openSurveyStore } from '../../server/src/survey/store/surveyStore.js';
 
 const nodeArgs = ['--import', new URL('printPeakMemory.js', import.meta.url).href];
 

@@ -1,7 +1,7 @@
-import { blend } from '../../server/src/survey/grid/knots.js';
+import { blend } from '../../locator/src/grid/knots.js';
 import { BandedSystem } from './bandedSystem.js';
 
-// Keeps the equations solvable where a survey has no control at all.
+// Keeps the equations solvable where a zone has no control at all.
 const DRIFT_SIGMA_M = 1e6;
 
 function misfit({ unknowns, factors, target }, corrections) {

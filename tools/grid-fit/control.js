@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { METRES_PER_MILE, partBox } from '#plss';
-import { cellOfTract, SECTIONS_PER_SIDE } from '../../server/src/survey/grid/cells.js';
+import { cellOfTract, SECTIONS_PER_SIDE } from '../../locator/src/grid/cells.js';
 
 const SOUTH_WEST_SECTION = 31;
 const WHOLE_TOWNSHIP = { west: 0, south: 0, east: SECTIONS_PER_SIDE, north: SECTIONS_PER_SIDE };

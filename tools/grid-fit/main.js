@@ -1,6 +1,6 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { MODEL_FILE } from '../../server/src/survey/grid/modelFile.js';
+import { GRID_FILE } from '../../server/src/builtIn/builtIn.js';
 import { readControl } from './control.js';
 import { fitModel } from './fitModel.js';
 
@@ -12,7 +12,5 @@ if (folders.length !== 1 || !existsSync(folders[0])) {
 
 const control = readControl(folders[0]);
 const text = fitModel(control);
-writeFileSync(MODEL_FILE, text);
-console.log(
-  `Fitted ${control.length} points: ${text.length} bytes in ${fileURLToPath(MODEL_FILE)}`,
-);
+writeFileSync(GRID_FILE, text);
+console.log(`Fitted ${control.length} points: ${text.length} bytes in ${fileURLToPath(GRID_FILE)}`);

@@ -1,7 +1,7 @@
 // The accuracy radius of each block of townships, learned from control that a fit left out.
-import { TOWNSHIPS_PER_RADIUS } from '../../server/src/survey/grid/knots.js';
-import { Lattice } from '../../server/src/survey/grid/lattice.js';
-import { metresBetween } from '../../server/src/survey/grid/section.js';
+import { TOWNSHIPS_PER_RADIUS } from '../../locator/src/grid/knots.js';
+import { Lattice } from '../../locator/src/grid/lattice.js';
+import { metresBetween } from '../../locator/src/grid/section.js';
 import { groupBy, quantile } from './statistics.js';
 import { TOWNSHIP_M } from './textbook.js';
 

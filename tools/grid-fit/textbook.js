@@ -1,6 +1,6 @@
-// The survey as the manual lays it out, six miles to a township. The fit corrects this.
+// A zone as the manual lays it out, six miles to a township. The fit corrects this.
 import { METRES_PER_MILE, metresPerDegree } from '#plss';
-import { SECTIONS_PER_SIDE } from '../../server/src/survey/grid/cells.js';
+import { SECTIONS_PER_SIDE } from '../../locator/src/grid/cells.js';
 
 export const TOWNSHIP_M = SECTIONS_PER_SIDE * METRES_PER_MILE;
 const MOST_TOWNSHIPS_BETWEEN_LON_ROWS = 5;
@@ -25,21 +25,18 @@ function lonRowsOf({ townships: [south, north], correctionLines }) {
 }
 
 /** `{layout, lon, lat}`, as knots.js describes them. */
-export function textbookLattice(survey) {
-  const [west, east] = survey.ranges;
-  const [south, north] = survey.townships;
-  const lonRows = lonRowsOf(survey);
+export function textbookLattice(zone) {
+  const [west, east] = zone.ranges;
+  const [south, north] = zone.townships;
+  const lonRows = lonRowsOf(zone);
   const lon = lonRows.map(({ fullWidthAt }) => {
-    const width = TOWNSHIP_M / metresPerDegree(textbookLat(survey, fullWidthAt)).lon;
-    return Array.from(
-      { length: east - west + 1 },
-      (_, at) => survey.origin[0] + (west + at) * width,
-    );
+    const width = TOWNSHIP_M / metresPerDegree(textbookLat(zone, fullWidthAt)).lon;
+    return Array.from({ length: east - west + 1 }, (_, at) => zone.origin[0] + (west + at) * width);
   });
   const latWest = Math.floor(Math.min(...lon.flat()) * 10) / 10;
   const latColumns = Math.ceil((Math.max(...lon.flat()) - latWest) / LAT_STEP_DEGREES) + 2;
   const lat = Array.from({ length: north - south + 1 }, (_, at) =>
-    Array(latColumns).fill(textbookLat(survey, south + at)),
+    Array(latColumns).fill(textbookLat(zone, south + at)),
   );
   const layout = { west, east, south, north, lonRows: lonRows.map(({ v }) => v) };
   return { layout: { ...layout, latWest, latStep: LAT_STEP_DEGREES, latColumns }, lon, lat };

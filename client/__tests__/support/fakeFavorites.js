@@ -1,22 +1,34 @@
+import { nextVersion } from '@land-locator/plss';
 import { ok } from './fakeReplies';
 
 const PAGE_SIZE = 500;
+const NO_CONTENT = { label: '', note: null, result: null };
 
-/** One account's favourites: the latest stamp wins, and a future stamp is brought back to now. */
+const isoTime = (time) => new Date(time).toISOString();
+
+/** One account's favourites, merged by the server's own rule. */
 export function createFakeFavorites(now) {
   const rows = new Map();
   let sequence = 0;
 
-  function save(id, incoming) {
-    const stored = rows.get(id)?.favorite;
-    const storedTime = stored ? Date.parse(stored.updatedAt) : -Infinity;
-    const time = Date.parse(incoming.updatedAt);
-    if (time <= storedTime) return ok(stored);
-    const updatedAt = new Date(Math.min(time, Math.max(now(), storedTime + 1))).toISOString();
-    const blank = { label: '', note: null, result: null, createdAt: updatedAt, deleted: false };
-    const favorite = { ...blank, ...incoming, id, updatedAt };
+  function save(id, { label, note = null, result, deleted = false, ...stamps }) {
+    const stored = rows.get(id);
+    const incoming = {
+      content: deleted ? null : JSON.stringify({ label, note, result }),
+      createdAt: stamps.createdAt && Date.parse(stamps.createdAt),
+      updatedAt: Date.parse(stamps.updatedAt),
+    };
+    const version = nextVersion(stored?.version, incoming, now(), String);
+    if (!version) return ok(stored.favorite);
+    const favorite = {
+      id,
+      ...(JSON.parse(version.content) ?? NO_CONTENT),
+      createdAt: isoTime(version.createdAt),
+      updatedAt: isoTime(version.updatedAt),
+      deleted,
+    };
     rows.delete(id);
-    rows.set(id, { favorite, sequence: ++sequence });
+    rows.set(id, { favorite, version, sequence: ++sequence });
     return ok(favorite);
   }
 

@@ -1,14 +1,14 @@
 import { invalidQuery } from '../errors.js';
 import { LIMITS } from '../limits.js';
-import { groupTracts } from './group/index.js';
+import { groupTracts } from './group/groupTracts.js';
 import { noteLeftovers } from './leftovers.js';
-import { readItems } from './read/index.js';
+import { readItems } from './read/readItems.js';
 import { Report } from './report.js';
-import { settleItems } from './settle/index.js';
+import { settleItems } from './settle/settleItems.js';
 import { plainTypography } from './typography.js';
 
 const EXAMPLE = 'Try a form such as “NE 14-12N-5W” or “6 12N 5W 14”.';
-const LAND = ['survey', 'section', 'part', 'lots'];
+const LAND = ['townshipRange', 'section', 'part', 'lots'];
 const WORD_BROKEN_AT_LINE_END = /([a-z]{2})-\r?\n *(?=[a-z]{2})/g;
 
 /** Which of township, range and section a tract lacks. */

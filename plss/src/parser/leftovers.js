@@ -3,7 +3,7 @@ import { BREAK, COMMA, IN, linked, OF } from './links.js';
 import { list } from './words/dictionary.js';
 
 const MOST_QUOTES = 3;
-const LAND = ['part', 'lots', 'section', 'survey'];
+const LAND = ['part', 'lots', 'section', 'townshipRange'];
 const KEYWORDS =
   list(`north, south, east, west, northeast, northwest, southeast, southwest, quarter,
   half, except, excepting, excluding, less, part, portion, section, corner, block, wyoming`);
@@ -54,7 +54,7 @@ function concernOf(items, index, isInside, report) {
       return leadsIntoLand && linked(after, OF) ? 'unread' : null;
     case 'region':
       return leadsIntoLand || !after ? 'unread' : null;
-    case 'centre':
+    case 'center':
       return leadsIntoLand || after?.kind === 'part' || items[index - 1]?.kind === 'part' || !after
         ? null
         : 'unread';
@@ -82,8 +82,8 @@ const SENTENCES = {
 /** Gives a notice for the words that no tract used and that could change the land. */
 export function noteLeftovers(items, report) {
   if (items.every((item) => isLand(item) || item.kind === 'meridian')) return;
-  const landPlaces = items.map(isLand);
-  const [firstLand, lastLand] = [landPlaces.indexOf(true), landPlaces.lastIndexOf(true)];
+  const landFlags = items.map(isLand);
+  const [firstLand, lastLand] = [landFlags.indexOf(true), landFlags.lastIndexOf(true)];
   const spans = {};
   let open = null;
   items.forEach((item, index) => {

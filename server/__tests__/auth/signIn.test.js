@@ -1,5 +1,5 @@
 import { getMigrations } from 'better-auth/db/migration';
-import { createAuth } from '../../src/auth/index.js';
+import { createAuth } from '../../src/auth/createAuth.js';
 import { newEmail, PASSWORD } from '../support/apiClient.js';
 import { daysLater } from '../support/clock.js';
 import { APP_CLIENT, authorize, obtainCode, postForm, signIn } from '../support/signUp.js';

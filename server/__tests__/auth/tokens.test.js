@@ -1,4 +1,4 @@
-import { createAuth } from '../../src/auth/index.js';
+import { createAuth } from '../../src/auth/createAuth.js';
 import { daysLater } from '../support/clock.js';
 import { APP_CLIENT } from '../support/signUp.js';
 import { serverForAllTests } from '../support/testServer.js';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { distanceMetres, formatMtrs } from '#plss';
-import { loadGrid } from '../../src/survey/grid/index.js';
-import { centreOf, lookupOver, refusalOf } from '../support/plat.js';
+import { loadGrid } from '../../src/builtIn/builtIn.js';
+import { centerOf, lookupOver, refusalOf } from '../support/plat.js';
 
 const KANSAS_FIELDS = {
   mode: 'section',
@@ -28,7 +28,7 @@ test('a section is found with nothing imported, and marked as an estimate', () =
     basis: 'estimated',
     accuracyM: expect.any(Number),
   });
-  expect(distanceMetres(centreOf(result), { lat: 39.0091, lon: -97.8448 })).toBeLessThan(400);
+  expect(distanceMetres(centerOf(result), { lat: 39.0091, lon: -97.8448 })).toBeLessThan(400);
 });
 
 test('the quarter-quarter is the smaller part', () => {
@@ -145,7 +145,7 @@ test('the centre of any section leads back to that section', () => {
       fc.pre(record !== undefined);
       const mtrs = formatMtrs(record.tract);
       const result = lookup.locateText(mtrs, { state: record.tract.state });
-      expect(lookup.locatePoint(centreOf(result)).mtrs).toBe(mtrs);
+      expect(lookup.locatePoint(centerOf(result)).mtrs).toBe(mtrs);
     }),
     { seed: 5, numRuns: 2000 },
   );

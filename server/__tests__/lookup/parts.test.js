@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { containsPoint, polygonsOf, QUARTERS } from '#plss';
-import { box, centreOf, expectAt, lookupOver, pointAt, refusalOf, ring } from '../support/plat.js';
+import { box, centerOf, expectAt, lookupOver, pointAt, refusalOf, ring } from '../support/plat.js';
 import { sectionRow, subdivisionRow } from '../support/surveyRows.js';
 
 const partOf = (lookup, text) => lookup.locateText(`6 12S 5W ${text}`);
@@ -15,7 +15,7 @@ describe('parts cut from a section', () => {
     ['NWSWNWNE', 42.5, 67.5, 2.5],
   ])('%s of a regular section', async (parts, east, north, acres) => {
     const result = partOf(await lookupOver([sectionRow(14, box(0, 0, 80, 80))]), `14 ${parts}`);
-    expectAt(centreOf(result), east, north);
+    expectAt(centerOf(result), east, north);
     expect(result).toMatchObject({ basis: 'computed', mtrs: `6 12S 5W 14 ${parts}`, notices: [] });
     expect(result.areaAcres / acres).toBeCloseTo(1, 2);
   });
@@ -23,20 +23,20 @@ describe('parts cut from a section', () => {
   test("the ring's own quarter corners decide, and a stray vertex does not", async () => {
     const outline = '0,0 13,0 42,0 80,0 80,40 80,80 42,80 0,80 0,40';
     const lookup = await lookupOver([sectionRow(14, [[ring(outline)]])]);
-    expectAt(centreOf(partOf(lookup, '14 NE')), 61, 60);
-    expectAt(centreOf(partOf(lookup, '14 SWSW')), 10.5, 10);
+    expectAt(centerOf(partOf(lookup, '14 NE')), 61, 60);
+    expectAt(centerOf(partOf(lookup, '14 SWSW')), 10.5, 10);
   });
 
   test('with bare sides, the odd amount goes to the north and west forties', async () => {
     const lookup = await lookupOver([sectionRow(6, box(4, 0, 80, 86))]);
-    expectAt(centreOf(partOf(lookup, '6 SE')), 60, 20);
-    expectAt(centreOf(partOf(lookup, '6 SENW')), 30, 50);
-    expectAt(centreOf(partOf(lookup, '6 NWNW')), 12, 73);
+    expectAt(centerOf(partOf(lookup, '6 SE')), 60, 20);
+    expectAt(centerOf(partOf(lookup, '6 SENW')), 30, 50);
+    expectAt(centerOf(partOf(lookup, '6 NWNW')), 12, 73);
   });
 
   test('a river clips one quarter and removes another', async () => {
     const lookup = await lookupOver([sectionRow(14, [[ring('10,0 80,0 80,70 44,36')]])]);
-    expectAt(centreOf(partOf(lookup, '14 SESE')), 70, 10);
+    expectAt(centerOf(partOf(lookup, '14 SESE')), 70, 10);
     expect(partOf(lookup, '14 NE').areaAcres).toBeLessThan(60);
     expect(partOf(lookup, '14 NW')).toMatchObject({
       mtrs: '6 12S 5W 14',
@@ -47,8 +47,8 @@ describe('parts cut from a section', () => {
   test('a straight boundary is told from a section line by the neighbour', async () => {
     const cutOnSouth = [sectionRow(14, box(0, 50, 80, 80)), sectionRow(11, box(0, 80, 80, 160))];
     const lookup = await lookupOver(cutOnSouth);
-    expectAt(centreOf(partOf(lookup, '14 NENE')), 70, 70);
-    expectAt(centreOf(partOf(lookup, '14 SENE')), 70, 55);
+    expectAt(centerOf(partOf(lookup, '14 NENE')), 70, 70);
+    expectAt(centerOf(partOf(lookup, '14 SENE')), 70, 55);
     expect(partOf(lookup, '14 SE').mtrs).toBe('6 12S 5W 14');
   });
 
@@ -116,7 +116,7 @@ describe("the survey's own forties and lots", () => {
     ['NW', 20, 61.5, 'computed'],
   ])('%s', (part, east, north, basis) => {
     const result = partOf(lookup, `4 ${part}`);
-    expectAt(centreOf(result), east, north);
+    expectAt(centerOf(result), east, north);
     expect(result).toMatchObject({
       basis,
       polygon: { type: 'Polygon' },

@@ -2,9 +2,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { openDatabase } from '../../src/database/index.js';
+import { openDatabase } from '../../src/database/openDatabase.js';
 import { FORMAT_VERSION } from '../../src/database/migrate.js';
-import { serverSettings } from '../../src/serverSettings.js';
+import { serverSettings } from '../../src/settings/server.js';
 import { storageForEachTest } from '../support/storage.js';
 
 const storage = storageForEachTest();

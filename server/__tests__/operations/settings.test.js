@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { loadSecret } from '../../src/auth/secret.js';
 import { ownOrigins } from '../../src/origins.js';
-import { serverSettings } from '../../src/serverSettings.js';
+import { serverSettings } from '../../src/settings/server.js';
 import { storageForEachTest } from '../support/storage.js';
 
 const AUTH_SECRET = 'a-secret-'.repeat(4);

@@ -1,6 +1,6 @@
 import { zipSync } from 'fflate';
 import { boundsOf, STATES } from '#plss';
-import { atlasCounties } from '../../src/survey/atlas.js';
+import { loadBoundaries } from '../../src/builtIn/builtIn.js';
 
 const POLYGON_SHAPE = 5;
 const SHP_HEADER_BYTES = 100;
@@ -54,7 +54,7 @@ function tableFile(counties) {
 }
 
 /** A zipped shapefile shaped like the Census Bureau's, of `{state, name, polygons}` counties. */
-export const censusZip = (counties = atlasCounties()) =>
+export const censusZip = (counties = loadBoundaries().counties) =>
   zipSync({
     'cb_2024_us_county_500k.shp': shapeFile(counties),
     'cb_2024_us_county_500k.dbf': tableFile(counties),

@@ -1,6 +1,6 @@
 import { metresPerDegree } from '#plss';
-import { createLookupService } from '../../src/services/lookup/index.js';
-import { importFiles } from '../../src/survey/import/index.js';
+import { createLookupService } from '../../src/services/lookup.js';
+import { importFiles } from '../../src/survey/import/importFiles.js';
 import { censusZip } from './censusZip.js';
 import { collectionOf, surveyFolder } from './surveyRows.js';
 
@@ -29,7 +29,7 @@ export const box = (west, south, east, north) => [
   [ring(`${west},${south} ${east},${south} ${east},${north} ${west},${north}`)],
 ];
 
-export const centreOf = ({ centerLat, centerLon }) => ({ lat: centerLat, lon: centerLon });
+export const centerOf = ({ centerLat, centerLon }) => ({ lat: centerLat, lon: centerLon });
 
 export function expectAt(point, east, north) {
   const [foundEast, foundNorth] = chainsOf(point);
@@ -49,13 +49,13 @@ const cleanUps = [];
 afterAll(() => cleanUps.forEach((cleanUp) => cleanUp()));
 
 /** A lookup service over these survey rows. */
-export async function lookupOver(rows, { complete, counties, production = false } = {}) {
+export async function lookupOver(rows, { complete, counties, allowsEstimates = true } = {}) {
   const folder = surveyFolder();
   const files = [];
   if (rows.length > 0) files.push(folder.write(collectionOf(rows)));
   if (counties) files.push(folder.write(censusZip(counties), 'counties.zip'));
   if (files.length > 0) await importFiles(files, { dataDir: folder.dataDir, complete });
-  const lookup = createLookupService({ dataDir: folder.dataDir, production });
+  const lookup = createLookupService({ dataDir: folder.dataDir, allowsEstimates });
   cleanUps.push(lookup.close, folder.remove);
   return lookup;
 }

@@ -2,8 +2,8 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { geometryOf, makeTract } from '#plss';
-import { importFiles } from '../../src/survey/import/index.js';
-import { openSurveyStore } from '../../src/survey/store/index.js';
+import { importFiles } from '../../src/survey/import/importFiles.js';
+import { openSurveyStore } from '../../src/survey/store/surveyStore.js';
 
 export const TOWNSHIP_ID = 'KS060120S0050W0';
 

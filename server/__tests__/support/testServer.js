@@ -1,7 +1,7 @@
 import { createLog } from '../../src/log.js';
 import { startServer } from '../../src/server.js';
-import { serverSettings } from '../../src/serverSettings.js';
-import { openAccountServices } from '../../src/services/index.js';
+import { serverSettings } from '../../src/settings/server.js';
+import { openAccountServices } from '../../src/services/accountServices.js';
 import { apiClient } from './apiClient.js';
 import { freshStorage } from './storage.js';
 

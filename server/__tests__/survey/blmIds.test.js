@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { makeTract, STATE_CODES, STATES } from '#plss';
-import { parseSectionId, parseSubdivisionId } from '../../src/survey/import/blmIds.js';
-import { keyOf, keyRangeOf, stateOfKey, tractOfKey } from '../../src/survey/store/keys.js';
+import { parseSectionId, parseSubdivisionId } from '../../src/survey/import/rowIds.js';
+import { keyOf, keyRangeOf, stateOfKey, tractOfKey } from '#locator';
 import { TOWNSHIP_ID, tractOf } from '../support/surveyRows.js';
 
 const sectionOf = (parsed) => parsed.tract && makeTract(parsed.tract);

@@ -1,7 +1,7 @@
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { downloadSurvey } from '../../src/survey/download/index.js';
-import { downloadSettings } from '../../src/survey/download/settings.js';
+import { downloadSurvey } from '../../src/survey/download/downloadSurvey.js';
+import { downloadSettings } from '../../src/settings/download.js';
 import {
   rowOf,
   sectionRow,

@@ -1,8 +1,8 @@
 import { statSync } from 'node:fs';
 import fc from 'fast-check';
 import { containsPoint } from '#plss';
-import { atlasCounties } from '../../src/survey/atlas.js';
-import { importFiles } from '../../src/survey/import/index.js';
+import { loadBoundaries } from '../../src/builtIn/builtIn.js';
+import { importFiles } from '../../src/survey/import/importFiles.js';
 import { censusZip } from '../support/censusZip.js';
 import {
   collectionOf,
@@ -180,7 +180,7 @@ describe('the county zip', () => {
     await importZip(censusZip());
     await folder.importRows([sectionRow(1)]);
     const store = folder.open();
-    expect(store.counties()).toHaveLength(atlasCounties().length);
+    expect(store.counties()).toHaveLength(loadBoundaries().counties.length);
     expect(store.counties()).toBe(store.counties());
     const wichita = store
       .counties()
@@ -189,7 +189,7 @@ describe('the county zip', () => {
   });
 
   test('is refused if it is cut off or lacks a state', async () => {
-    const withoutIowa = atlasCounties().filter(({ state }) => state !== 'IA');
+    const withoutIowa = loadBoundaries().counties.filter(({ state }) => state !== 'IA');
     await expect(importZip(censusZip(withoutIowa))).rejects.toThrow(/lacks counties of IA/);
     await expect(importZip(censusZip().subarray(0, 9000))).rejects.toThrow(/not the Census/);
   });

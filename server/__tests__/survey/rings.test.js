@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { readPolygons } from '../../src/survey/import/rings.js';
-import { decodeShape, encodeShape } from '../../src/survey/store/shapes.js';
+import { decodeShape } from '#locator';
+import { encodeShape } from '../../src/survey/store/encodeShapes.js';
 import { square } from '../support/surveyRows.js';
 import { toWebMercator } from '../support/surveyStandIn.js';
 

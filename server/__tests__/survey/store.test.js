@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { jest } from '@jest/globals';
 import Database from 'better-sqlite3';
 import { STATE_CODES } from '#plss';
-import { coverageLine } from '../../src/survey/store/index.js';
-import { encodeShape } from '../../src/survey/store/shapes.js';
+import { coverageLine } from '../../src/survey/store/coverage.js';
+import { encodeShape } from '../../src/survey/store/encodeShapes.js';
 import {
   middleOf,
   rowOf,
@@ -138,10 +138,10 @@ test('the coverage line says what is surveyed, and in production estimates nothi
   await folder.importRows([sectionRow(1), rowOf('CO060120S0050W0SN140', [[square(0, 2)]])], {
     complete: ['KS'],
   });
-  expect(coverageLine(folder.open(), { production: false })).toBe(
+  expect(coverageLine(folder.open(), { allowsEstimates: true })).toBe(
     'Positions: CO partly surveyed, the rest estimated; IA, MN, MT, NE, ND, OK, SD estimated; KS surveyed. Run "land-locator survey download" to get the official survey.',
   );
-  expect(coverageLine(folder.open(), { production: true })).not.toContain('estimated');
+  expect(coverageLine(folder.open(), { allowsEstimates: false })).not.toContain('estimated');
   const whole = {
     status: () => ({ states: STATE_CODES.map((state) => ({ state, complete: true })) }),
   };

@@ -2,7 +2,7 @@ import { createLog } from '../log.js';
 import { OperatorError } from '../operatorError.js';
 import { ownOrigins } from '../origins.js';
 import { PAGES } from '../pages/paths.js';
-import { createAuth, RESET_LINK_HOURS } from './index.js';
+import { createAuth, RESET_LINK_HOURS } from './createAuth.js';
 import { loadSecret } from './secret.js';
 
 /** A one-time link for choosing a new password. It replaces the account's earlier links. */

@@ -6,8 +6,8 @@ import { OperatorError } from '../operatorError.js';
 const withAccounts =
   (task) =>
   async (...input) => {
-    const { serverSettings } = await import('../serverSettings.js');
-    const { openAccountServices } = await import('../services/index.js');
+    const { serverSettings } = await import('../settings/server.js');
+    const { openAccountServices } = await import('../services/accountServices.js');
     const settings = serverSettings();
     const services = await openAccountServices(settings);
     try {

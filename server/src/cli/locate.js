@@ -1,5 +1,5 @@
 import { describeLots, describeParts, parseCoordinates, STATES } from '#plss';
-import { commonSettings } from '../settings.js';
+import { commonSettings } from '../settings/common.js';
 import { answerInputs } from './answerInputs.js';
 
 const BASIS_WORDS = {
@@ -38,7 +38,7 @@ export function addLocateCommand(program) {
     .option('--state <XX>', 'the state that the land is in')
     .option('--json', 'print one line of JSON for each input')
     .action(async (words, { state, json }) => {
-      const { createLookupService } = await import('../services/lookup/index.js');
+      const { createLookupService } = await import('../services/lookup.js');
       const lookup = createLookupService(commonSettings());
       const answer = (text) => {
         const point = parseCoordinates(text);

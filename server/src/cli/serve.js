@@ -8,7 +8,7 @@ async function shutDown(server, signal) {
 }
 
 async function serve() {
-  const { serverSettings } = await import('../serverSettings.js');
+  const { serverSettings } = await import('../settings/server.js');
   const settings = serverSettings();
   const { startServer } = await import('../server.js');
   const server = await startServer(settings);

@@ -1,4 +1,4 @@
-import { commonSettings } from '../settings.js';
+import { commonSettings } from '../settings/common.js';
 import { coverageLine, coverageOf } from '../survey/store/coverage.js';
 import { describeSkips } from '../survey/import/skips.js';
 import { createProgress, formatCount, formatMegabytes } from './progress.js';
@@ -7,7 +7,7 @@ const counted = (count, one, many) => count && `${formatCount(count)} ${count > 
 const skipLines = (skipped) => describeSkips(skipped).map((phrase) => `  skipped ${phrase}`);
 
 async function readingStore(read) {
-  const { openSurveyStore } = await import('../survey/store/index.js');
+  const { openSurveyStore } = await import('../survey/store/surveyStore.js');
   const settings = commonSettings();
   const store = openSurveyStore(settings.dataDir);
   try {
@@ -21,8 +21,8 @@ const printCoverage = () =>
   readingStore((store, settings) => console.log(coverageLine(store, settings)));
 
 async function download(states, { sectionsOnly }) {
-  const { downloadSurvey } = await import('../survey/download/index.js');
-  const { downloadSettings } = await import('../survey/download/settings.js');
+  const { downloadSurvey } = await import('../survey/download/downloadSurvey.js');
+  const { downloadSettings } = await import('../settings/download.js');
   const progress = createProgress();
   await downloadSurvey(states, {
     ...downloadSettings(),
@@ -43,7 +43,7 @@ async function download(states, { sectionsOnly }) {
 }
 
 async function runImport(files, { complete }) {
-  const { importFiles } = await import('../survey/import/index.js');
+  const { importFiles } = await import('../survey/import/importFiles.js');
   const progress = createProgress();
   const report = await importFiles(files, {
     dataDir: commonSettings().dataDir,

@@ -1,4 +1,4 @@
-import { isIPv6 } from 'node:net';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { LocatorError } from '#plss';
 
@@ -49,16 +49,10 @@ export function createRateLimits(points) {
 
 /** One key for each caller. An IPv6 caller owns a whole /64, and some proxies append a port. */
 export function addressKey(ip = '') {
-  const address = ip
-    .replace(/^\[(.*)\](:\d+)?$/, '$1')
-    .replace(/^(?:::ffff:)?([\d.]+)(:\d+)?$/i, '$1');
-  if (!isIPv6(address)) return address;
-  const [head, tail = []] = address.split('::').map((half) => half.split(':').filter(Boolean));
-  const groups = [...head, ...Array(8 - head.length - tail.length).fill('0'), ...tail];
-  return groups
-    .slice(0, 4)
-    .map((group) => parseInt(group, 16))
-    .join(':');
+  const text = ip.replace(/^(?:\[(.*)\]|([\d.]+))(?::\d+)?$/, '$1$2');
+  if (!ipaddr.isValid(text)) return text;
+  const address = ipaddr.process(text);
+  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 export const limitByAddress = (limit) => async (req, _res, next) => {

@@ -1,6 +1,6 @@
-import { LocatorError } from '#plss';
+import { hash } from 'node:crypto';
+import { LocatorError, nextVersion } from '#plss';
 import { isoTime } from '../database/times.js';
-import { nextVersion } from './favoriteVersions.js';
 
 const MEGABYTE = 1024 * 1024;
 const ACCOUNT_LIMITS = { liveCount: 20_000, bytes: 200 * MEGABYTE };
@@ -23,6 +23,8 @@ const toVersion = (row) => ({
   createdAt: new Date(row.createdAt).getTime(),
   updatedAt: new Date(row.updatedAt).getTime(),
 });
+
+const digest = (text) => hash('sha256', text, 'base64url');
 
 const countLive = (row) => (row?.content ? 1 : 0);
 
@@ -76,7 +78,7 @@ export function createFavorites({ db }) {
       .where('userId', '=', userId)
       .where('id', '=', id)
       .executeTakeFirst();
-    const version = nextVersion(stored && toVersion(stored), incoming, Date.now());
+    const version = nextVersion(stored && toVersion(stored), incoming, Date.now(), digest);
     if (!version) return stored;
 
     const row = {

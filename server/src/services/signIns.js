@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { batched } from '../database/batched.js';
+import DataLoader from 'dataloader';
 import { isoNow } from '../database/times.js';
 
 // A sign-in is every token that descends from one authorization code: one device.
@@ -35,6 +35,12 @@ export function createSignIns({ db, prepareSearch }) {
     return hashes.map((tokenHash) => byHash.get(tokenHash));
   }
 
+  // Requests of one turn of the event loop share a query, which starts after all of them.
+  const bearers = new DataLoader(findBearers, {
+    cache: false,
+    batchScheduleFn: (run) => setImmediate(run),
+  });
+
   // A refresh under way adds its token and then looks for the old one. If it finds it, the first
   // pass had not finished, so the second pass takes what it added.
   async function deleteTokens(column, value) {
@@ -50,7 +56,7 @@ export function createSignIns({ db, prepareSearch }) {
     forgetResetLinks,
 
     /** Who holds an access token. Never cached, so every server sees a change at once. */
-    bearerOf: batched(findBearers),
+    bearerOf: (accessToken) => bearers.load(accessToken),
 
     findRefreshToken: (token, clientId) =>
       liveTokens('oauthRefreshToken')

@@ -57,7 +57,7 @@ function objection({ calls, corner, bases }, tract) {
   }
   const fromElsewhere =
     calls.some((call) => call.isOffset && !corner?.value?.includes(call.value.from)) ||
-    bases.some((kind) => !['section', 'survey', 'part'].includes(kind)) ||
+    bases.some((kind) => !['section', 'townshipRange', 'part'].includes(kind)) ||
     (bases.includes('part') && !values.every((call) => sharesLine(tract.parts, call)));
   return fromElsewhere ? 'it is not measured inward from the section’s own lines' : null;
 }

@@ -1,15 +1,9 @@
 import { invalidQuery } from '../../errors.js';
-import { MERIDIANS } from '../../states.js';
+import { meridianCode, MERIDIANS } from '../../states.js';
 import { MERIDIAN_NAMES } from '../words/vocabulary.js';
 import { readNumeral, skipOrdinalEnding } from './numerals.js';
 
 const MERIDIAN_HELP = `The codes are ${Object.keys(MERIDIANS).join(', ')}; 4 also means 46.`;
-
-/** BLM's code for a typed meridian number, or null. */
-export function meridianCode(number) {
-  if (number === 4) return 46;
-  return MERIDIANS[number] ? number : null;
-}
 
 export const unknownMeridian = (quoted) =>
   invalidQuery(`${quoted} is not a meridian of the nine supported states. ${MERIDIAN_HELP}`);

@@ -10,11 +10,12 @@ import {
   separation,
   THROUGH,
 } from '../links.js';
-import { meridianCode, unknownMeridian } from '../read/meridians.js';
+import { meridianCode } from '../../states.js';
+import { unknownMeridian } from '../read/meridians.js';
 
 const isFigure = (item) => item?.kind === 'number' && item.digits > 0;
 const isSection = (item) => item?.kind === 'section';
-const isSurvey = (item) => item?.kind === 'survey';
+const isTownshipRange = (item) => item?.kind === 'townshipRange';
 
 function becomeSection(item) {
   item.kind = 'section';
@@ -45,7 +46,7 @@ function followingSection(items, index, hasLeading) {
   let next = at + 1;
   while (isFigure(items[next]) && linked(items[next], AND | COMMA | THROUGH) && next < at + 40)
     next += 1;
-  if (!isSurvey(items[next])) return item;
+  if (!isTownshipRange(items[next])) return item;
   // "6-12N-5W, 7-12N-5W": the number opens the next description, unless another does that.
   return next > at + 1 && separation(item.link) <= separation(items[index].link) ? item : null;
 }
@@ -65,14 +66,18 @@ function settleAround(items, index, report) {
   const sectionBefore = isSection(before) && !linked(items[index], BREAK);
   const following = followingSection(items, index, leading !== null || sectionBefore);
   if (!leading) {
-    const isOwn = isFigure(following) && (!sectionBefore || isSurvey(items[index - 2]));
+    const isOwn = isFigure(following) && (!sectionBefore || isTownshipRange(items[index - 2]));
     if (isOwn) becomeSection(following);
     return;
   }
   const listOwner = items[index - 2]?.kind;
   const endsAList = (listOwner === 'lots' || listOwner === 'number') && leading.link === 0;
   if (endsAList && isSection(following)) return;
-  if (listOwner === 'section' && !linked(leading, BREAK | COMMA) && !isSurvey(items[index - 3]))
+  if (
+    listOwner === 'section' &&
+    !linked(leading, BREAK | COMMA) &&
+    !isTownshipRange(items[index - 3])
+  )
     return;
   if (!following) {
     claimListBefore(items, index - 1);
@@ -102,14 +107,14 @@ function settleBothEnds(leading, following, report) {
 /** The 14 of "NE 14 and SW 15, T12N R5W", and the 15 of "T12N R5W 14: NE; 15: SW". */
 export function claimBesideParts(items) {
   const hasSection = items.some(isSection);
-  const lastSurvey = items.map(isSurvey).lastIndexOf(true);
+  const lastTownship = items.map(isTownshipRange).lastIndexOf(true);
   items.forEach((item, index) => {
-    if (!isFigure(item) || item.value > LIMITS.section.max || lastSurvey < 0) return;
+    if (!isFigure(item) || item.value > LIMITS.section.max || lastTownship < 0) return;
     const [before, after] = [items[index - 1], items[index + 1]];
     const afterPart =
       before?.kind === 'part' &&
       !linked(item, BREAK | OPEN) &&
-      (!hasSection || index < lastSurvey || linked(before, BREAK));
+      (!hasSection || index < lastTownship || linked(before, BREAK));
     const beforePart =
       (after?.kind === 'part' || after?.kind === 'all' || after?.kind === 'lots') &&
       !linked(after, BREAK) &&
@@ -122,5 +127,5 @@ export function claimBesideParts(items) {
 
 /** Gives the numbers that have no keyword their meaning from where they stand. */
 export function settleBareNumbers(items, report) {
-  items.forEach((item, index) => isSurvey(item) && settleAround(items, index, report));
+  items.forEach((item, index) => isTownshipRange(item) && settleAround(items, index, report));
 }

@@ -11,8 +11,8 @@ class Progress {
     this.sections = 0;
     this.piecesFirst = false;
     this.lacksSection = true;
-    this.lacksSurvey = true;
-    this.surveysFirst = false;
+    this.lacksTownship = true;
+    this.townshipsFirst = false;
   }
 
   note({ kind }) {
@@ -22,10 +22,10 @@ class Progress {
     } else if (kind === 'section') {
       this.sections += 1;
       this.lacksSection = false;
-      this.lacksSurvey = !this.surveysFirst;
-    } else if (kind === 'survey') {
-      if (this.sections === 0) this.surveysFirst = true;
-      this.lacksSurvey = false;
+      this.lacksTownship = !this.townshipsFirst;
+    } else if (kind === 'townshipRange') {
+      if (this.sections === 0) this.townshipsFirst = true;
+      this.lacksTownship = false;
     }
   }
 }
@@ -35,7 +35,7 @@ function endsClause(items, index, opener, progress, lastSection) {
   const item = items[index];
   if (item.kind === 'entry' || (linked(opener, OPEN) && linked(item, CLOSE))) return true;
   if (opener.kind === 'exclusion' && linked(item, SEMICOLON) && index <= lastSection) return true;
-  if (item.kind === 'survey') return progress.lacksSurvey && opener.kind === 'exclusion';
+  if (item.kind === 'townshipRange') return progress.lacksTownship && opener.kind === 'exclusion';
   if (item.kind !== 'section' || opener.kind !== 'exclusion') return false;
   if (items[index - 1] === opener) return false;
   return progress.lacksSection || linked(items[index + 1], COLON);
@@ -45,7 +45,7 @@ function endsClause(items, index, opener, progress, lastSection) {
 function isStillNeeded(item, progress, opener) {
   if (PLACES.includes(item.kind)) return true;
   if (opener.kind === 'exclusion') return false;
-  if (item.kind === 'survey') return progress.lacksSurvey;
+  if (item.kind === 'townshipRange') return progress.lacksTownship;
   return (
     item.kind === 'section' && progress.lacksSection && !(item.short && opener.kind === 'course')
   );

@@ -12,7 +12,7 @@ function allowsNebraska(items) {
     if (kind === 'state') return false;
     if (kind === 'meridian') return value === 6;
     if (kind === 'county') return value.states.includes('NE');
-    const township = kind === 'survey' && value.township;
+    const township = kind === 'townshipRange' && value.township;
     return !township || (township.direction !== 'S' && township.value <= LAST_NEBRASKA_TOWNSHIP);
   });
 }
@@ -35,7 +35,8 @@ function readingOfNe(items, index, hasParts) {
       ? 'state?'
       : 'quarter';
   }
-  if (LAND.includes(after?.kind) || !['survey', 'meridian'].includes(before.kind)) return 'quarter';
+  if (LAND.includes(after?.kind) || !['townshipRange', 'meridian'].includes(before.kind))
+    return 'quarter';
   if (linked(item, IN)) return 'state';
   return hasParts ? 'state?' : 'quarter?';
 }
@@ -54,14 +55,17 @@ function settleNebraska(items, index, hasParts, report) {
 function settlePointer(items, index, report) {
   const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
   const beforePlace = PLACES.includes(after?.kind) && !linked(after, COMMA | BREAK | IN);
-  const besideLand = ['part', 'section', 'survey'].includes(before?.kind);
+  const besideLand = ['part', 'section', 'townshipRange'].includes(before?.kind);
   const namesAPortion =
     ['portion', 'unread'].includes(after?.kind) && after.link === 0 && linked(items[index + 2], OF);
   if (namesAPortion && before?.kind !== 'part') {
     item.kind = after.kind;
   } else if (beforePlace && (linked(after, OF) || linked(item, IN) || item.worded || !besideLand)) {
     item.kind = after.kind === 'word' && !linked(after, OF) ? 'unread' : 'region';
-  } else if (item.worded || (beforePlace && after.kind === 'state' && before?.kind === 'survey')) {
+  } else if (
+    item.worded ||
+    (beforePlace && after.kind === 'state' && before?.kind === 'townshipRange')
+  ) {
     const chained = before?.kind === 'part' || after?.kind === 'part';
     if (!chained) report.notice(`Read ${report.quote(item)} as the ${item.value}¼.`);
   }

@@ -1,7 +1,7 @@
 import { invalidQuery } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { BREAK, CLOSE, COMMA, linked, OPEN, THROUGH, TIE } from '../links.js';
-import { meridianCode } from '../read/meridians.js';
+import { meridianCode } from '../../states.js';
 import { becomeDivision } from './townships.js';
 
 const isFigure = (item) => item?.kind === 'number' && item.digits > 0;

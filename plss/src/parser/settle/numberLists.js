@@ -38,7 +38,7 @@ function continues(list, items, index, acrossSpaces) {
   const [item, after] = [items[index], items[index + 1]];
   if (linked(item, OPEN) || list.inBrackets) return list.value.includes(item.value);
   if (linked(item, SEMICOLON | COLON | OF)) return false;
-  const tiedToTownship = after?.kind === 'survey' && linked(after, TIE);
+  const tiedToTownship = after?.kind === 'townshipRange' && linked(after, TIE);
   if (list.kind === 'lots' && tiedToTownship) return false;
   // The 2 of "Sec 14, 2 wells" counts something else.
   const countsAWord = (after?.kind === 'word' || after?.kind === 'aside') && after.link === 0;

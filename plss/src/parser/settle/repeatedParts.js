@@ -23,13 +23,13 @@ export function dropRepeatedParts(items, report) {
     if (isPart(item) && isPart(before) && opens) {
       const inner = bracketed(items, index);
       const outer = chain.slice(-inner.length);
-      const differs = (part, place) =>
-        part.value !== outer[place]?.value ||
-        (place > 0 && linked(part, AND) && !linked(outer[place], AND | COMMA));
+      const differs = (part, level) =>
+        part.value !== outer[level]?.value ||
+        (level > 0 && linked(part, AND) && !linked(outer[level], AND | COMMA));
       if (inner.some(differs)) {
         throw report.disagreement(report.quote(outer[0], inner[inner.length - 1]));
       }
-      outer.forEach((part, place) => (part.signed = part.signed || inner[place].signed));
+      outer.forEach((part, level) => (part.signed = part.signed || inner[level].signed));
       inner.forEach((part) => repeats.add(part));
     } else if (isPart(item) && opens && before?.kind === 'lots') {
       bracketed(items, index).forEach((part) => repeats.add(part));

@@ -3,7 +3,7 @@ import { AND, BREAK, COMMA, linked, OF } from '../links.js';
 const isPiece = (item) => item?.kind === 'part' || item?.kind === 'lots';
 const isShortSection = (item) => item?.kind === 'section' && item.short;
 
-const isAnchor = ({ kind }) => kind === 'section' || kind === 'survey';
+const isAnchor = ({ kind }) => kind === 'section' || kind === 'townshipRange';
 
 /** The sections and townships in order, each with the number of commas and breaks before it. */
 function findAnchors(items) {
@@ -20,13 +20,13 @@ function findAnchors(items) {
 function lacksSection(township, beyond, further) {
   if (!township) return false;
   if (beyond?.item.kind !== 'section') return true;
-  return further?.item.kind === 'survey' && beyond.breaks !== township.breaks;
+  return further?.item.kind === 'townshipRange' && beyond.breaks !== township.breaks;
 }
 
 /** `left` and `right` hold the three nearest anchors on each side, nearest first. */
 function isSectionTwo(items, index, left, right, report) {
   const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
-  if (linked(after, OF) && after.kind !== 'survey') return false;
+  if (linked(after, OF) && after.kind !== 'townshipRange') return false;
   if (isShortSection(before) && linked(item, AND)) return true;
   if (isShortSection(after) && linked(after, AND)) return true;
   if (isShortSection(before) && linked(item, COMMA) && isShortSection(after)) return true;
@@ -39,14 +39,14 @@ function isSectionTwo(items, index, left, right, report) {
   }
   if (after?.kind === 'part' && after.start === item.end) return false;
 
-  const opensDescription = linked(item, BREAK) && after?.kind === 'survey';
+  const opensDescription = linked(item, BREAK) && after?.kind === 'townshipRange';
   if (opensDescription) return true;
   if (left[0]?.item.kind === 'section' || right[0]?.item.kind === 'section') return false;
   const standsAlone = !left[0] && !right[0] && !isPiece(after);
   if (!standsAlone && !lacksSection(...left) && !lacksSection(...right)) return false;
   // Of "S2 S2 T35N R21W", the one beside the township is the section.
   if (!left[0] && after?.maybeSection) return false;
-  if (isPiece(after) && before?.kind !== 'survey') {
+  if (isPiece(after) && before?.kind !== 'townshipRange') {
     report.notice('Read “S2” as Section 2. If it is the south half, add the section.');
   }
   return true;

@@ -60,37 +60,43 @@ function unpack({ township, range }) {
   };
 }
 
-/** Joins each township with its range into one item of kind 'survey', whose value holds both. */
+/** Joins each township with its range into one item of kind 'townshipRange', whose value holds both. */
 export function pairTownships(items, report) {
   completeHalves(items);
   const paired = [];
 
-  let survey = null;
+  let townshipRange = null;
   for (const item of items) {
     if (!isDivision(item)) {
       paired.push(item);
       continue;
     }
-    const adjacent = survey !== null && paired[paired.length - 1] === survey;
-    const held = survey?.value[item.kind];
-    if (held && adjacent && (linked(item, OPEN) || survey.repeating)) {
-      if (!sameDivision(held, item)) throw report.disagreement(report.quote(survey, item));
+    const adjacent = townshipRange !== null && paired[paired.length - 1] === townshipRange;
+    const held = townshipRange?.value[item.kind];
+    if (held && adjacent && (linked(item, OPEN) || townshipRange.repeating)) {
+      if (!sameDivision(held, item)) throw report.disagreement(report.quote(townshipRange, item));
       held.direction = held.direction ?? item.direction;
-      survey.repeating =
-        linked(item, OPEN) && item.kind === 'township' && Boolean(survey.value.range);
-    } else if (survey && !held) {
-      survey.value[item.kind] = item;
-      if (adjacent) survey.end = item.end;
+      townshipRange.repeating =
+        linked(item, OPEN) && item.kind === 'township' && Boolean(townshipRange.value.range);
+    } else if (townshipRange && !held) {
+      townshipRange.value[item.kind] = item;
+      if (adjacent) townshipRange.end = item.end;
     } else {
       const { link, start, end } = item;
-      survey = { kind: 'survey', value: { township: null, range: null }, link, start, end };
-      survey.value[item.kind] = item;
-      paired.push(survey);
+      townshipRange = {
+        kind: 'townshipRange',
+        value: { township: null, range: null },
+        link,
+        start,
+        end,
+      };
+      townshipRange.value[item.kind] = item;
+      paired.push(townshipRange);
     }
   }
   const unpacked = [];
   for (const item of paired) {
-    const section = item.kind === 'survey' && unpack(item.value);
+    const section = item.kind === 'townshipRange' && unpack(item.value);
     if (section) {
       unpacked.push(section);
       item.link = TIE;

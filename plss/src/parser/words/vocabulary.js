@@ -61,7 +61,7 @@ define('fraction', 'one fourth, quarter quarter', 0.25);
 define('fraction', 'half, halves, hlf, hf, h, one half', 0.5);
 define('corner', 'corner, cor, crnr, corners');
 defineEach('namedCorner', { NE: 'nec', NW: 'nwc', SW: 'swc' });
-define('centre', 'c, center, centre, ctr, cen, middle');
+define('center', 'c, center, centre, ctr, cen, middle');
 define('line', 'line, lines, section line, section lines, sec line');
 defineEach('fromLine', { N: 'f n l', S: 'f s l', E: 'f e l', W: 'f w l' });
 define(

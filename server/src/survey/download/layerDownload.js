@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { OperatorError } from '../../operatorError.js';
 import { readRows } from '../import/rows.js';
 import { addSkips, countSkips, describeSkips } from '../import/skips.js';
-import { openSurveyStore } from '../store/index.js';
+import { openSurveyStore } from '../store/surveyStore.js';
 import { updateStore } from '../store/update.js';
 import { openWorkFile, removeWorkFile } from './workFile.js';
 

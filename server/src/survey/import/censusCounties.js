@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 import { read as readShapefile } from 'shapefile';
 import { STATE_CODES, STATES } from '#plss';
 import { OperatorError } from '../../operatorError.js';
-import { atlasCounties } from '../atlas.js';
+import { loadBoundaries } from '../../builtIn/builtIn.js';
 import { readPolygons } from './rings.js';
 import { SKIP_REASONS } from './skips.js';
 
@@ -30,7 +30,7 @@ function countyOf({ properties, geometry }) {
 
 function checkNoneLacking(counties) {
   const found = new Set(counties.map(({ state, name }) => state + name));
-  const known = atlasCounties();
+  const known = loadBoundaries().counties;
   const lacking = STATE_CODES.filter((code) => {
     const expected = known.filter(({ state }) => state === code);
     const present = expected.filter(({ name }) => found.has(code + name));

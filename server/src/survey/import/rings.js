@@ -1,6 +1,6 @@
 import polylabel from 'polylabel';
 import { boundsOf, containsPoint, isInCoverageBox, LIMITS } from '#plss';
-import { toUnits, UNITS_PER_DEGREE } from '../store/shapes.js';
+import { toUnits, UNITS_PER_DEGREE } from '#locator';
 
 /** Land on the edge of the nine states may reach past their box. */
 const MARGIN_DEGREES = 0.5;

@@ -1,5 +1,5 @@
-import { keyOf } from '../store/keys.js';
-import { parseSectionId, parseSubdivisionId } from './blmIds.js';
+import { keyOf } from '#locator';
+import { parseSectionId, parseSubdivisionId } from './rowIds.js';
 import { readPolygons } from './rings.js';
 import { addSkips } from './skips.js';
 

@@ -1,16 +1,16 @@
 /** Where a state's answers come from, in words. */
-export function coverageOf({ complete, sections }, { production }) {
+export function coverageOf({ complete, sections }, { allowsEstimates }) {
   if (complete) return 'surveyed';
-  const otherwise = production ? 'not installed' : 'estimated';
+  const otherwise = allowsEstimates ? 'estimated' : 'not installed';
   return sections > 0 ? `partly surveyed, the rest ${otherwise}` : otherwise;
 }
 
 /** One line on which states are surveyed, and how to get the others. */
-export function coverageLine(store, { production }) {
+export function coverageLine(store, { allowsEstimates }) {
   const { states } = store.status();
   const statesByCoverage = new Map();
   for (const entry of states) {
-    const coverage = coverageOf(entry, { production });
+    const coverage = coverageOf(entry, { allowsEstimates });
     statesByCoverage.set(coverage, [...(statesByCoverage.get(coverage) ?? []), entry.state]);
   }
   const groups = [...statesByCoverage].map(([words, codes]) => `${codes.join(', ')} ${words}`);

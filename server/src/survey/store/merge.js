@@ -1,9 +1,8 @@
+import { bundleSize, decodeBundle, decodeShape, EXTRAS, readStates, stateOfKey } from '#locator';
 import { boundsOf, STATE_CODES } from '#plss';
 import { OperatorError } from '../../operatorError.js';
-import { stateOfKey } from './keys.js';
-import { bundleSize, decodeBundle, decodeShape, encodeBundle, encodeShape } from './shapes.js';
+import { encodeBundle, encodeShape } from './encodeShapes.js';
 import { spatialIndexBuilder } from './spatialIndex.js';
-import { EXTRAS } from './surveyFile.js';
 
 /** Walks two key-ordered sequences together, as `[key, stored, staged]`. */
 function* pairByKey(storedRecords, stagedRecords) {
@@ -38,9 +37,10 @@ const encodeCounties = (counties) =>
  */
 export function mergeChange(stored, next, { staging, replace, complete = [], counties }) {
   const outcome = { changed: false, sections: 0, subdivisions: 0, removedSections: 0 };
+  const storedStates = readStates(stored);
   const states = Object.fromEntries(
     STATE_CODES.map((state) => {
-      const isComplete = complete.includes(state) || Boolean(stored.states[state]?.complete);
+      const isComplete = complete.includes(state) || Boolean(storedStates[state]?.complete);
       return [state, { complete: isComplete, sections: 0, subdivisions: 0 }];
     }),
   );
@@ -51,7 +51,7 @@ export function mergeChange(stored, next, { staging, replace, complete = [], cou
     if (record) next[table].add(key, record);
   }
 
-  const storedCount = Object.values(stored.states).reduce((sum, { sections }) => sum + sections, 0);
+  const storedCount = Object.values(storedStates).reduce((sum, { sections }) => sum + sections, 0);
   const stagedCount = staging?.sectionRows() ?? 0;
   const keepsIndex = stagedCount === 0 && replace?.table !== 'sections';
   const index = keepsIndex ? null : spatialIndexBuilder(storedCount + stagedCount);

@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
-import { decodeShape, encodeShape } from './shapes.js';
+import { decodeShape } from '#locator';
+import { encodeShape } from './encodeShapes.js';
 
 /** The same for a polygon however its rings start, so that repeats can be told from pieces. */
 const fingerprintOf = (rings) => rings.map((ring) => ring.slice(1).map(String).sort()).join(';');

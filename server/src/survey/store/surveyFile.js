@@ -12,14 +12,11 @@ const SCAN_CACHE_KIB = 16 * 1024;
 // wrong place, so each record ends with a CRC-32 that also covers its key.
 const TABLES = ['sections', 'subdivisions', 'extras'];
 
-/** The keys of the `extras` table. */
-export const EXTRAS = { states: 1, counties: 2, indexTree: 3, indexKeys: 4 };
-
 export const surveyPath = (dataDir) => path.join(dataDir, 'survey.sqlite');
 
 const checksumOf = (key, bytes) => crc32(bytes, key % 2 ** 32);
 
-export const damagedFile = (file, cause) =>
+const damagedFile = (file, cause) =>
   new OperatorError(
     `The survey file ${file} is damaged (${cause}). Restore it from a backup, or move it away and download or import the survey again.`,
   );
@@ -95,6 +92,7 @@ export function openSurveyFile(file, { cacheKib = SCAN_CACHE_KIB } = {}) {
     database.pragma(`cache_size = -${cacheKib}`);
     return {
       ...byTable((table) => tableReader(database, file, table)),
+      damaged: (cause) => damagedFile(file, cause),
       close: () => database.close(),
     };
   } catch (error) {

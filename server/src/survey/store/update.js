@@ -1,11 +1,11 @@
 import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { NO_TABLES } from '#locator';
 import { OperatorError } from '../../operatorError.js';
-import { openSurveyStore } from './index.js';
+import { openSurveyStore } from './surveyStore.js';
 import { takeLock } from './lock.js';
 import { mergeChange } from './merge.js';
-import { openTables } from './snapshot.js';
-import { createSurveyFile, surveyPath } from './surveyFile.js';
+import { createSurveyFile, openSurveyFile, surveyPath } from './surveyFile.js';
 
 const LOCK_WAIT_MS = 30 * 60_000;
 
@@ -24,7 +24,7 @@ export async function changingStore(dataDir, work) {
 }
 
 function writeNextFile(file, nextFile, change) {
-  const stored = openTables(existsSync(file) ? file : null);
+  const stored = existsSync(file) ? openSurveyFile(file) : NO_TABLES;
   let next;
   try {
     next = createSurveyFile(nextFile);

@@ -1,0 +1,59 @@
+import polylabel from 'polylabel';
+import { containsPoint, metresPerDegree } from '#plss';
+
+const SQUARE_METRES_PER_ACRE = 4046.8564224;
+
+export const roundTo = (decimals, value) => Math.round(value * 10 ** decimals) / 10 ** decimals;
+
+/** Area and centroid. Outer rings run anticlockwise and holes clockwise, so holes subtract. */
+export function measure(polygons) {
+  // Sums are taken from a vertex, because products of whole longitudes lose the small digits.
+  const [originLon, originLat] = polygons[0][0][0];
+  let twiceArea = 0;
+  let lonMoment = 0;
+  let latMoment = 0;
+  for (const rings of polygons) {
+    for (const ring of rings) {
+      for (let index = 1; index < ring.length; index += 1) {
+        const x1 = ring[index - 1][0] - originLon;
+        const y1 = ring[index - 1][1] - originLat;
+        const x2 = ring[index][0] - originLon;
+        const y2 = ring[index][1] - originLat;
+        const cross = x1 * y2 - x2 * y1;
+        twiceArea += cross;
+        lonMoment += (x1 + x2) * cross;
+        latMoment += (y1 + y2) * cross;
+      }
+    }
+  }
+  const lat = originLat + latMoment / (3 * twiceArea);
+  const scale = metresPerDegree(lat);
+  return {
+    lon: originLon + lonMoment / (3 * twiceArea),
+    lat,
+    acres: (Math.abs(twiceArea) * scale.lon * scale.lat) / 2 / SQUARE_METRES_PER_ACRE,
+  };
+}
+
+export const acresOf = (polygons) => (polygons.length === 0 ? 0 : measure(polygons).acres);
+
+/** The centroid to six decimals or, where that is off the land, the point deepest inside it. */
+export function centerOf(polygons) {
+  const centroid = measure(polygons);
+  const { acres } = centroid;
+  const lon = roundTo(6, centroid.lon);
+  const lat = roundTo(6, centroid.lat);
+  if (containsPoint(polygons, lon, lat)) return { lon, lat, acres, isCentroid: true };
+
+  const deepest = polygons
+    .map((rings) => polylabel(rings, Math.sqrt(acres) * 1e-7))
+    .reduce((best, next) => (next.distance > best.distance ? next : best));
+  // A sliver can be thinner than the sixth decimal.
+  const decimals = deepest.distance > 1e-6 ? 6 : 9;
+  return {
+    lon: roundTo(decimals, deepest[0]),
+    lat: roundTo(decimals, deepest[1]),
+    acres,
+    isCentroid: false,
+  };
+}

@@ -1,0 +1,39 @@
+import { containsPoint, describeTract, formatMtrs, geometryOf, MERIDIANS } from '#plss';
+import { centerOf, roundTo } from '../geometry/measure.js';
+
+/** Coarse county lines cannot say which side of a state line land is on, but the survey's pieces can. */
+function statesToSearch(section, center, countyIndex) {
+  if (countyIndex.isFine || section.states.length === 1) return section.states;
+  const piece = section.pieces?.find(({ polygons }) =>
+    containsPoint(polygons, center.lon, center.lat),
+  );
+  return piece ? [piece.tract.state] : section.states;
+}
+
+/** The API's LandResult for land in a section. */
+export function landResult(section, land, countyIndex) {
+  const center = centerOf(land.polygons);
+  const states = statesToSearch(section, center, countyIndex);
+  const counties = countyIndex.of(land.polygons, center, states);
+  const state = counties[0]?.state ?? states[0];
+  const tract = { ...land.tract, state };
+  return {
+    description: describeTract(tract),
+    mtrs: formatMtrs(tract),
+    state,
+    county: counties[0]?.name ?? null,
+    counties: counties.map(({ name }) => name),
+    meridianName: MERIDIANS[tract.meridian].name,
+    centerLat: center.lat,
+    centerLon: center.lon,
+    polygon: geometryOf(land.polygons),
+    areaAcres: roundTo(2, center.acres),
+    basis: land.basis,
+    accuracyM: land.basis === 'estimated' ? section.accuracyM : undefined,
+    tract,
+    point: land.point,
+    notices: center.isCentroid
+      ? land.notices
+      : [...land.notices, 'The middle of this shape is off the land, so a point inside it is used'],
+  };
+}

@@ -1,0 +1,146 @@
+import {
+  boundsOf,
+  boundsOverlap,
+  containsPoint,
+  MERIDIANS,
+  metresToEdge,
+  padBounds,
+  STATES,
+  statesOfMeridian,
+} from '#plss';
+import { unite } from '../geometry/clip.js';
+import { acresOf, roundTo } from '../geometry/measure.js';
+
+// A section is `{tract, polygons, states, pieces, accuracyM}`. Surveyed ones have
+// `pieces`, one record a state; estimated ones have `accuracyM`.
+
+const RIVER_WIDTH_M = 800;
+const LARGEST_CUT_SECTION_ACRES = 1000;
+const ALL_MERIDIANS = Object.keys(MERIDIANS).map(Number);
+// Half a metre each way: enough to step off a boundary line or across a rounding gap.
+const NUDGES = [0, 5e-6, -5e-6].flatMap((east) => [0, 5e-6, -5e-6].map((north) => [east, north]));
+
+const sameCodes = (a, b) => a.townshipDup === b.townshipDup && a.sectionDup === b.sectionDup;
+const adjoins = (a, b) =>
+  boundsOverlap(padBounds(boundsOf(a.polygons), RIVER_WIDTH_M), boundsOf(b.polygons));
+
+// Along the Kansas-Colorado line both states have a whole section of the same name.
+const areOneSection = (a, b) =>
+  sameCodes(a.tract, b.tract) &&
+  adjoins(a, b) &&
+  acresOf(a.polygons) + acresOf(b.polygons) < LARGEST_CUT_SECTION_ACRES;
+
+/** Joins the pieces of a section that a state line cuts. */
+function surveyedSections(records) {
+  const groups = [];
+  for (const record of records) {
+    const group = groups.find((pieces) => pieces.some((piece) => areOneSection(piece, record)));
+    if (group) group.push(record);
+    else groups.push([record]);
+  }
+  return groups.map((pieces) => ({
+    tract: pieces[0].tract,
+    polygons: unite(pieces),
+    states: pieces.map(({ tract }) => tract.state),
+    pieces,
+  }));
+}
+
+/** Every complete address that a tract with a missing meridian or direction could mean. */
+function addressesOf(tract) {
+  if (tract.meridian && tract.townshipDir && tract.rangeDir) return [tract];
+  const meridians = tract.state ? STATES[tract.state].meridians : ALL_MERIDIANS;
+  return (tract.meridian ? [tract.meridian] : meridians).flatMap((meridian) =>
+    [...(tract.townshipDir ?? 'NS')].flatMap((townshipDir) =>
+      [...(tract.rangeDir ?? 'EW')].map((rangeDir) => ({
+        ...tract,
+        meridian,
+        townshipDir,
+        rangeDir,
+      })),
+    ),
+  );
+}
+
+/** Finds sections in the survey first, and in the grid where the survey cannot say. */
+export function createSectionFinder({ survey, grid }) {
+  const isOpen = (state) => !survey.isComplete(state);
+
+  /** A grid record as a section, in those of its states that the survey has not settled. */
+  function estimatedSection(record, surveyed) {
+    const states = record.states.filter(
+      (state) => isOpen(state) && !surveyed.some(({ tract }) => tract.state === state),
+    );
+    if (states.length === 0) return null;
+    const ring = record.polygons[0][0].map(([lon, lat]) => [roundTo(6, lon), roundTo(6, lat)]);
+    return { tract: record.tract, polygons: [[ring]], states, accuracyM: record.accuracyM };
+  }
+
+  const unsurveyedSection = (record) => estimatedSection(record, survey.findSections(record.tract));
+
+  function atAddress(address) {
+    const surveyed = survey.findSections(address);
+    const sections = surveyedSections(surveyed);
+    if (!statesOfMeridian(address.meridian).some(isOpen)) return sections;
+    for (const record of grid.findSections(address)) {
+      const section = estimatedSection(record, surveyed);
+      const isSurveyed = (piece) =>
+        record.states.includes(piece.tract.state) || areOneSection(piece, record);
+      if (section && !surveyed.some(isSurveyed)) sections.push(section);
+    }
+    return sections;
+  }
+
+  /** Every section that fits a tract, whatever its duplicate codes. */
+  function fitting(tract) {
+    const sections = [];
+    for (const address of addressesOf(tract)) sections.push(...atAddress(address));
+    return tract.state ? sections.filter(({ states }) => states.includes(tract.state)) : sections;
+  }
+
+  /** Whether a section that is nowhere to be found might be in a state that is not yet imported. */
+  function couldBeMissing(tract) {
+    return addressesOf(tract).some((address) => {
+      const township = Math.ceil(address.township);
+      const range = Math.ceil(address.range);
+      return [1, 6, 31, 36]
+        .flatMap((section) => grid.findSections({ ...address, township, range, section }))
+        .flatMap(({ states }) => states)
+        .some((state) => isOpen(state) && (!tract.state || state === tract.state));
+    });
+  }
+
+  /** The surveyed sections at a point: more than one only where surveys overlap. */
+  function surveyedAt(lon, lat) {
+    const sections = [];
+    for (const [east, north] of NUDGES) {
+      const holdsPoint = ({ polygons }) => containsPoint(polygons, lon + east, lat + north);
+      for (const records of survey.namesakesAround(lon + east, lat + north)) {
+        sections.push(...surveyedSections(records).filter(holdsPoint));
+      }
+      if (sections.length > 0) break;
+    }
+    return sections;
+  }
+
+  /** The estimated section at a point that no surveyed section holds. */
+  function estimatedAt(lon, lat) {
+    const [record] = grid.sectionsAt(lon, lat);
+    if (!record) return null;
+    const nearby = grid.sectionsIn(padBounds([lon, lat, lon, lat], 2 * record.accuracyM), 100);
+    const holdsPoint = ({ polygons }) => containsPoint(polygons, lon, lat);
+    // A forty or lot imported without its section knows better than the grid.
+    const surveyedPart = nearby.find(({ tract }) => survey.subdivisionsOf(tract).some(holdsPoint));
+    const own = unsurveyedSection(surveyedPart ?? record);
+    if (own) return own;
+    // The survey says that the point is not in that section, so it can only be in an estimated neighbour.
+    const metresTo = (section) =>
+      holdsPoint(section) ? 0 : metresToEdge(section.polygons, lon, lat);
+    return nearby
+      .map(unsurveyedSection)
+      .filter((section) => section && metresTo(section) <= section.accuracyM)
+      .sort((a, b) => metresTo(a) - metresTo(b))[0];
+  }
+
+  return { fitting, couldBeMissing, surveyedAt, estimatedAt, unsurveyedSection };
+}

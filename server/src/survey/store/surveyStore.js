@@ -1,0 +1,90 @@
+import { statSync } from 'node:fs';
+import { NO_TABLES, readSurvey } from '#locator';
+import { STATE_CODES } from '#plss';
+import { OperatorError } from '../../operatorError.js';
+import { openSurveyFile, surveyPath } from './surveyFile.js';
+
+// Holds all nine states' sections, so that a warm lookup reads nothing from the system.
+const LOOKUP_CACHE_KIB = 64 * 1024;
+const CHECK_INTERVAL_MS = 200;
+/** A file that would not open is tried again, in case the cause has passed. */
+const RETRY_INTERVAL_MS = 10_000;
+const NOTHING_STORED = { complete: false, sections: 0, subdivisions: 0 };
+
+function statOf(file) {
+  try {
+    return statSync(file, { throwIfNoEntry: false });
+  } catch (error) {
+    throw new OperatorError(`Cannot read the survey file ${file} (${error.code}). Check DATA_DIR.`);
+  }
+}
+
+const versionOf = (stat) => stat && `${stat.ino} ${stat.size} ${stat.ctimeMs}`;
+
+/** One version of the survey file, or no data for null. */
+function openSnapshot(file) {
+  const tables = file ? openSurveyFile(file, { cacheKib: LOOKUP_CACHE_KIB }) : NO_TABLES;
+  try {
+    return { ...readSurvey(tables), close: tables.close };
+  } catch (error) {
+    tables.close();
+    throw error;
+  }
+}
+
+/** Reads the survey file under `dataDir`, and moves to a new one when an import replaces it. */
+export function openSurveyStore(dataDir) {
+  const file = surveyPath(dataDir);
+  let stat = statOf(file);
+  let snapshot = openSnapshot(stat ? file : null);
+  let checkedAt = performance.now();
+  let lastTry;
+  let lastWarning;
+
+  function followFile() {
+    const latest = statOf(file);
+    const version = versionOf(latest);
+    if (version === versionOf(stat)) return;
+    if (lastTry?.version === version && performance.now() < lastTry?.retryAt) return;
+    lastTry = { version, retryAt: performance.now() + RETRY_INTERVAL_MS };
+    const next = openSnapshot(latest ? file : null);
+    snapshot.close();
+    [snapshot, stat, lastWarning] = [next, latest, undefined];
+  }
+
+  function current() {
+    if (performance.now() - checkedAt < CHECK_INTERVAL_MS) return snapshot;
+    try {
+      followFile();
+    } catch (error) {
+      if (!(error instanceof OperatorError)) throw error;
+      if (error.message !== lastWarning) {
+        process.emitWarning(`${error.message} Still answering from the previous survey data.`);
+      }
+      lastWarning = error.message;
+    }
+    checkedAt = performance.now();
+    return snapshot;
+  }
+
+  return {
+    findSections: (tract) => current().findSections(tract),
+    sectionsAt: (lon, lat) => current().sectionsAt(lon, lat),
+    namesakesAround: (lon, lat) => current().namesakesAround(lon, lat),
+    sectionsIn: (bounds, limit) => current().sectionsIn(bounds, limit),
+    subdivisionsOf: (tract) => current().subdivisionsOf(tract),
+    isComplete: (state) => current().isComplete(state),
+    counties: () => current().counties(),
+    status() {
+      const { states } = current();
+      return {
+        file: stat ? { path: file, bytes: stat.size, changedAt: stat.mtime.toISOString() } : null,
+        states: STATE_CODES.map((state) => ({ state, ...NOTHING_STORED, ...states[state] })),
+      };
+    },
+    close() {
+      checkedAt = Infinity;
+      snapshot.close();
+    },
+  };
+}
