@@ -16,8 +16,36 @@ function recordEdit(id, content) {
 }
 
 /** Adds a favourite, or changes the one with this id. Resolves to whether the phone stored it. */
-export function saveFavorite({ id = randomUUID(), label = '', note = '', result, createdAt }) {
-  return recordEdit(id, { label, note: note ?? '', result, createdAt, deleted: false });
+export function saveFavorite({
+  id = randomUUID(),
+  label = '',
+  note,
+  list = null,
+  result,
+  createdAt,
+}) {
+  return recordEdit(id, { label, note: note ?? '', list, result, createdAt, deleted: false });
+}
+
+/** Saves the places that are not saved yet, in one write. `added` and `skipped` are counts. */
+export async function saveMany(places, { list = null } = {}) {
+  const placeOf = ({ state, mtrs, point }) => [state, mtrs, point?.lat, point?.lon].join();
+  const live = Object.values(useFavoritesStore.getState()).filter(({ deleted }) => !deleted);
+  const saved = new Set(live.map(({ result }) => placeOf(result)));
+  const stamp = provisionalStamp();
+  const fields = { ...stamp, createdAt: stamp.updatedAt, deleted: false, syncState: 'pending' };
+  const added = {};
+  for (const { result, label = '', note = '' } of places) {
+    if (saved.has(placeOf(result))) continue;
+    saved.add(placeOf(result));
+    const id = randomUUID();
+    added[id] = { id, label, note, list, result, ...fields };
+  }
+  await useFavoritesStore.save(added);
+  syncFavorites();
+  const favorites = Object.values(added);
+  const undo = () => Promise.all(favorites.map(deleteFavorite));
+  return { added: favorites.length, skipped: places.length - favorites.length, undo };
 }
 
 const deleteFavorite = ({ id, createdAt }) => recordEdit(id, { createdAt, deleted: true });
