@@ -4,6 +4,7 @@ export * from './corners.js';
 export * from './errors.js';
 export * from './favoriteVersions.js';
 export * from './geodesy.js';
+export * from './land.js';
 export * from './layout.js';
 export * from './limits.js';
 export * from './polygons.js';

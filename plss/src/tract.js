@@ -1,8 +1,10 @@
 /**
  * A tract names a piece of land; what is not known is null. `parts` run smallest first, and
  * `parts` with `lots` means both together. These keys appear only where they apply:
- * `townshipDup` and `sectionDup` (BLM's one-character duplicate codes), and
- * `footage`, such as `[{feet: 1350, from: 'N'}, {feet: 1280, from: 'W'}]`, north or south first.
+ * `townshipDup` and `sectionDup` (BLM's one-character duplicate codes);
+ * `footage`, such as `[{feet: 1350, from: 'N'}, {feet: 1280, from: 'W'}]`, north or south first;
+ * `land` and `point` (see land.js); and, from the parser, the tract's own `statedAcres`, `notices`,
+ * `counties` and `text`.
  */
 export const makeTract = (fields) => ({
   state: null,
@@ -19,7 +21,7 @@ export const makeTract = (fields) => ({
 
 /** The whole section in which a tract lies. */
 export function wholeSection(tract) {
-  const { footage: _footage, ...rest } = tract;
+  const { footage: _footage, land: _land, point: _point, statedAcres: _acres, ...rest } = tract;
   return { ...rest, parts: [], lots: [] };
 }
 
