@@ -2,13 +2,21 @@ export const centerOf = (result) => ({ lat: result.centerLat, lon: result.center
 
 export const isEstimate = (result) => result.basis === 'estimated';
 
-const isFootageCall = (result) => Boolean(result.tract?.footage && result.point);
+/** The land lies somewhere inside the outline, and need not fill it. */
+export const isInexact = (result) => result.extent === 'within';
 
-/** The one point that Navigate, distance, bearing and Share all use, and its name. */
-export function destinationOf(result) {
-  if (!isFootageCall(result)) return { ...centerOf(result), name: 'Centre' };
-  return { lat: result.point.lat, lon: result.point.lon, name: 'Called point' };
-}
+// Favorites from the first release have footages, but no `called`.
+const isCalled = ({ point, tract }) => Boolean(point && (point.called || tract?.footage));
 
 /** The point from which a Lat/Long, Map or Current location search started, if any. */
-export const searchedPointOf = (result) => (isFootageCall(result) ? undefined : result.point);
+export const searchedPointOf = (result) => (isCalled(result) ? undefined : result.point);
+
+/**
+ * The one place that Navigate, distance, bearing and Copy use, and its name: the result's point if
+ * it has one, unless `aim` is 'center'.
+ */
+export function destinationOf(result, aim = 'point') {
+  const { point } = result;
+  if (!point || aim === 'center') return { ...centerOf(result), name: 'Centre' };
+  return { lat: point.lat, lon: point.lon, name: isCalled(result) ? 'Called point' : 'Point' };
+}
