@@ -5,6 +5,7 @@ import { answerErrors, notFound } from './middleware/errors.js';
 import { commonHeaders, documentHeaders } from './middleware/headers.js';
 import { createRateLimits } from './middleware/rateLimits.js';
 import { requestLog } from './middleware/requestLog.js';
+import { createTurns } from './middleware/turns.js';
 import { accountFormRoutes } from './routes/accountForms.js';
 import { favoriteRoutes } from './routes/favorites.js';
 import { healthRoutes } from './routes/health.js';
@@ -15,11 +16,14 @@ import { pageRoutes } from './routes/pages.js';
 import { subscriptionRoutes } from './routes/subscriptions.js';
 import { webAppRoutes } from './routes/webApp.js';
 
+const accountOf = (_req, res) => res.locals.userId;
+
 /** Builds the Express app. It does not listen. */
 export function createApp({ settings, origins, services, lookup, auth, log }) {
   const { accounts, favorites, signIns } = services;
   const limits = createRateLimits(settings.rateLimits);
   const signedIn = requireUser(signIns, limits.sync);
+  const turnsBy = createTurns();
   const compress = compression();
 
   const app = express();
@@ -30,12 +34,13 @@ export function createApp({ settings, origins, services, lookup, auth, log }) {
   app.use(requestLog(log), commonHeaders(settings, origins));
 
   // Lookups are most of the traffic, so they come first and skip what they do not need.
-  app.use(['/sections', '/counties'], compress);
+  app.use(['/sections', '/counties', '/townships', '/lookup/text', '/lookup/neighbors'], compress);
   app.use(
     lookupRoutes({
       lookup,
       signedIn: requireUser(signIns, limits.lookups),
       subscribed: requireUser(signIns, limits.lookups, { subscribed: true }),
+      inTurn: turnsBy(accountOf),
     }),
   );
 
@@ -47,7 +52,8 @@ export function createApp({ settings, origins, services, lookup, auth, log }) {
     app.use(subscriptionRoutes({ accounts, secret: settings.subscriptionSecret }));
   }
   app.use(pageRoutes(settings));
-  app.use(compress, favoriteRoutes({ favorites, signedIn }), webAppRoutes(settings));
+  app.use(compress, favoriteRoutes({ favorites, signedIn, inTurn: turnsBy(accountOf) }));
+  app.use(webAppRoutes(settings));
 
   app.use(notFound, answerErrors(log));
   return app;

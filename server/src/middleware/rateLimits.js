@@ -15,7 +15,7 @@ const WINDOW_S = {
 // stranger cannot lock an owner out.
 const ADDRESSES_PER_ACCOUNT = 10;
 
-function tooMany({ msBeforeNext }) {
+export function tooMany({ msBeforeNext }) {
   const retryAfter = Math.max(1, Math.ceil(msBeforeNext / 1000));
   const minutes = Math.ceil(retryAfter / MINUTE_S);
   const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
