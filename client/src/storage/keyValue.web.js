@@ -18,6 +18,9 @@ async function inTransaction(mode, work) {
 
 const under = (prefix) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
+export const keysUnder = async (prefix) =>
+  (await inTransaction('readonly', (table) => [table.getAllKeys(under(prefix))]))[0];
+
 export async function readUnder(prefix) {
   const [keys, values] = await inTransaction('readonly', (table) => [
     table.getAllKeys(under(prefix)),

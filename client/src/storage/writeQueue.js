@@ -1,4 +1,4 @@
-import { readUnder, removeUnder, writeEntries } from './keyValue';
+import { keysUnder, readUnder, removeUnder, writeEntries } from './keyValue';
 
 // An entry stays here until the phone has it, so a failed write is tried again with the next.
 const unwritten = new Map();
@@ -41,6 +41,8 @@ const unwrittenUnder = (prefix) => [...unwritten].filter(([key]) => key.startsWi
 
 export const read = (prefix) =>
   inTurn(async () => new Map([...(await readUnder(prefix)), ...unwrittenUnder(prefix)]));
+
+export const listKeys = (prefix) => inTurn(() => keysUnder(prefix));
 
 export const erase = (prefix) =>
   inTurn(() => {

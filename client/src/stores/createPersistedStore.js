@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { erase, read, write } from '../storage/writeQueue';
+import { erase, listKeys, read, write } from '../storage/writeQueue';
 import { useStorageHealthStore } from './storageHealthStore';
 
 const accountPrefix = (accountId) => `account/${encodeURIComponent(accountId)}/`;
@@ -75,7 +75,21 @@ export function createPersistedStore({ name, scope, version, migrate, isValid, d
     useStore.setState(defaults, true);
   }
 
-  return Object.assign(useStore, { load, save, unload });
+  /** The usable rows of another account, as `[key, value]`. */
+  async function rowsOf(accountId) {
+    const rowPrefix = `${accountPrefix(accountId)}${name}/`;
+    return [...(await read(rowPrefix))]
+      .map(([storageKey, text]) => [storageKey.slice(rowPrefix.length), text])
+      .map(([key, text]) => [key, decode(text, key).value])
+      .filter(([, value]) => value);
+  }
+
+  return Object.assign(useStore, { load, save, unload, rowsOf });
+}
+
+export async function storedAccountIds() {
+  const keys = await listKeys('account/');
+  return [...new Set(keys.map((key) => key.split('/')[1]))].map(decodeURIComponent);
 }
 
 export const eraseAccountStorage = (accountId) => erase(accountPrefix(accountId));
