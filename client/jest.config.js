@@ -19,7 +19,7 @@ const project = (platform, testMatch) => ({
   transformIgnorePatterns: [
     expoModules.replace(
       '(?!(',
-      '(?!(@shopify|react-error-boundary|clipper2-ts|flatbush|flatqueue|pbf|polylabel|tinyqueue|',
+      '(?!(@shopify|react-error-boundary|clipper2-ts|flatbush|flatqueue|kdbush|supercluster|@exodus|gpx-parser-builder|fast-xml-|read-excel-file|@placemarkio|pbf|polylabel|tinyqueue|',
     ),
     ...otherIgnored,
   ],

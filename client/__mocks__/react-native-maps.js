@@ -20,4 +20,5 @@ MapView.propTypes = { ref: PropTypes.object };
 
 export const Marker = View;
 export const Polygon = View;
+export const Polyline = View;
 export const Circle = View;

@@ -1,7 +1,8 @@
+import { distanceMetres } from '@land-locator/plss';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
-import { mayUseLocation } from '../services/locationPermission';
+import { locationPermission } from '../services/locationPermission';
 import { watchPosition } from '../services/positionWatch';
 
 const WAITING = { status: 'waiting' };
@@ -9,15 +10,18 @@ const WAITING = { status: 'waiting' };
 function followDevice(ask, onChange) {
   let stopped = false;
   let stopWatch;
+  let approximate = false;
   const report = (position) => {
-    if (!stopped) onChange(position);
+    if (!stopped) onChange({ ...position, approximate });
   };
   const reportLost = () => report({ status: 'lost' });
-  mayUseLocation(ask)
-    .then((allowed) => {
-      if (!allowed) report({ status: 'denied' });
-      else if (!stopped) {
-        stopWatch = watchPosition((fix) => report({ status: 'found', fix }), reportLost);
+  const reportFix = (fix) => report({ status: 'found', fix });
+  locationPermission(ask)
+    .then((permission) => {
+      ({ approximate } = permission);
+      report(permission.allowed ? WAITING : { status: 'denied' });
+      if (permission.allowed && !stopped) {
+        stopWatch = watchPosition(reportFix, reportLost, approximate);
       }
     })
     .catch(reportLost);
@@ -28,27 +32,32 @@ function followDevice(ask, onChange) {
   };
 }
 
+const isStep = (last, next, stepM) =>
+  !last.fix || !next.fix || distanceMetres(last.fix, next.fix) >= stepM;
+
 /**
- * Follows the device while the screen is in view: `{status, fix}`, where status is 'waiting',
- * 'denied', 'lost' or 'found'. `ask` is as for `mayUseLocation`.
+ * Follows the device while the screen is in view: `{status, fix, approximate}`, where status is
+ * 'waiting', 'denied', 'lost' or 'found'. `ask` is as for `locationPermission`. Moves shorter than
+ * `stepM` are passed over, for screens that are costly to draw again.
  */
-export function useDevicePosition({ ask, enabled = true }) {
+export function useDevicePosition({ ask, enabled = true, stepM = 0 }) {
   const [position, setPosition] = useState(WAITING);
   useFocusEffect(
     useCallback(() => {
       if (!enabled) return undefined;
-      let stop = followDevice(ask, setPosition);
+      const update = (next) => setPosition((last) => (isStep(last, next, stepM) ? next : last));
+      let stop = followDevice(ask, update);
       // The user may come back from Settings with a new answer, or from a drive.
       const subscription = AppState.addEventListener('change', (state) => {
         if (state !== 'active') return;
         stop();
-        stop = followDevice('never', setPosition);
+        stop = followDevice('never', update);
       });
       return () => {
         subscription.remove();
         stop();
       };
-    }, [ask, enabled]),
+    }, [ask, enabled, stepM]),
   );
   return position;
 }

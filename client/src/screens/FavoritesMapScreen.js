@@ -1,71 +1,108 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Card from '../components/common/Card';
 import FactChip from '../components/common/FactChip';
+import RoundButton from '../components/common/RoundButton';
 import LandMap from '../components/map/LandMap';
 import MapControls from '../components/map/MapControls';
+import MapDock from '../components/map/MapDock';
+import PlaceChooser from '../components/map/PlaceChooser';
+import PlaceOutlines from '../components/map/PlaceOutlines';
+import PlacesLayer from '../components/map/PlacesLayer';
+import PositionLayer from '../components/map/PositionLayer';
+import { useDevicePosition } from '../hooks/useDevicePosition';
 import { useFavoriteList } from '../hooks/useFavoriteList';
 import { useOpenFavorite } from '../hooks/useOpenFavorite';
-import { CARD_ROOM, favoritesMapScreenStyles as styles } from '../styles/favorites.styles';
+import { CONTROLS_HEIGHT, mapScreenStyles as styles } from '../styles/map.styles';
 import { destinationOf, isEstimate } from '../utils/destination';
 import { titleOf } from '../utils/favoriteList';
 import { withCommas } from '../utils/format';
-import { COVERAGE_BOUNDS, framePoints } from '../utils/mapBounds';
-import { thinPins } from '../utils/thinPins';
+import { COVERAGE_BOUNDS, frameAround, framePoints } from '../utils/mapBounds';
+import { shareOneSpot } from '../utils/placeClusters';
 
-function toPin(favorite) {
-  const { lat, lon } = destinationOf(favorite.result);
-  const estimated = isEstimate(favorite.result);
-  return { id: favorite.id, lat, lon, label: titleOf(favorite), estimated };
+const CARD_CLEARANCE = 96;
+const STEP_M = 15;
+const CLUSTER_MARGIN_M = 40;
+
+function placeOf(favorite) {
+  const { id, result } = favorite;
+  const { lat, lon } = destinationOf(result);
+  return { id, result, lat, lon, label: titleOf(favorite), estimated: isEstimate(result) };
 }
 
+function usePlaces(ids) {
+  const favorites = useFavoriteList();
+  return useMemo(() => {
+    const showing = new Set(ids);
+    return favorites.filter(({ id }) => !ids || showing.has(id)).map(placeOf);
+  }, [favorites, ids]);
+}
+
+const frameAll = (places) => (places.length > 0 ? framePoints(places) : [...COVERAGE_BOUNDS]);
+
+/** The favourites whose `ids` the list was showing, or all of them. */
 export default function FavoritesMapScreen() {
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
-  const favorites = useFavoriteList();
+  const places = usePlaces(useRoute().params?.ids);
   const openFavorite = useOpenFavorite();
-  const pins = useMemo(() => favorites.map(toPin), [favorites]);
-  // Framed once, so that a sync does not move the map under the user's finger.
-  const [frame] = useState(() => (pins.length > 0 ? framePoints(pins) : COVERAGE_BOUNDS));
-  const [view, setView] = useState(frame);
+  const { fix } = useDevicePosition({ ask: 'never', stepM: STEP_M });
+  // Framed only when asked, so that a sync does not move the map under the user's finger.
+  const [frame, setFrame] = useState(() => frameAll(places));
   const [satellite, setSatellite] = useState(false);
-  const drawn = useMemo(() => thinPins(pins, view), [pins, view]);
-  const estimates = pins.filter(({ estimated }) => estimated).length;
+  const [offered, setOffered] = useState(null);
+  const estimates = places.filter(({ estimated }) => estimated).length;
+
+  function open(place) {
+    setOffered(null);
+    openFavorite(place);
+  }
+
+  const openCluster = (members) =>
+    shareOneSpot(members) ? setOffered(members) : setFrame(framePoints(members, CLUSTER_MARGIN_M));
 
   return (
     <View style={styles.screen}>
       <LandMap
         frame={frame}
-        pins={drawn}
-        insets={{ top, bottom: bottom + CARD_ROOM }}
+        insets={{ top: top + CONTROLS_HEIGHT, bottom: bottom + CARD_CLEARANCE }}
         satellite={satellite}
-        onViewChange={setView}
-        onPinPress={(pin) => openFavorite(favorites.find(({ id }) => id === pin.id))}
-      />
+        keepClear={places}
+      >
+        <PlaceOutlines places={places} />
+        <PlacesLayer places={places} onPlacePress={open} onClusterPress={openCluster} />
+        {fix && <PositionLayer fix={fix} />}
+      </LandMap>
       <MapControls
         onBack={navigation.goBack}
         satellite={satellite}
         onSatelliteChange={setSatellite}
-      />
-      <View style={[styles.footer, { bottom }]}>
-        <Card style={styles.card}>
-          <View style={styles.heading}>
-            <Text role="heading" style={styles.title}>
-              {withCommas(pins.length)} saved {pins.length === 1 ? 'place' : 'places'}
-            </Text>
-            {estimates > 0 && (
-              <FactChip kind="notice" label={`${withCommas(estimates)} estimated`} />
-            )}
-          </View>
-          <Text style={styles.hint}>
-            {drawn.length < pins.length
-              ? `Showing ${drawn.length}. Move or zoom in to see the others.`
-              : 'Tap a marker to open it.'}
+      >
+        <RoundButton
+          label="Show every place"
+          icon="scan-outline"
+          onPress={() => setFrame(frameAll(places))}
+        />
+        {fix && (
+          <RoundButton
+            label="Show my position"
+            icon="locate-outline"
+            onPress={() => setFrame(frameAround(fix))}
+          />
+        )}
+      </MapControls>
+      <MapDock>
+        <View style={styles.reading}>
+          <Text role="heading" style={styles.heading}>
+            {withCommas(places.length)} saved {places.length === 1 ? 'place' : 'places'}
           </Text>
-        </Card>
-      </View>
+          {estimates > 0 && <FactChip kind="notice" label={`${withCommas(estimates)} estimated`} />}
+        </View>
+      </MapDock>
+      {offered && (
+        <PlaceChooser places={offered} onChoose={open} onCancel={() => setOffered(null)} />
+      )}
     </View>
   );
 }

@@ -5,13 +5,21 @@ const { GRANTED, UNDETERMINED } = Location.PermissionStatus;
 // The prompt itself sends the app to the background and back, which checks again.
 let openPrompt = null;
 
-/** `ask` is 'always', 'once' (only someone who has never answered) or 'never'. */
-export async function mayUseLocation(ask) {
-  const { status } = await (openPrompt ?? Location.getForegroundPermissionsAsync());
-  if (status === GRANTED) return true;
-  if (ask === 'never' || (ask === 'once' && status !== UNDETERMINED)) return false;
+const leaveOf = ({ status, ios, android }) => ({
+  allowed: status === GRANTED,
+  approximate: ios?.accuracy === 'reduced' || android?.accuracy === 'coarse',
+});
+
+/**
+ * `{allowed, approximate}`. `ask` is 'always', 'once' (only someone who has never answered) or
+ * 'never'.
+ */
+export async function locationPermission(ask) {
+  const current = await (openPrompt ?? Location.getForegroundPermissionsAsync());
+  const asks = ask === 'always' || (ask === 'once' && current.status === UNDETERMINED);
+  if (current.status === GRANTED || !asks) return leaveOf(current);
   openPrompt = Location.requestForegroundPermissionsAsync().finally(() => {
     openPrompt = null;
   });
-  return (await openPrompt).status === GRANTED;
+  return leaveOf(await openPrompt);
 }

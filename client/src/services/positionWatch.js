@@ -1,7 +1,8 @@
 import * as Location from 'expo-location';
 import { fixOf } from '../utils/fix';
 
-const FIX_LIFETIME_MS = 45_000;
+// Without leave for precise location, Android renews a fix every ten minutes, and iOS a few times an hour.
+const LIFETIME_MS = { precise: 45_000, approximate: 20 * 60_000 };
 
 const OPTIONS = {
   accuracy: Location.Accuracy.High,
@@ -11,13 +12,14 @@ const OPTIONS = {
 };
 
 /** Reports fixes until the returned function is called. A fix that has grown old counts as lost. */
-export function watchPosition(onFix, onLost) {
-  let expiry = setTimeout(onLost, FIX_LIFETIME_MS);
+export function watchPosition(onFix, onLost, approximate) {
+  const lifetimeMs = approximate ? LIFETIME_MS.approximate : LIFETIME_MS.precise;
+  let expiry = setTimeout(onLost, LIFETIME_MS.precise);
   const report = (position) => {
     // A phone may begin with a cached position from miles back.
-    if (Date.now() - position.timestamp > FIX_LIFETIME_MS) return;
+    if (Date.now() - position.timestamp > lifetimeMs) return;
     clearTimeout(expiry);
-    expiry = setTimeout(onLost, FIX_LIFETIME_MS);
+    expiry = setTimeout(onLost, lifetimeMs);
     onFix(fixOf(position));
   };
   const watching = Location.watchPositionAsync(OPTIONS, report, onLost).catch(onLost);

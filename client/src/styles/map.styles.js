@@ -1,5 +1,28 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing, TOUCH_TARGET, typography } from '../theme';
+import { colors, CONTENT_WIDTH, radii, spacing, TOUCH_TARGET, typography } from '../theme';
+
+export const mapScreenStyles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    padding: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  card: { width: '100%', maxWidth: CONTENT_WIDTH },
+  words: { gap: 2 },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  heading: typography.title,
+  coordinates: { ...typography.body, color: colors.detail, fontVariant: ['tabular-nums'] },
+});
 
 export const crosshairStyles = StyleSheet.create({
   stage: {
@@ -78,6 +101,31 @@ export const mapPinStyles = StyleSheet.create({
   estimatedStem: { backgroundColor: colors.notice },
 });
 
+export const BADGE_SIZE = 26;
+export const LARGE_BADGE_SIZE = 40;
+
+export const mapBadgeStyles = StyleSheet.create({
+  target: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disc: {
+    minWidth: BADGE_SIZE,
+    minHeight: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
+  large: { minWidth: LARGE_BADGE_SIZE, minHeight: LARGE_BADGE_SIZE },
+  text: { ...typography.chip, fontWeight: '700', color: colors.onPrimary },
+});
+
 export const mapKitStyles = StyleSheet.create({
   // The zIndex keeps Leaflet's panes under whatever floats on the map.
   map: {
@@ -96,24 +144,31 @@ export const mapKitStyles = StyleSheet.create({
 
 export const leafletStyle = { height: '100%', background: colors.mapGround, outlineOffset: -2 };
 
+// A ground of its own keeps a label readable over roads and satellite pictures.
+const plate = {
+  paddingHorizontal: 3,
+  borderRadius: radii.chip,
+  overflow: 'hidden',
+  backgroundColor: colors.surface,
+};
+
 export const markStyles = StyleSheet.create({
   sectionNumber: {
     ...typography.strong,
+    ...plate,
     color: colors.primary,
-    paddingHorizontal: 3,
-    borderRadius: radii.chip,
-    overflow: 'hidden',
     backgroundColor: colors.mapGround,
   },
-
-  countyName: { fontSize: 12, fontWeight: '500', color: colors.detail },
-  stateName: {
-    ...typography.chip,
+  townshipLabel: { ...plate, fontSize: 12, fontWeight: '600', color: colors.primary },
+  countyName: { ...plate, fontSize: 12, fontWeight: '500', color: colors.detail },
+  stateName: { ...typography.chip, ...plate, fontWeight: '700', color: colors.primary },
+  beginning: {
+    ...plate,
+    fontSize: 11,
     fontWeight: '700',
-    color: colors.primary,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.chip,
-    backgroundColor: colors.surface,
+    color: colors.text,
+    borderWidth: 1.5,
+    borderColor: colors.text,
   },
   dot: {
     width: 18,
@@ -124,5 +179,7 @@ export const markStyles = StyleSheet.create({
   },
   destination: { width: 14, height: 14, borderWidth: 2, backgroundColor: colors.primary },
   searched: { borderWidth: 5, borderColor: colors.text, backgroundColor: colors.surface },
+  place: { backgroundColor: colors.primary },
+  estimated: { borderColor: colors.notice, backgroundColor: colors.noticeGround },
   position: { backgroundColor: colors.position },
 });

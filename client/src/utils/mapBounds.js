@@ -1,11 +1,14 @@
 import {
   boundsOf,
+  containsPoint,
+  distanceMetres,
   LIMITS,
   METRES_PER_MILE,
   metresPerDegree,
   padBounds,
   polygonsOf,
 } from '@land-locator/plss';
+import { centerOf } from './destination';
 
 // Bounds are `[west, south, east, north]`.
 
@@ -27,9 +30,19 @@ export const STATE_BOUNDS = {
   SD: [-104.1, 42.5, -96.4, 45.9],
 };
 
-export const boundsOfLand = (result) => boundsOf(polygonsOf(result.polygon));
-
 const boundsOfPoints = (points) => boundsOf([[points.map(({ lat, lon }) => [lon, lat])]]);
+
+/** A stored result may have no outline. */
+export const boundsOfLand = (result) =>
+  result.polygon ? boundsOf(polygonsOf(result.polygon)) : boundsOfPoints([centerOf(result)]);
+
+const cornersOf = ([west, south, east, north]) => [
+  { lat: south, lon: west },
+  { lat: north, lon: east },
+];
+
+export const holds = ([west, south, east, north], { lat, lon }) =>
+  lon >= west && lon <= east && lat >= south && lat <= north;
 
 export const middleOf = ([west, south, east, north]) => ({
   lat: (south + north) / 2,
@@ -50,9 +63,24 @@ export function squareMiles(bounds) {
 /** Further out, section lines would be a haze, and more than the backend sends at once. */
 export const showsSections = (view) => squareMiles(view) <= 250;
 
-/** Out to the next twentieth of a degree, so that a small pan asks for the same box again. */
-export const snapOutward = (bounds) =>
-  bounds.map((degrees, side) => (side < 2 ? Math.floor : Math.ceil)(degrees * 20) / 20);
+/** Further out, a township is narrower than its label. */
+export const showsTownships = (view) => !showsSections(view) && squareMiles(view) <= 2200;
+
+/** Out to whole steps, so that a small pan asks for the same box, which gives no exact place away. */
+export function snapOutward(bounds, stepDegrees = 0.05) {
+  const steps = 1 / stepDegrees;
+  return bounds.map(
+    (degrees, side) => (side < 2 ? Math.floor : Math.ceil)(degrees * steps) / steps,
+  );
+}
+
+/** Where two surveys overlap, the section whose centre is nearer, as the locator chooses. */
+export function sectionAt(sections, point) {
+  const metresTo = (section) => distanceMetres(point, centerOf(section));
+  return sections
+    .filter(({ polygons }) => containsPoint(polygons, point.lon, point.lat))
+    .sort((first, second) => metresTo(first) - metresTo(second))[0];
+}
 
 /** The land, with room for its error radius and its neighbours' numbers. */
 export function frameLand(result) {
@@ -61,7 +89,17 @@ export function frameLand(result) {
   return padBounds(bounds, Math.max(margin, result.accuracyM ?? 0, LEAST_MARGIN_M));
 }
 
-export function framePoints(points) {
-  const bounds = boundsOfPoints(points);
-  return padBounds(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.45, METRES_PER_MILE));
+/** All the tracts of a deed. Those that failed have no place. */
+export function frameResults(results) {
+  const located = results.filter(({ error }) => !error);
+  const bounds = boundsOfPoints(located.flatMap((result) => cornersOf(boundsOfLand(result))));
+  return padBounds(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.15, LEAST_MARGIN_M / 2));
 }
+
+export function framePoints(points, leastMarginM = METRES_PER_MILE) {
+  const bounds = boundsOfPoints(points);
+  return padBounds(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.3, leastMarginM));
+}
+
+/** The sections around a point, which is in the middle. */
+export const frameAround = (point) => framePoints([point], 2 * METRES_PER_MILE);

@@ -1,34 +1,41 @@
-import { polygonsOf } from '@land-locator/plss';
-import PropTypes from 'prop-types';
-import { useMemo } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { markStyles as styles } from '../../styles/map.styles';
 import { looks } from '../../theme';
-import { destinationOf, isEstimate, searchedPointOf } from '../../utils/destination';
-import { landResultType } from '../../utils/propTypes';
-import { MapCircle, MapMark, MapShape } from './mapKit';
+import { destinationOf, isEstimate } from '../../utils/destination';
+import { landResultType, pointType } from '../../utils/propTypes';
+import LandOutline from './LandOutline';
+import { MapCircle, MapMark } from './mapKit';
 import MapPin from './MapPin';
 
-/** A result: its outline, its destination, and the radius of an estimate. */
-export default function LandLayer({ result, satellite }) {
-  const polygons = useMemo(() => polygonsOf(result.polygon), [result.polygon]);
-  const destination = destinationOf(result);
-  const searched = searchedPointOf(result);
+/** A result: its outline, its destination, its other points, and the radius of an estimate. */
+export default function LandLayer({ result, destination = destinationOf(result) }) {
+  const { point, traverse, accuracyM } = result;
   const estimated = isEstimate(result);
+  const pointIsApart = point && (point.lat !== destination.lat || point.lon !== destination.lon);
   return (
     <>
-      <MapShape polygons={polygons} look={satellite ? looks.landOnSatellite : looks.land} />
-      {estimated && (
-        <MapCircle center={destination} radiusM={result.accuracyM} look={looks.estimate} />
+      <LandOutline result={result} />
+      {estimated && accuracyM > 0 && (
+        <MapCircle center={destination} radiusM={accuracyM} look={looks.estimate} />
       )}
-      <MapMark point={destination} anchor="bottom" level={1}>
+      {traverse?.beginning && (
+        <MapMark point={traverse.beginning} level={1} label="Point of beginning">
+          <Text style={styles.beginning}>POB</Text>
+        </MapMark>
+      )}
+      <MapMark
+        key={`${destination.name} ${estimated}`}
+        point={destination}
+        anchor="bottom"
+        level={2}
+      >
         <MapPin label={destination.name} estimated={estimated} />
       </MapMark>
-      <MapMark point={destination} level={2}>
+      <MapMark point={destination} level={3}>
         <View style={[styles.dot, styles.destination]} />
       </MapMark>
-      {searched && (
-        <MapMark point={searched} level={3} label="Searched point">
+      {pointIsApart && (
+        <MapMark point={point} level={3} label={point.called ? 'Called point' : 'Searched point'}>
           <View style={[styles.dot, styles.searched]} />
         </MapMark>
       )}
@@ -36,4 +43,7 @@ export default function LandLayer({ result, satellite }) {
   );
 }
 
-LandLayer.propTypes = { result: landResultType.isRequired, satellite: PropTypes.bool };
+LandLayer.propTypes = {
+  result: landResultType.isRequired,
+  destination: pointType,
+};

@@ -1,91 +1,84 @@
 import PropTypes from 'prop-types';
 import { memo, useMemo, useState } from 'react';
-import { COVERAGE_BOUNDS, framePoints, showsSections } from '../../utils/mapBounds';
-import { pointType } from '../../utils/propTypes';
+import { useWindowDimensions } from 'react-native';
+import { useSectionsInView } from '../../hooks/useOutlines';
+import { sectionAt, showsSections } from '../../utils/mapBounds';
 import CountyLayer from './CountyLayer';
-import { HAS_BASE_MAP, MapCanvas, MapMark } from './mapKit';
-import MapPin from './MapPin';
+import { MapCanvas } from './mapKit';
 import { boundsType, insetsType } from './mapPropTypes';
+import { MapScene } from './mapScene';
 import SectionLayer from './SectionLayer';
-
-const NONE = [];
-const NO_INSETS = { top: 0, bottom: 0 };
+import TownshipLayer from './TownshipLayer';
 
 // The device's position changes every second, and must not redraw the grid.
+const Counties = memo(CountyLayer);
+const Townships = memo(TownshipLayer);
 const Sections = memo(SectionLayer);
 
 /**
- * Fills its parent. It shows `frame`, again whenever that is a new array, or else all its `pins`.
- * `insets` are the heights covered by whatever floats on it. Children are further layers.
+ * Fills its parent, and shows `frame` again whenever that is a new array. `insets` are the heights
+ * covered by whatever floats on it. Without `sections` it loads those in view. Children are layers.
  */
 export default function LandMap({
   ref,
   frame,
-  insets = NO_INSETS,
+  insets,
   satellite = false,
-  sections = NONE,
+  sections,
+  quarterLines,
   keepClear,
-  pins = NONE,
-  onPinPress,
+  onSectionPress,
   onViewChange,
+  onUserMove,
   children,
 }) {
   const [view, setView] = useState(null);
-  const pinsBox = (pins.length > 0 ? framePoints(pins) : COVERAGE_BOUNDS).join();
-  const pinsFrame = useMemo(() => pinsBox.split(',').map(Number), [pinsBox]);
-  const zoomedIn = view && showsSections(view);
+  const { width } = useWindowDimensions();
+  const ground = satellite ? 'satellite' : 'road';
+  const scene = useMemo(() => ({ view, width, ground }), [view, width, ground]);
+  const { outlines: inView } = useSectionsInView(sections ? null : view);
+  const drawn = view && showsSections(view) ? (sections ?? inView) : null;
 
   function changeView(bounds, center) {
     setView(bounds);
     onViewChange?.(bounds, center);
   }
 
+  function pressSection(point) {
+    const section = drawn && sectionAt(drawn, point);
+    if (section) onSectionPress?.(section);
+  }
+
   return (
     <MapCanvas
       ref={ref}
-      frame={frame ?? pinsFrame}
+      frame={frame}
       insets={insets}
       satellite={satellite}
       onViewChange={changeView}
+      onUserMove={onUserMove}
+      onPress={pressSection}
     >
-      {view && !HAS_BASE_MAP && <CountyLayer view={view} />}
-      {zoomedIn && (
-        <Sections sections={sections} view={view} satellite={satellite} keepClear={keepClear} />
-      )}
-      {pins.map((pin) => (
-        <MapMark
-          key={`${pin.id} ${pin.label}`}
-          point={pin}
-          anchor="bottom"
-          level={1}
-          label={pin.estimated ? `${pin.label}, estimated` : pin.label}
-          onPress={() => onPinPress(pin)}
-        >
-          <MapPin label={pin.label} estimated={pin.estimated} />
-        </MapMark>
-      ))}
-      {children}
+      <MapScene value={scene}>
+        {view && <Counties />}
+        {view && <Townships />}
+        {drawn && <Sections sections={drawn} quarterLines={quarterLines} keepClear={keepClear} />}
+        {children}
+      </MapScene>
     </MapCanvas>
   );
 }
 
 LandMap.propTypes = {
   ref: PropTypes.object,
-  frame: boundsType,
-  insets: insetsType,
+  frame: boundsType.isRequired,
+  insets: insetsType.isRequired,
   satellite: PropTypes.bool,
   sections: PropTypes.array,
-  keepClear: pointType,
-  pins: PropTypes.arrayOf(
-    PropTypes.shape({
-      id: PropTypes.string.isRequired,
-      lat: PropTypes.number.isRequired,
-      lon: PropTypes.number.isRequired,
-      label: PropTypes.string.isRequired,
-      estimated: PropTypes.bool,
-    }),
-  ),
-  onPinPress: PropTypes.func,
+  quarterLines: SectionLayer.propTypes.quarterLines,
+  keepClear: SectionLayer.propTypes.keepClear,
+  onSectionPress: PropTypes.func,
   onViewChange: PropTypes.func,
+  onUserMove: PropTypes.func,
   children: PropTypes.node,
 };

@@ -2,6 +2,13 @@ import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import { mapPinStyles as styles } from '../../styles/map.styles';
 
+/** About the room that a pin takes, since a mark cannot be measured before it is drawn. */
+export function boxOfPin({ label, estimated }, fontScale) {
+  const letters = label.length + (estimated ? 8 : 0);
+  const width = Math.min(styles.bubble.maxWidth, 24 + 7.5 * fontScale * letters);
+  return [-width / 2, -styles.pin.minHeight, width / 2, 0];
+}
+
 /** A label on a stem, whose foot is the point. */
 export default function MapPin({ label, estimated = false }) {
   return (

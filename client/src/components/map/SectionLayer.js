@@ -5,26 +5,32 @@ import { Text } from 'react-native';
 import { markStyles as styles } from '../../styles/map.styles';
 import { looks } from '../../theme';
 import { centerOf } from '../../utils/destination';
-import { squareMiles } from '../../utils/mapBounds';
+import { holds, squareMiles } from '../../utils/mapBounds';
 import { pointType } from '../../utils/propTypes';
-import { MapMark, MapShape } from './mapKit';
-import { boundsType } from './mapPropTypes';
+import { MapLines, MapMark } from './mapKit';
+import { useMapScene } from './mapScene';
 
 const MOST_NUMBERED = 160;
 const CLEARANCE_M = 200;
 
-/** Section lines, numbered when there is room. No number is drawn under `keepClear`. */
-export default function SectionLayer({ sections, view, satellite, keepClear }) {
-  const polygons = useMemo(() => sections.flatMap((section) => section.polygons), [sections]);
+/** Section lines, numbered when there is room. No number is drawn under a point of `keepClear`. */
+export default function SectionLayer({ sections, quarterLines, keepClear }) {
+  const { view, ground } = useMapScene();
+  const lines = useMemo(() => sections.flatMap(({ polygons }) => polygons.flat()), [sections]);
+  const points = [keepClear ?? []].flat().filter((point) => holds(view, point));
   const isNumbered = (section) =>
     boundsOverlap(section.bounds, view) &&
-    !(keepClear && distanceMetres(keepClear, centerOf(section)) < CLEARANCE_M);
+    !points.some(
+      (point) =>
+        holds(section.bounds, point) && distanceMetres(point, centerOf(section)) < CLEARANCE_M,
+    );
   const numbered = squareMiles(view) <= MOST_NUMBERED ? sections.filter(isNumbered) : [];
   return (
     <>
-      <MapShape polygons={polygons} look={satellite ? looks.sectionsOnSatellite : looks.sections} />
+      <MapLines lines={lines} look={looks.sections[ground]} />
+      {quarterLines && <MapLines lines={quarterLines} look={looks.quarters[ground]} />}
       {numbered.map((section) => (
-        <MapMark key={`${section.mtrs} ${section.centerLon} `} point={centerOf(section)}>
+        <MapMark key={`${section.mtrs} ${section.centerLon}`} point={centerOf(section)}>
           <Text style={styles.sectionNumber}>{section.section}</Text>
         </MapMark>
       ))}
@@ -34,7 +40,6 @@ export default function SectionLayer({ sections, view, satellite, keepClear }) {
 
 SectionLayer.propTypes = {
   sections: PropTypes.array.isRequired,
-  view: boundsType.isRequired,
-  satellite: PropTypes.bool,
-  keepClear: pointType,
+  quarterLines: PropTypes.array,
+  keepClear: PropTypes.oneOfType([pointType, PropTypes.arrayOf(pointType)]),
 };

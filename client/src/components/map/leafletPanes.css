@@ -41,6 +41,7 @@
   user-select: none;
 }
 
+.leaflet-pane > svg path.leaflet-interactive,
 .leaflet-marker-icon.leaflet-interactive {
   pointer-events: auto;
   cursor: pointer;

@@ -1,12 +1,15 @@
 import Constants from 'expo-constants';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
-import MapView, { Circle, Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useFitting } from '../../hooks/useFitting';
 import { mapKitStyles as styles } from '../../styles/map.styles';
 import { middleOf } from '../../utils/mapBounds';
 import EmptyState from '../common/EmptyState';
-import { canvasPropTypes, circlePropTypes, markPropTypes, shapePropTypes } from './mapPropTypes';
+import { keptFromMap, toLatLng, toPath } from './googleShapes';
+import { canvasPropTypes, markPropTypes } from './mapPropTypes';
+
+export { MapCircle, MapLines, MapShape } from './googleShapes';
 
 /** Whether the map brings its own roads, borders and satellite pictures. */
 export const HAS_BASE_MAP = true;
@@ -14,8 +17,7 @@ export const HAS_BASE_MAP = true;
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 const MARK_DRAWING_MS = 500;
 
-const toLatLng = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
-const toPath = (ring) => ring.map(([lon, lat]) => toLatLng({ lat, lon }));
+const fromLatLng = ({ latitude, longitude }) => ({ lat: latitude, lon: longitude });
 
 const toRegion = (bounds) => ({
   ...toLatLng(middleOf(bounds)),
@@ -30,27 +32,29 @@ const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => [
   latitude + latitudeDelta / 2,
 ];
 
-const paint = (look) => ({
-  testID: look.name,
-  strokeColor: look.stroke,
-  strokeWidth: look.width,
-  fillColor: look.fill,
-  zIndex: look.level,
-});
-
-function GoogleCanvas({ ref, frame, insets, satellite, onViewChange, children }) {
+function GoogleCanvas({
+  ref,
+  frame,
+  insets,
+  satellite,
+  onViewChange,
+  onUserMove,
+  onPress,
+  children,
+}) {
   const map = useRef(null);
   const fitting = useFitting(frame, insets);
+  const takeOver = () => {
+    fitting.release();
+    onUserMove?.();
+  };
   const [started, setStarted] = useState(false);
   const [laidOut, setLaidOut] = useState(false);
   // On Android, padding or fitting a map throws until it has both started and been laid out.
   const ready = started && laidOut;
 
   // A region's middle is the mean of its edges, which is not the point under the crosshair.
-  async function getCenter() {
-    const { center } = await map.current.getCamera();
-    return { lat: center.latitude, lon: center.longitude };
-  }
+  const getCenter = async () => fromLatLng((await map.current.getCamera()).center);
 
   // The camera cannot be read from a map that is closing, and by then nobody needs it.
   const reportView = (region) =>
@@ -59,8 +63,14 @@ function GoogleCanvas({ ref, frame, insets, satellite, onViewChange, children })
       () => {},
     );
 
+  // Android tells the map of a press on a shape too. It also lets no press pass through a mark,
+  // so one that bubbles up from a label counts as a press on the ground beneath.
+  function press({ nativeEvent: { action, coordinate } }) {
+    if (action !== 'polygon-press') onPress(fromLatLng(coordinate));
+  }
+
   async function zoomBy(steps) {
-    fitting.release();
+    takeOver();
     const { zoom } = await map.current.getCamera();
     map.current?.animateCamera({ zoom: zoom + steps }, { duration: 200 });
   }
@@ -87,7 +97,8 @@ function GoogleCanvas({ ref, frame, insets, satellite, onViewChange, children })
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onPanDrag={fitting.release}
+      onPress={press}
+      onPanDrag={takeOver}
       onMapReady={() => setStarted(true)}
       onLayout={() => setLaidOut(true)}
       onRegionChangeComplete={reportView}
@@ -111,25 +122,6 @@ export function MapCanvas(props) {
 
 MapCanvas.propTypes = canvasPropTypes;
 
-export function MapShape({ polygons, look }) {
-  return polygons.map(([outer, ...holes], index) => (
-    <Polygon
-      key={index}
-      coordinates={toPath(outer)}
-      holes={holes.length > 0 ? holes.map(toPath) : undefined}
-      {...paint(look)}
-    />
-  ));
-}
-
-MapShape.propTypes = shapePropTypes;
-
-export function MapCircle({ center, radiusM, look }) {
-  return <Circle center={toLatLng(center)} radius={radiusM} {...paint(look)} />;
-}
-
-MapCircle.propTypes = circlePropTypes;
-
 /** Google draws a mark from a snapshot of its children, so change its key when they change. */
 export function MapMark({ point, anchor = 'center', level = 0, label, onPress, children }) {
   const [drawing, setDrawing] = useState(true);
@@ -145,9 +137,10 @@ export function MapMark({ point, anchor = 'center', level = 0, label, onPress, c
       accessibilityLabel={label}
       tappable={Boolean(onPress)}
       tracksViewChanges={drawing}
-      onPress={onPress}
+      onPress={onPress && keptFromMap(onPress)}
     >
-      {children}
+      {/* Android crops the snapshot to the first native view, so the root must not be flattened. */}
+      <View collapsable={false}>{children}</View>
     </Marker>
   );
 }

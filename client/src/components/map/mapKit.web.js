@@ -14,7 +14,13 @@ import { Pressable, View } from 'react-native';
 import { useFitting } from '../../hooks/useFitting';
 import { leafletStyle, mapKitStyles as styles } from '../../styles/map.styles';
 import './leafletPanes.css';
-import { canvasPropTypes, circlePropTypes, markPropTypes, shapePropTypes } from './mapPropTypes';
+import {
+  canvasPropTypes,
+  circlePropTypes,
+  linesPropTypes,
+  markPropTypes,
+  shapePropTypes,
+} from './mapPropTypes';
 
 export const HAS_BASE_MAP = false;
 
@@ -27,7 +33,8 @@ const MAP_OPTIONS = {
   minZoom: 3,
   maxZoom: 18,
 };
-const OVERLAY_PANE_Z = 400;
+const OVERLAY_PANE_Z = 410;
+const DOUBLE_CLICK_MS = 250;
 
 const MapContext = createContext(null);
 
@@ -44,6 +51,8 @@ function paint(map, look) {
     className: look.name,
     color: look.stroke,
     weight: look.width,
+    dashArray: look.dashed ? '9 6' : null,
+    lineCap: 'butt',
     fillColor: look.fill,
     fillOpacity: 1,
     interactive: false,
@@ -55,10 +64,23 @@ function show(map, layer) {
   return () => void layer.remove();
 }
 
-export function MapCanvas({ ref, frame, insets, onViewChange, children }) {
+/** Leaflet reports both halves of a double click, which zooms, as clicks. */
+function onSingleClick(map, report) {
+  let timer;
+  map.on('click dblclick unload', ({ type, latlng }) => {
+    clearTimeout(timer);
+    if (type === 'click') timer = setTimeout(() => report(latlng), DOUBLE_CLICK_MS);
+  });
+}
+
+export function MapCanvas({ ref, frame, insets, onViewChange, onUserMove, onPress, children }) {
   const container = useRef(null);
   const [map, setMap] = useState(null);
   const fitting = useFitting(frame, insets);
+  const takeOver = () => {
+    fitting.release();
+    onUserMove?.();
+  };
 
   const fit = useEffectEvent((leaflet) =>
     leaflet.fitBounds(Leaflet.GeoJSON.coordsToLatLngs([frame.slice(0, 2), frame.slice(2)]), {
@@ -70,10 +92,12 @@ export function MapCanvas({ ref, frame, insets, onViewChange, children }) {
   const reportView = useEffectEvent(({ target }) =>
     onViewChange(target.getBounds().toBBoxString().split(',').map(Number), centerOfMap(target)),
   );
+  const reportPress = useEffectEvent(({ lat, lng }) => onPress({ lat, lon: lng }));
 
   useLayoutEffect(() => {
     const leaflet = Leaflet.map(container.current, MAP_OPTIONS);
     leaflet.on('moveend', (event) => reportView(event));
+    onSingleClick(leaflet, (latlng) => reportPress(latlng));
     fit(leaflet);
     setMap(leaflet);
     // A covered screen has no size, and Leaflet would lose its place.
@@ -95,7 +119,7 @@ export function MapCanvas({ ref, frame, insets, onViewChange, children }) {
   useImperativeHandle(ref, () => ({
     getCenter: async () => centerOfMap(map),
     zoomBy: (steps) => {
-      fitting.release();
+      takeOver();
       map.setZoom(map.getZoom() + steps);
     },
   }));
@@ -104,8 +128,9 @@ export function MapCanvas({ ref, frame, insets, onViewChange, children }) {
     <View testID="map" style={styles.map}>
       <div
         ref={container}
-        onPointerDown={fitting.release}
-        onWheel={fitting.release}
+        onPointerDown={takeOver}
+        onWheel={takeOver}
+        onKeyDown={takeOver}
         role="application"
         aria-label="Map"
         style={leafletStyle}
@@ -117,16 +142,33 @@ export function MapCanvas({ ref, frame, insets, onViewChange, children }) {
 
 MapCanvas.propTypes = canvasPropTypes;
 
-export function MapShape({ polygons, look }) {
+export function MapShape({ polygons, look, onPress }) {
   const map = useContext(MapContext);
+  const interactive = Boolean(onPress);
+  const press = useEffectEvent(() => onPress());
   useEffect(() => {
     const rings = Leaflet.GeoJSON.coordsToLatLngs(polygons, 2);
-    return show(map, Leaflet.polygon(rings, paint(map, look)));
-  }, [map, polygons, look]);
+    const options = { ...paint(map, look), interactive, bubblingMouseEvents: false };
+    return show(
+      map,
+      Leaflet.polygon(rings, options).on('click', () => press()),
+    );
+  }, [map, polygons, look, interactive]);
   return null;
 }
 
 MapShape.propTypes = shapePropTypes;
+
+export function MapLines({ lines, look }) {
+  const map = useContext(MapContext);
+  useEffect(
+    () => show(map, Leaflet.polyline(Leaflet.GeoJSON.coordsToLatLngs(lines, 1), paint(map, look))),
+    [map, lines, look],
+  );
+  return null;
+}
+
+MapLines.propTypes = linesPropTypes;
 
 export function MapCircle({ center: { lat, lon }, radiusM, look }) {
   const map = useContext(MapContext);
@@ -148,7 +190,11 @@ export function MapMark({ point, anchor = 'center', level = 0, label, onPress, c
   useEffect(() => {
     const icon = Leaflet.divIcon({ html, className: '', iconSize: [0, 0] });
     const options = { icon, interactive, keyboard: false, zIndexOffset: level * 1000 };
-    return show(map, Leaflet.marker([lat, lon], options));
+    // Leaflet gives the map any click that a marker does not listen for.
+    return show(
+      map,
+      Leaflet.marker([lat, lon], options).on('click', () => {}),
+    );
   }, [map, html, lat, lon, level, interactive]);
 
   const style = [styles.webMark, styles[anchor]];

@@ -12,7 +12,8 @@ export const insetsType = shape({ top: number.isRequired, bottom: number.isRequi
 const lookType = shape({
   name: string.isRequired,
   stroke: string.isRequired,
-  fill: string.isRequired,
+  fill: string,
+  dashed: bool,
   width: number.isRequired,
   level: number.isRequired,
 });
@@ -23,10 +24,18 @@ export const canvasPropTypes = {
   insets: insetsType.isRequired,
   satellite: bool,
   onViewChange: func.isRequired,
+  onUserMove: func,
+  onPress: func.isRequired,
   children: node,
 };
 
-export const shapePropTypes = { polygons: array.isRequired, look: lookType.isRequired };
+export const shapePropTypes = {
+  polygons: array.isRequired,
+  look: lookType.isRequired,
+  onPress: func,
+};
+
+export const linesPropTypes = { lines: array.isRequired, look: lookType.isRequired };
 
 export const circlePropTypes = {
   center: pointType.isRequired,
