@@ -100,7 +100,165 @@ paths:
       parameters:
         - { name: lat, in: query, required: true, schema: { type: number } }
         - { name: lon, in: query, required: true, schema: { type: number } }
+        - { name: divisions, in: query, schema: { type: boolean } }
       responses: *lookupResponses
+
+  /lookup/text:
+    post:
+      summary: Locate every tract of a text, or coordinates, or a map link
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TextQuery'
+      responses:
+        '200':
+          description: The tracts
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tracts'
+        '400': { $ref: '#/components/responses/Invalid' }
+        '401': { $ref: '#/components/responses/Unauthenticated' }
+        '402': { $ref: '#/components/responses/SubscriptionRequired' }
+        '404': { description: '`outside_coverage` or `section_not_found`', content: *error }
+        '409': { description: '`ambiguous`, with `candidates`', content: *error }
+        '413': { $ref: '#/components/responses/TooLarge' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+
+  /lookup/batch:
+    post:
+      summary: Locate up to 100 texts, of 20,000 characters in all
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [queries]
+              properties:
+                queries:
+                  {
+                    type: array,
+                    minItems: 1,
+                    maxItems: 100,
+                    items: { $ref: '#/components/schemas/TextQuery' },
+                  }
+      responses:
+        '200':
+          description: An answer for each query, in order
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [answers]
+                properties:
+                  answers:
+                    type: array
+                    items:
+                      oneOf:
+                        [
+                          { $ref: '#/components/schemas/Tracts' },
+                          { $ref: '#/components/schemas/Error' },
+                        ]
+        '400': { $ref: '#/components/responses/Invalid' }
+        '401': { $ref: '#/components/responses/Unauthenticated' }
+        '402': { $ref: '#/components/responses/SubscriptionRequired' }
+        '413': { $ref: '#/components/responses/TooLarge' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+
+  /lookup/neighbors:
+    get:
+      summary: The township of the section at a point, and the ring of sections around it
+      parameters:
+        - { name: lat, in: query, required: true, schema: { type: number } }
+        - { name: lon, in: query, required: true, schema: { type: number } }
+      responses:
+        '200':
+          description: The sections, by where they lie
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [cells]
+                properties:
+                  cells:
+                    type: array
+                    items:
+                      type: object
+                      required: [column, row, section, mtrs, state, centerLat, centerLon]
+                  quarterLines: { type: array }
+        '400': { $ref: '#/components/responses/Invalid' }
+        '401': { $ref: '#/components/responses/Unauthenticated' }
+        '402': { $ref: '#/components/responses/SubscriptionRequired' }
+        '404': { description: '`outside_coverage` or `section_not_found`', content: *error }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+
+  /townships:
+    get:
+      summary: Township labels for the map
+      parameters:
+        - $ref: '#/components/parameters/bbox'
+      responses:
+        '200':
+          description: GeoJSON
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [type, features]
+        '400': { $ref: '#/components/responses/Invalid' }
+        '401': { $ref: '#/components/responses/Unauthenticated' }
+        '402': { $ref: '#/components/responses/SubscriptionRequired' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+
+  /packs:
+    get:
+      summary: The states that can be downloaded
+      responses:
+        '200':
+          description: A pack a state
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [packs]
+                properties:
+                  packs:
+                    type: array
+                    items:
+                      type: object
+                      required: [state, version, bytes]
+                      properties:
+                        state: { $ref: '#/components/schemas/State' }
+                        version: { type: string }
+                        bytes: { type: integer }
+        '401': { $ref: '#/components/responses/Unauthenticated' }
+        '402': { $ref: '#/components/responses/SubscriptionRequired' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+
+  /packs/{state}:
+    get:
+      summary: A state's pack. Its ETag is its version, and Range and If-Range resume it.
+      parameters:
+        - { name: state, in: path, required: true, schema: { $ref: '#/components/schemas/State' } }
+      responses:
+        '200': { description: The pack, content: { application/octet-stream: {} } }
+        '206': { description: The range asked for, content: { application/octet-stream: {} } }
+        '304': { description: Not changed }
+        '401': { $ref: '#/components/responses/Unauthenticated' }
+        '402': { $ref: '#/components/responses/SubscriptionRequired' }
+        '404': { description: '`not_found`', content: *error }
+        '412': { description: The pack has been replaced }
+        '416': { description: The range is past the end }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '503': { $ref: '#/components/responses/Unavailable' }
 
   /sections:
     get:
@@ -140,6 +298,7 @@ paths:
       summary: Changes since a cursor, deleted favourites included
       parameters:
         - { name: since, in: query, schema: { type: string } }
+        - { name: history, in: query, schema: { type: boolean } }
       responses:
         '200':
           description: One page, in the order in which the server took the changes
@@ -156,8 +315,40 @@ paths:
                     items: { $ref: '#/components/schemas/Favorite' }
                   cursor: { type: string }
                   hasMore: { type: boolean }
+                  restarted: { $ref: '#/components/schemas/Restarted' }
         '400': { $ref: '#/components/responses/Invalid' }
         '401': { $ref: '#/components/responses/Unauthenticated' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+    post:
+      summary: Merge up to 500 favourites, each with its history
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [favorites]
+              properties:
+                since: { type: string }
+                favorites: { type: array, maxItems: 500, items: { type: object } }
+      responses:
+        '200':
+          description: The merged versions, and those refused
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [favorites, refused, cursor]
+                properties:
+                  favorites: { type: array, items: { $ref: '#/components/schemas/Favorite' } }
+                  refused: { type: array, items: { type: object, required: [id, error] } }
+                  cursor: { type: string }
+                  restarted: { $ref: '#/components/schemas/Restarted' }
+        '400': { $ref: '#/components/responses/Invalid' }
+        '401': { $ref: '#/components/responses/Unauthenticated' }
+        '413': { $ref: '#/components/responses/TooLarge' }
         '429': { $ref: '#/components/responses/RateLimited' }
         '503': { $ref: '#/components/responses/Unavailable' }
 
@@ -176,6 +367,8 @@ paths:
               properties:
                 label: { type: string, maxLength: 60 }
                 note: { type: [string, 'null'], maxLength: 2000 }
+                list:
+                  { type: [string, 'null'], maxLength: 60, description: Left as it is when absent }
                 result: { $ref: '#/components/schemas/SavedResult' }
                 createdAt: { $ref: '#/components/schemas/Time' }
                 updatedAt: { $ref: '#/components/schemas/Time' }
@@ -215,8 +408,10 @@ paths:
           application/json:
             schema:
               type: object
-              required: [email, status]
+              required: [status]
+              oneOf: [{ required: [id] }, { required: [email] }]
               properties:
+                id: { type: string }
                 email: { type: string, format: email }
                 status: { $ref: '#/components/schemas/SubscriptionStatus' }
                 currentPeriodEnd:
@@ -462,6 +657,10 @@ components:
                   description: { type: string }
                   state: { type: [string, 'null'] }
                   county: { type: [string, 'null'] }
+                  tract: { type: object }
+                  centerLat: { type: number }
+                  centerLon: { type: number }
+                  choice: { description: Sent back beside the same text }
 
     Account:
       type: object
@@ -521,12 +720,41 @@ components:
         lots: { type: array, items: { type: [integer, string] } }
         townshipDup: { type: string }
         sectionDup: { type: string }
-        footage:
+        land: { type: object, description: The land where parts and lots do not say it all }
+        point: { type: object, description: A point that the text names }
+        statedAcres: { type: number }
+        footage: { $ref: '#/components/schemas/Footage' }
+
+    Footage:
+      type: array
+      items:
+        type: object
+        required: [feet, from]
+        properties: { feet: { type: number }, from: { enum: ['N', 'S', E, W] } }
+
+    TextQuery:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string, maxLength: 20000 }
+        state: { $ref: '#/components/schemas/State' }
+        choice: { description: From one of the candidates }
+        point: { type: object, required: [lat, lon] }
+
+    Tracts:
+      type: object
+      required: [tracts, areaAcres, notices]
+      properties:
+        tracts:
           type: array
+          maxItems: 500
           items:
-            type: object
-            required: [feet, from]
-            properties: { feet: { type: number }, from: { enum: ['N', 'S', E, W] } }
+            oneOf:
+              - $ref: '#/components/schemas/LandResult'
+              - { type: object, required: [text, error] }
+        areaAcres: { type: number }
+        statedAcres: { type: [number, 'null'] }
+        notices: { $ref: '#/components/schemas/Strings' }
 
     LandResult:
       type: object
@@ -558,6 +786,17 @@ components:
         areaAcres: { type: number }
         basis: { enum: [surveyed, computed, estimated] }
         accuracyM: { type: number, description: Only when the basis is estimated }
+        extent: { enum: [exact, within] }
+        statedAcres: { type: number }
+        traverse:
+          type: object
+          properties:
+            beginning: { type: object, required: [lat, lon] }
+            misclosureFeet: { type: number }
+        divisions:
+          type: object
+          description: The quarter, forty and ten acres at a point, where asked for
+          additionalProperties: { $ref: '#/components/schemas/LandResult' }
         tract: { $ref: '#/components/schemas/Tract' }
         point:
           type: object
@@ -567,6 +806,8 @@ components:
             lon: { type: number }
             parts: { $ref: '#/components/schemas/Strings' }
             lot: { type: [integer, string, 'null'] }
+            called: { const: true, description: The text names this point }
+            footage: { $ref: '#/components/schemas/Footage' }
         notices: { $ref: '#/components/schemas/Strings' }
 
     Outlines:
@@ -596,8 +837,12 @@ components:
       required: [description, centerLat, centerLon]
       properties:
         description: { type: string }
-        centerLat: { type: number }
-        centerLon: { type: number }
+        centerLat: { type: number, minimum: -90, maximum: 90 }
+        centerLon: { type: number, minimum: -180, maximum: 180 }
+
+    Restarted:
+      const: true
+      description: The cursor is not from this database's past, so the list starts again
 
     Favorite:
       type: object
@@ -608,6 +853,8 @@ components:
         userId: { type: string }
         label: { type: string, maxLength: 60 }
         note: { type: [string, 'null'], maxLength: 2000 }
+        list: { type: string, maxLength: 60 }
+        history: { type: object, description: See sync.md }
         result:
           oneOf: [{ $ref: '#/components/schemas/SavedResult' }, { type: 'null' }]
         createdAt: { $ref: '#/components/schemas/Time' }
