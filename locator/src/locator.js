@@ -1,16 +1,21 @@
-import {
-  describeTract,
-  invalidQuery,
-  joinWithAnd,
-  LocatorError,
-  missingFields,
-  parseDescription,
-} from '#plss';
+import { invalidQuery, LIMITS, LocatorError } from '#plss';
 import { createCountyIndex } from './counties/countyIndex.js';
+import { batchSteps } from './lookup/batch.js';
+import { createNeighborLookup } from './lookup/neighbors.js';
 import { createOutlines } from './lookup/outlines.js';
-import { createSectionFinder } from './lookup/sectionFinder.js';
 import { createPointLookup } from './lookup/pointLookup.js';
-import { inState, readBounds, readPoint, readState, readTractFields } from './lookup/queries.js';
+import {
+  inState,
+  readBounds,
+  readFlag,
+  readPoint,
+  readState,
+  readTractFields,
+} from './lookup/queries.js';
+import { readText, readyToFind } from './lookup/readText.js';
+import { createSectionFinder } from './lookup/sectionFinder.js';
+import { createTextLookup } from './lookup/textLookup.js';
+import { createTownshipLookup } from './lookup/townships.js';
 import { createTractLookup } from './lookup/tractLookup.js';
 
 /** The index of the Census boundaries, rebuilt when the operator imports new ones, or else `builtIn`. */
@@ -25,12 +30,26 @@ function followCounties(survey, builtIn) {
   };
 }
 
-function refuseIncomplete(tract) {
-  const missing = missingFields(tract);
-  if (missing.length === 0) return;
-  const read = describeTract(tract);
-  throw invalidQuery(`Add the ${joinWithAnd(missing)}${read && ` to "${read}"`}`);
+function finish(steps) {
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
 }
+
+/** The API's lookup routes by name, for the server and the phone alike. */
+const ROUTES = {
+  text: (locator, body) => finish(locator.answerInSteps('text', body)),
+  batch: (locator, body) => finish(locator.answerInSteps('batch', body)),
+  mtrs: (locator, { q, state }) => locator.locateText(q, { state }),
+  point: (locator, query) => locator.locatePoint(query),
+  section: (locator, query) => locator.locateFields({ ...query, mode: 'section' }),
+  quarter: (locator, query) => locator.locateFields({ ...query, mode: 'quarter' }),
+  neighbors: (locator, query) => locator.neighbors(query),
+  sections: (locator, query) => locator.sectionOutlines(query.bbox, query),
+  townships: (locator, { bbox }) => locator.townshipLabels(bbox),
+  counties: (locator, { bbox }) => locator.countyOutlines(bbox),
+};
 
 /**
  * Finds land in a `survey` (see `readSurvey`), and in the `grid` where that cannot say. `counties`
@@ -43,29 +62,46 @@ export function createLocator({ survey, grid, counties, allowsEstimates }) {
   const countyIndex = followCounties(survey, coarseIndex);
   const sources = { survey, grid, finder, coarseIndex, countyIndex, allowsEstimates };
   const tracts = createTractLookup(sources);
-  const locatePoint = createPointLookup(sources);
+  const points = createPointLookup(sources);
   const outlines = createOutlines(sources);
+  const textSteps = createTextLookup({ tracts, locatePoint: points.locate });
+  const neighborsAt = createNeighborLookup({ survey, points });
+  const townshipsIn = createTownshipLookup({ points });
 
+  /** The one tract of a text. */
   function locateText(text, { state } = {}) {
     if (typeof text !== 'string') throw invalidQuery('q must be one land description');
-    const chosenState = readState(state);
-    const parsed = parseDescription(text);
-    const readings = parsed.tracts.map((tract) => inState(tract, chosenState));
-    if (readings.length > 1 && !parsed.alternatives) {
-      throw new LocatorError('several_tracts', `This text describes ${readings.length} tracts`, {
-        candidates: readings.map((tract) => tracts.tractChoice(tract, parsed.counties)),
-        notices: parsed.notices,
-      });
+    if (text.length > LIMITS.descriptionLength) {
+      throw invalidQuery(
+        `The description is over ${LIMITS.descriptionLength} characters long. Keep only the part that names the land.`,
+      );
     }
-    readings.forEach(refuseIncomplete);
-    return tracts.locate(readings, parsed);
+    const chosenState = readState(state);
+    const read = readText(text);
+    if (read.tracts.length === 1) {
+      return tracts.locate(read.tracts[0].map((reading) => readyToFind(reading, chosenState)));
+    }
+    const several = read.tracts.map(([tract]) => inState(tract, chosenState));
+    throw new LocatorError('several_tracts', `This text describes ${several.length} tracts`, {
+      candidates: several.map(tracts.tractCandidate),
+      notices: [...new Set([...read.notices, ...several.flatMap(({ notices }) => notices ?? [])])],
+    });
   }
 
-  return {
+  const locator = {
+    answer: (route, params) => ROUTES[route](locator, params),
+    /** For the routes that can take long: a generator that pauses often, and returns the answer. */
+    answerInSteps: (route, params) =>
+      route === 'batch' ? batchSteps(params.queries, textSteps) : textSteps(params),
+    locateAll: (text, options) => finish(textSteps({ ...options, text })),
     locateText,
     locateFields: (query) => tracts.locate([readTractFields(query)]),
-    locatePoint: (query) => locatePoint(readPoint(query)),
-    sectionOutlines: (bbox) => outlines.sections(readBounds(bbox)),
+    locatePoint: (query) => points.locate(readPoint(query), readFlag(query.divisions)),
+    neighbors: (query) => neighborsAt(readPoint(query)),
+    sectionOutlines: (bbox, { quarterLines } = {}) =>
+      outlines.sections(readBounds(bbox), readFlag(quarterLines)),
+    townshipLabels: (bbox) => townshipsIn(readBounds(bbox)),
     countyOutlines: (bbox) => outlines.counties(readBounds(bbox)),
   };
+  return locator;
 }

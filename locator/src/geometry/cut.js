@@ -1,13 +1,13 @@
-import { METRES_PER_FOOT } from '#plss';
+import { containsPoint, partBox } from '#plss';
 import { intersect } from './clip.js';
-import { acresOf } from './measure.js';
+import { acresOf, roundPosition } from './measure.js';
 import { between } from './sideCorners.js';
 
 const OVERSHOOT_DEGREES = 0.01;
 const SLIVER_ACRES = 0.02;
 
 /** The position at shares of the section's width and height, from its south-west corner. */
-function positionAt(lattice, eastward, northward) {
+export function positionAt(lattice, eastward, northward) {
   const column = Math.min(Math.floor(eastward * 4), 3);
   const row = Math.min(Math.floor(northward * 4), 3);
   const across = eastward * 4 - column;
@@ -52,41 +52,71 @@ export const cutBox = ({ lattice, polygons }, box) =>
     (rings) => acresOf([rings]) > SLIVER_ACRES,
   );
 
+const leftOf = (from, to, lon, lat) =>
+  (to[0] - from[0]) * (lat - from[1]) - (to[1] - from[1]) * (lon - from[0]);
+
+/** The quarter in which a point lies, given the ends of the two lines that divide its land. */
+function quarterBetween(west, east, south, north, lon, lat) {
+  const isWest = leftOf(south, north, lon, lat) > 0;
+  if (leftOf(west, east, lon, lat) >= 0) return isWest ? 'NW' : 'NE';
+  return isWest ? 'SW' : 'SE';
+}
+
 /** The forty in which a point lies, as parts, smallest first. */
 export function fortyAt({ lattice }, lon, lat) {
-  const leftOf = (from, to) =>
-    (to[0] - from[0]) * (lat - from[1]) - (to[1] - from[1]) * (lon - from[0]);
-  const quarterAround = (column, row, reach) => {
-    const isNorth = leftOf(lattice[column - reach][row], lattice[column + reach][row]) >= 0;
-    const isWest = leftOf(lattice[column][row - reach], lattice[column][row + reach]) > 0;
-    return (isNorth ? 'N' : 'S') + (isWest ? 'W' : 'E');
-  };
+  const quarterAround = (column, row, reach) =>
+    quarterBetween(
+      lattice[column - reach][row],
+      lattice[column + reach][row],
+      lattice[column][row - reach],
+      lattice[column][row + reach],
+      lon,
+      lat,
+    );
   const quarter = quarterAround(2, 2, 2);
   return [quarterAround(quarter[1] === 'W' ? 1 : 3, quarter[0] === 'S' ? 1 : 3, 1), quarter];
 }
 
-/** A side's position on one axis, level with a point on the other. */
-function levelWith(side, axis, position) {
-  const across = 1 - axis;
-  let index = 1;
-  while (index < 4 && side[index][across] < position[across]) index += 1;
-  const [from, to] = [side[index - 1], side[index]];
-  return between(from, to, (position[across] - from[across]) / (to[across] - from[across]))[axis];
+/** The ten acres of a forty in which a point lies, as parts. */
+export function tenAt({ lattice }, forty, lon, lat) {
+  const { west, south, east, north } = partBox(forty);
+  const [x, y] = [(west + east) / 2, (south + north) / 2];
+  const ends = [[west, y], [east, y], [x, south], [x, north]]; // prettier-ignore
+  return [quarterBetween(...ends.map((end) => positionAt(lattice, ...end)), lon, lat), ...forty];
 }
 
-/** The `[lon, lat]` of a footage call such as 1350 feet from the north line, 1280 from the west. */
-export function calledPosition({ lattice, scale }, footage) {
-  const lines = {
-    N: { side: lattice.map((column) => column[4]), axis: 1, degreesPerMetre: -1 / scale.lat },
-    S: { side: lattice.map((column) => column[0]), axis: 1, degreesPerMetre: 1 / scale.lat },
-    E: { side: lattice[4], axis: 0, degreesPerMetre: -1 / scale.lon },
-    W: { side: lattice[0], axis: 0, degreesPerMetre: 1 / scale.lon },
-  };
-  const position = [...lattice[2][2]];
-  // The lines are not quite square, so each call shifts the other a little; three rounds settle them.
-  for (const { feet, from } of [...footage, ...footage, ...footage]) {
-    const { side, axis, degreesPerMetre } = lines[from];
-    position[axis] = levelWith(side, axis, position) + feet * METRES_PER_FOOT * degreesPerMetre;
+/** The section's line on one side, by its five corners. */
+export function latticeLine({ lattice }, side) {
+  if (side === 'W' || side === 'E') return lattice[side === 'W' ? 0 : 4];
+  const row = side === 'S' ? 0 : 4;
+  return [lattice[0][row], lattice[1][row], lattice[2][row], lattice[3][row], lattice[4][row]];
+}
+
+/** The lines between opposite quarter corners, as far as they are on the land. */
+export function quarterLines({ lattice, polygons, isFractional }) {
+  const lines = [
+    [lattice[2][0], lattice[2][4]],
+    [lattice[0][2], lattice[4][2]],
+  ];
+  return (isFractional ? lines.flatMap((line) => stretchesOn(polygons, ...line)) : lines).map(
+    (line) => line.map(roundPosition),
+  );
+}
+
+/** The stretches of a straight line that lie on land. */
+function stretchesOn(polygons, start, end) {
+  const shares = [0, 1];
+  for (const ring of polygons.flat()) {
+    for (let index = 1; index < ring.length; index += 1) {
+      const [from, to] = [ring[index - 1], ring[index]];
+      const [before, after] = [leftOf(from, to, ...start), leftOf(from, to, ...end)];
+      const straddles = leftOf(start, end, ...from) > 0 !== leftOf(start, end, ...to) > 0;
+      if (straddles && before * after < 0) shares.push(before / (before - after));
+    }
   }
-  return position;
+  const stops = shares.sort((a, b) => a - b).map((share) => between(start, end, share));
+  return stops
+    .slice(1)
+    .map((stop, index) => [stops[index], stop])
+    .filter(([from, to]) => containsPoint(polygons, ...between(from, to, 0.5)));
 }

@@ -73,5 +73,5 @@ export function frameSection({ polygons, section, forties = [], hasNeighbourAt }
     east: sideCorners(SE, NE, northward),
   });
   for (const forty of forties) pinToForty(lattice, forty);
-  return { lattice, polygons, scale, isFractional: square.isFractional };
+  return { lattice, polygons, isFractional: square.isFractional, isWhole: square.isWhole };
 }

@@ -5,6 +5,8 @@ const SQUARE_METRES_PER_ACRE = 4046.8564224;
 
 export const roundTo = (decimals, value) => Math.round(value * 10 ** decimals) / 10 ** decimals;
 
+export const roundPosition = (position) => [roundTo(6, position[0]), roundTo(6, position[1])];
+
 /** Area and centroid. Outer rings run anticlockwise and holes clockwise, so holes subtract. */
 export function measure(polygons) {
   // Sums are taken from a vertex, because products of whole longitudes lose the small digits.

@@ -1,4 +1,4 @@
-import { containsPoint, partBox, QUARTERS } from '#plss';
+import { boxHolds, containsPoint, partBox, QUARTERS } from '#plss';
 import { intersect } from './clip.js';
 import { cutBox } from './cut.js';
 import { acresOf } from './measure.js';
@@ -12,11 +12,6 @@ const LOT_INSIDE_SHARE = 0.85;
 const FORTY_FILLED_SHARE = 0.8;
 
 const boxArea = ({ west, south, east, north }) => (east - west) * (north - south);
-const boxHolds = (outer, inner) =>
-  inner.west >= outer.west &&
-  inner.south >= outer.south &&
-  inner.east <= outer.east &&
-  inner.north <= outer.north;
 const totalAcres = (pieces) => pieces.reduce((sum, { polygons }) => sum + acresOf(polygons), 0);
 
 /** BLM's second divisions with their meaning: `parts` and `box` on an aliquot, `lot` on a government lot. */

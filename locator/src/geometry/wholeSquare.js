@@ -61,7 +61,7 @@ function wholeSpan(axis, bounds, land) {
   const anchor = measuredFrom(axis, low, high, land);
   if (anchor === 'low') return { low, high: low + mile, isShort: true };
   if (anchor === 'high') return { low: high - mile, high, isShort: true };
-  return anchor && { low, high, isShort: false };
+  return anchor && { low, high, isShort: false, isNarrow: true };
 }
 
 function isFourSided(polygons, { NE, NW, SE, SW }, metres) {
@@ -101,7 +101,7 @@ export function wholeSquare(land) {
 
   const own = cornerPositions(polygons);
   if (!x.isShort && !y.isShort && isFourSided(polygons, own, metres)) {
-    return { corners: own, isFractional: false };
+    return { corners: own, isFractional: false, isWhole: !x.isNarrow && !y.isNarrow };
   }
 
   const ideal = {
@@ -117,5 +117,6 @@ export function wholeSquare(land) {
   return {
     corners: { NE: cornerAt('NE'), NW: cornerAt('NW'), SE: cornerAt('SE'), SW: cornerAt('SW') },
     isFractional: true,
+    isWhole: false,
   };
 }

@@ -1,5 +1,9 @@
 import { formatMtrs, geometryOf } from '#plss';
+import { quarterLines } from '../geometry/cut.js';
 import { centerOf } from '../geometry/measure.js';
+import { Division } from '../land/division.js';
+import { sectionOfRecord } from './sectionFinder.js';
+import { townshipLabel } from './townships.js';
 
 const MAX_SECTIONS = 600;
 
@@ -17,8 +21,24 @@ function collect(items, limit, propertiesOf) {
 
 /** GeoJSON for the map's overlays. */
 export function createOutlines({ survey, grid, finder, coarseIndex, allowsEstimates }) {
-  function sections(bounds) {
-    const surveyed = survey.sectionsIn(bounds, MAX_SECTIONS + 1);
+  function propertiesOf(section, withQuarterLines) {
+    const { tract, polygons, states, accuracyM } = section;
+    const center = centerOf(polygons);
+    const frame = withQuarterLines && new Division(section, survey).frame;
+    return {
+      mtrs: formatMtrs(tract),
+      section: tract.section,
+      township: townshipLabel(tract),
+      state: states[0],
+      basis: accuracyM ? 'estimated' : 'surveyed',
+      centerLat: center.lat,
+      centerLon: center.lon,
+      ...(withQuarterLines && { quarterLines: frame ? quarterLines(frame) : [] }),
+    };
+  }
+
+  function sections(bounds, withQuarterLines) {
+    const surveyed = survey.sectionsIn(bounds, MAX_SECTIONS + 1).map(sectionOfRecord);
     const estimated =
       !allowsEstimates || surveyed.length > MAX_SECTIONS
         ? []
@@ -26,16 +46,9 @@ export function createOutlines({ survey, grid, finder, coarseIndex, allowsEstima
             .sectionsIn(bounds, 2 * MAX_SECTIONS + 1)
             .map(finder.unsurveyedSection)
             .filter(Boolean);
-    return collect([...surveyed, ...estimated], MAX_SECTIONS, ({ tract, polygons, accuracyM }) => {
-      const center = centerOf(polygons);
-      return {
-        mtrs: formatMtrs(tract),
-        section: tract.section,
-        basis: accuracyM ? 'estimated' : 'surveyed',
-        centerLat: center.lat,
-        centerLon: center.lon,
-      };
-    });
+    return collect([...surveyed, ...estimated], MAX_SECTIONS, (section) =>
+      propertiesOf(section, withQuarterLines),
+    );
   }
 
   // The built-in outlines are light enough to send all 700 at once.

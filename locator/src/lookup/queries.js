@@ -78,6 +78,8 @@ export function readTractFields(query) {
   return inState(tract, readState(query.state));
 }
 
+export const readFlag = (value) => value === true || value === 'true';
+
 export const readPoint = ({ lat, lon }) => ({
   lat: readDegrees('lat', lat, 90),
   lon: readDegrees('lon', lon, 180),

@@ -9,7 +9,8 @@ import {
   statesOfMeridian,
 } from '#plss';
 import { unite } from '../geometry/clip.js';
-import { acresOf, roundTo } from '../geometry/measure.js';
+import { acresOf, roundPosition } from '../geometry/measure.js';
+import { boundsIfAbsent } from '../pack/absent.js';
 
 // A section is `{tract, polygons, states, pieces, accuracyM}`. Surveyed ones have
 // `pieces`, one record a state; estimated ones have `accuracyM`.
@@ -30,8 +31,18 @@ const areOneSection = (a, b) =>
   adjoins(a, b) &&
   acresOf(a.polygons) + acresOf(b.polygons) < LARGEST_CUT_SECTION_ACRES;
 
+/** One state's record as a section. */
+export const sectionOfRecord = (record) => ({
+  tract: record.tract,
+  polygons: record.polygons,
+  states: [record.tract.state],
+  pieces: [record],
+});
+
 /** Joins the pieces of a section that a state line cuts. */
 function surveyedSections(records) {
+  if (records.length === 1 && records[0].polygons.length === 1)
+    return [sectionOfRecord(records[0])];
   const groups = [];
   for (const record of records) {
     const group = groups.find((pieces) => pieces.some((piece) => areOneSection(piece, record)));
@@ -72,8 +83,11 @@ export function createSectionFinder({ survey, grid }) {
       (state) => isOpen(state) && !surveyed.some(({ tract }) => tract.state === state),
     );
     if (states.length === 0) return null;
-    const ring = record.polygons[0][0].map(([lon, lat]) => [roundTo(6, lon), roundTo(6, lat)]);
-    return { tract: record.tract, polygons: [[ring]], states, accuracyM: record.accuracyM };
+    const { tract, accuracyM } = record;
+    const polygons = boundsIfAbsent(record)
+      ? record.polygons
+      : [[record.polygons[0][0].map(roundPosition)]];
+    return { tract, polygons, states, accuracyM };
   }
 
   const unsurveyedSection = (record) => estimatedSection(record, survey.findSections(record.tract));

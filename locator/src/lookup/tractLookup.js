@@ -1,11 +1,25 @@
-import { describeTract, formatMtrs, joinWithAnd, LocatorError, missingFields, STATES } from '#plss';
+import {
+  boundsOverlap,
+  describeTract,
+  distanceMetres,
+  formatMtrs,
+  joinWithAnd,
+  LocatorError,
+  missingFields,
+  padBounds,
+  STATES,
+} from '#plss';
 import { measure } from '../geometry/measure.js';
-import { divideSection } from './divideSection.js';
-import { landResult } from './result.js';
+import { Division } from '../land/division.js';
+import { drawTract, tractIn } from '../land/drawTract.js';
+import { separateLots } from '../land/separateLots.js';
+import { boundsIfAbsent, unlessAbsent } from '../pack/absent.js';
 import { notInstalled } from './notInstalled.js';
+import { landResult } from './result.js';
 
-// County lines and estimates are both inexact, so a county this close still picks between far-apart sections.
-const NEAR_COUNTY_M = 5000;
+// County lines and estimates are both inexact, so a county or a point this close still picks between far-apart sections.
+const NEAR_M = 5000;
+const ADDRESS = ['meridian', 'township', 'townshipDir', 'range', 'rangeDir', 'section'];
 
 const isPlain = ({ tract }) => !tract.townshipDup && !tract.sectionDup;
 
@@ -28,84 +42,156 @@ function chooseAmongDuplicates(sections, { townshipDup, sectionDup }) {
     }));
 }
 
-/** The API calls a choice's query `mtrs`, although it may be words where no one section fits. */
-const asCandidate = ({ query, ...facts }) => ({ mtrs: query, ...facts });
+/** Those that pass, unless none does. */
+function narrowed(sections, passes) {
+  const passing = sections.length > 1 ? sections.filter(passes) : sections;
+  return passing.length > 0 ? passing : sections;
+}
 
-/** Turns tracts, complete or not, into results. */
+function isNear(section, { lon, lat }) {
+  const township = boundsIfAbsent(section);
+  if (township && !boundsOverlap(padBounds(township, 2 * NEAR_M), [lon, lat, lon, lat]))
+    return false;
+  return distanceMetres(measure(section.polygons), { lon, lat }) < NEAR_M;
+}
+
+/**
+ * Turns tracts, complete or not, into results. A match is a section that fits, with the reading that
+ * it fits as `asked`.
+ */
 export function createTractLookup({ survey, finder, countyIndex, allowsEstimates }) {
-  const resultOf = (section, tract = section.asked) =>
-    landResult(section, divideSection(section, survey).landOf(tract), countyIndex());
-
-  const isNearCounty = (section, names) =>
-    countyIndex()
-      .near(measure(section.polygons), NEAR_COUNTY_M)
-      .some(({ name, state }) => names.includes(name) && section.states.includes(state));
-
-  /** The sections that fit, each with the reading that it fits as `asked`. */
-  function matchesOf(readings, counties) {
-    const sections = [];
-    for (const asked of readings) {
-      for (const section of finder.fitting(asked)) sections.push(Object.assign(section, { asked }));
-    }
-    const inCounty =
-      counties.length > 0 && sections.length > 1
-        ? sections.filter((section) => isNearCounty(section, counties))
-        : [];
-    return chooseAmongDuplicates(inCounty.length > 0 ? inCounty : sections, readings[0]);
+  function isNearCounty(section, names) {
+    const isNamed = ({ name, state }) => names.includes(name) && section.states.includes(state);
+    const township = boundsIfAbsent(section);
+    if (
+      township &&
+      !countyIndex()
+        .inBounds(padBounds(township, 2 * NEAR_M))
+        .some(isNamed)
+    )
+      return false;
+    return countyIndex().near(measure(section.polygons), NEAR_M).some(isNamed);
   }
 
-  function doubtsAbout(section, result, counties) {
-    const doubts = (section.twins ?? []).map(
+  /** The matches of any of the rival `readings` of a tract. */
+  function matchesOf(readings) {
+    let matches = [];
+    for (const asked of readings) {
+      for (const section of finder.fitting(asked)) {
+        section.asked = asked;
+        matches.push(section);
+      }
+    }
+    const { counties, point } = readings[0];
+    if (point?.lat !== undefined) matches = narrowed(matches, (match) => isNear(match, point));
+    if (counties?.length > 0) matches = narrowed(matches, (match) => isNearCounty(match, counties));
+    return chooseAmongDuplicates(matches, readings[0]);
+  }
+
+  /** Why nothing fits. */
+  function notFound(readings) {
+    const error = new LocatorError('section_not_found');
+    const isHalf = ({ township, range }) => township % 1 > 0 || range % 1 > 0;
+    const mayExist = allowsEstimates ? readings.filter(isHalf) : readings;
+    if (!mayExist.some(finder.couldBeMissing)) return error;
+    if (!allowsEstimates) return notInstalled();
+    error.message += '. A half township or range needs the official survey, which is not installed';
+    return error;
+  }
+
+  /** The outline of land that a tract mentions, in its own section or one beside it, if that is fixed. */
+  function outlineOf(division, reference) {
+    const { section } = division;
+    const address = { ...section.tract, state: null };
+    for (const field of ADDRESS) address[field] = reference[field] ?? address[field];
+    const isOwn = ADDRESS.every((field) => address[field] === section.tract[field]);
+    const center = measure(section.polygons);
+    const other = !isOwn && finder.fitting(address).find((found) => isNear(found, center));
+    if (!isOwn && !other) return null;
+    const { parts = [], lots = [], land } = reference;
+    const drawn = draw(isOwn ? division : new Division(other, survey), { parts, lots, land });
+    return drawn.isExact ? drawn.polygons : null;
+  }
+
+  const draw = (division, tract) =>
+    drawTract(division, tract, (reference) => outlineOf(division, reference));
+
+  const resultIn = (division, tract) =>
+    landResult(division.section, draw(division, tract), countyIndex());
+
+  function doubtsAbout({ twins = [], asked: { counties } }, result) {
+    const doubts = twins.map(
       ({ tract }) => `Another section has these numbers: ${formatMtrs(tract)}`,
     );
-    if (counties.length > 0 && !result.counties.some((name) => counties.includes(name))) {
+    if (counties?.length > 0 && !result.counties.some((name) => counties.includes(name))) {
       const found = `${result.county} County, ${STATES[result.state].name}`;
       doubts.push(`The text says ${joinWithAnd(counties)} County, but this land is in ${found}`);
     }
     return doubts;
   }
 
-  /** A choice to offer. It stays a choice even where a footage call will prove not to fit. */
-  function choiceOf(section) {
-    const { parts, lots, footage } = section.asked;
-    const { state, county } = resultOf(section, { parts, lots });
-    const tract = { ...section.tract, parts, lots, footage };
-    return asCandidate({
-      query: formatMtrs(tract),
-      description: describeTract(tract),
-      state,
-      county,
-    });
-  }
-
-  /** The one section that fits any of the `readings` of a tract. */
-  function locate(readings, { counties = [], notices = [] } = {}) {
-    const matches = matchesOf(readings, counties);
-    if (matches.length === 0) {
-      if (!allowsEstimates && readings.some(finder.couldBeMissing)) throw notInstalled();
-      throw new LocatorError('section_not_found');
-    }
-    if (matches.length > 1) {
-      throw new LocatorError('ambiguous', `${matches.length} places fit this description`, {
-        candidates: matches.map(choiceOf),
-        notices,
-      });
-    }
-    const result = resultOf(matches[0]);
+  function checkedResult(division, tract) {
+    const result = resultIn(division, tract);
     if (!allowsEstimates && result.basis === 'estimated') throw notInstalled();
-    result.notices = [...notices, ...doubtsAbout(matches[0], result, counties), ...result.notices];
+    result.notices.unshift(...(tract.notices ?? []), ...doubtsAbout(division.section, result));
     return result;
   }
 
-  /** One of several tracts as a choice. If no single section fits, its text leads to the reason. */
-  function tractChoice(tract, counties) {
-    const matches = missingFields(tract).length > 0 ? [] : matchesOf([tract], counties);
-    if (matches.length === 1) return choiceOf(matches[0]);
-    const description = describeTract(tract);
-    const region = [...counties.map((name) => `${name} County`), STATES[tract.state]?.name];
-    const query = [description, ...region].filter(Boolean).join(', ');
-    return asCandidate({ query, description, state: null, county: null });
+  const resultOf = (match) => checkedResult(new Division(match, survey), match.asked);
+
+  /** A match's result, or two where some of its lots cannot be placed. */
+  function resultsOf(match) {
+    const division = new Division(match, survey);
+    return separateLots(division, match.asked).map((tract) => checkedResult(division, tract));
   }
 
-  return { locate, tractChoice };
+  /** A match as a choice to offer. It stays a choice even where a footage call will prove not to fit. */
+  function candidateOf(match) {
+    const tract = tractIn(match, match.asked);
+    const whereabouts = unlessAbsent(
+      () => {
+        const { parts, lots, land } = tract;
+        const result = resultIn(new Division(match, survey), { parts, lots, land });
+        const { state, county, centerLat, centerLon } = result;
+        return { state, county, centerLat, centerLon };
+      },
+      () => ({ state: match.states[0], county: null, needsSignal: true }),
+    );
+    tract.state = whereabouts.state;
+    return { mtrs: formatMtrs(tract), description: describeTract(tract), ...whereabouts, tract };
+  }
+
+  /** One of several tracts as a choice. If no single section fits, its `mtrs` is words that lead to the reason. */
+  function tractCandidate(tract) {
+    const matches = missingFields(tract).length > 0 ? [] : matchesOf([tract]);
+    if (matches.length === 1) return candidateOf(matches[0]);
+    const description = describeTract(tract);
+    const counties = (tract.counties ?? []).map((name) => `${name} County`);
+    const mtrs = [description, ...counties, STATES[tract.state]?.name].filter(Boolean).join(', ');
+    return {
+      mtrs,
+      description,
+      state: null,
+      county: null,
+      tract,
+      centerLat: null,
+      centerLon: null,
+    };
+  }
+
+  /** The one section that fits any of the `readings` of a tract. */
+  function locate(readings) {
+    const matches = matchesOf(readings);
+    if (matches.length === 0) throw notFound(readings);
+    if (matches.length > 1) throw ambiguous(matches.map(candidateOf), readings[0].notices);
+    return resultOf(matches[0]);
+  }
+
+  return { locate, matchesOf, notFound, resultsOf, candidateOf, tractCandidate };
 }
+
+export const ambiguous = (candidates, notices = []) =>
+  new LocatorError('ambiguous', `${candidates.length} places fit this description`, {
+    candidates,
+    notices,
+  });

@@ -135,7 +135,8 @@ describe("the survey's own forties and lots", () => {
 
   test('a missing lot is never guessed, and a remainder lot is not the lot', () => {
     expect(partOf(lookup, '4 L3,L4')).toMatchObject({
-      mtrs: '6 12S 5W 4',
+      mtrs: '6 12S 5W 4 L3,L4',
+      extent: 'within',
       notices: ['Lot 4 is not in the survey data; showing the section'],
     });
   });

@@ -10,9 +10,15 @@ const BASIS_WORDS = {
 
 const formatPoint = (lat, lon) => `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
 
-function describePoint({ lat, lon, parts, lot }) {
+function describePoint({ lat, lon, parts, lot, footage = [] }) {
   const piece = lot ? describeLots([lot]) : describeParts(parts);
-  return formatPoint(lat, lon) + (piece && `, in ${piece}`);
+  const calls = footage.map(({ feet, from }) => `${feet} F${from}L`).join(' ');
+  return [formatPoint(lat, lon), piece && `in ${piece}`, calls].filter(Boolean).join(', ');
+}
+
+function describeAcres({ areaAcres, statedAcres }, isUpperBound) {
+  const stated = statedAcres ? ` (the text says ${statedAcres})` : '';
+  return `${isUpperBound ? 'up to ' : ''}${areaAcres}${stated}`;
 }
 
 function describeResult(result) {
@@ -21,7 +27,7 @@ function describeResult(result) {
     ['County', `${result.counties.join(', ')}; ${STATES[result.state].name}`],
     ['Centre', formatPoint(result.centerLat, result.centerLon)],
     ['Point', result.point && describePoint(result.point)],
-    ['Acres', String(result.areaAcres)],
+    ['Acres', describeAcres(result, result.extent === 'within')],
     ['Basis', BASIS_WORDS[result.basis](result.accuracyM)],
     ...result.notices.map((notice) => ['Note', notice]),
   ].filter(([, value]) => value);
@@ -30,21 +36,45 @@ function describeResult(result) {
   );
 }
 
+const describeFailure = ({ text, error }) => `${text}\n  Error   ${error.message}`;
+
+function describeAll(answer) {
+  const { tracts, notices } = answer;
+  if (tracts.length === 1) return describeResult(tracts[0]);
+  const isUpperBound = tracts.some(({ extent }) => extent === 'within');
+  return [
+    ...tracts.map(
+      (tract, index) => `${index + 1}. ${(tract.error ? describeFailure : describeResult)(tract)}`,
+    ),
+    `Total acres: ${describeAcres(answer, isUpperBound)}`,
+    ...notices.map((notice) => `Note: ${notice}`),
+  ].join('\n');
+}
+
+function locateOne(lookup, text, state) {
+  const point = parseCoordinates(text);
+  return point ? lookup.locatePoint(point) : lookup.locateText(text, { state });
+}
+
+function locateAll(lookup, text, state) {
+  const answer = lookup.locateAll(text, { state });
+  if (answer.tracts.some(({ error }) => error)) process.exitCode = 1;
+  return answer;
+}
+
 export function addLocateCommand(program) {
   program
     .command('locate')
     .description('locate a land description, or a point given as "lat, lon"')
     .argument('[text...]', 'what to locate; without it, one input a line from standard input')
     .option('--state <XX>', 'the state that the land is in')
+    .option('--all', 'locate every tract of each input, and add up their acres')
     .option('--json', 'print one line of JSON for each input')
-    .action(async (words, { state, json }) => {
+    .action(async (words, { state, json, all }) => {
       const { createLookupService } = await import('../services/lookup.js');
       const lookup = createLookupService(commonSettings());
-      const answer = (text) => {
-        const point = parseCoordinates(text);
-        return point ? lookup.locatePoint(point) : lookup.locateText(text, { state });
-      };
-      await answerInputs({ words, json, answer, describe: describeResult });
+      const answer = (text) => (all ? locateAll : locateOne)(lookup, text, state);
+      await answerInputs({ words, json, answer, describe: all ? describeAll : describeResult });
       lookup.close();
     });
 }

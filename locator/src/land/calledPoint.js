@@ -1,0 +1,90 @@
+import {
+  containsPoint,
+  cornersOf,
+  invalidQuery,
+  METRES_PER_FOOT,
+  metresToEdge,
+  partBox,
+  SECTION,
+} from '#plss';
+import { positionAt } from '../geometry/cut.js';
+import { boundingLine, metresByAxis, positionByCalls, SIDES } from '../geometry/lines.js';
+import { centerOf, roundPosition } from '../geometry/measure.js';
+
+const ON_THE_LINE_M = 15;
+
+export const isOnOrIn = (polygons, lon, lat, slackM = 0) =>
+  containsPoint(polygons, lon, lat) || metresToEdge(polygons, lon, lat) < ON_THE_LINE_M + slackM;
+
+const quoteCalls = (footage) =>
+  `"${footage.map(({ feet, from }) => `${feet} F${from}L`).join(' ')}"`;
+
+/** A line of the section: the one that is there, or else where the survey would have run it. */
+function sectionLine(draft, side) {
+  const line = draft.division.lineOn(side);
+  if (line) return line;
+  draft.notices.add(
+    'This section is fractional; the point is measured from a line that is restored',
+  );
+  return draft.division.restoredLineOn(side);
+}
+
+const lineOf = (draft, of, polygons, side) =>
+  of.type === 'section' ? sectionLine(draft, side) : boundingLine(polygons, side);
+
+function positionOfFootage(draft, { footage, of }, polygons) {
+  const calls = footage.map((call) => ({ ...call, line: lineOf(draft, of, polygons, call.from) }));
+  if (calls.some(({ line }) => !line)) {
+    throw invalidQuery(`${quoteCalls(footage)} cannot be measured in this irregular section`);
+  }
+  const position = positionByCalls(polygons[0][0][0], calls);
+  if (!isOnOrIn(draft.division.section.polygons, ...position)) {
+    throw invalidQuery(`${quoteCalls(footage)} falls outside the section; check the footages`);
+  }
+  return position;
+}
+
+/** A corner, the middle of a side, or the centre. The survey's own need not be the geometric ones. */
+function markOf({ frame }, { corner, of }, polygons) {
+  const corners = cornersOf(polygons);
+  if (corners[corner]) return [corners[corner].lon, corners[corner].lat];
+  if (frame && (of.type === 'section' || of.type === 'aliquot')) {
+    const { west, south, east, north } = partBox(of.parts ?? []);
+    const x = { W: west, E: east }[corner] ?? (west + east) / 2;
+    const y = { S: south, N: north }[corner] ?? (south + north) / 2;
+    const position = positionAt(frame.lattice, x, y);
+    if (isOnOrIn(polygons, ...position)) return position;
+  }
+  const { lon, lat } = centerOf(polygons);
+  if (corner === 'C') return [lon, lat];
+  const call = { feet: 0, from: corner, line: boundingLine(polygons, corner) };
+  return positionByCalls([lon, lat], [call]);
+}
+
+/** Offsets run along the lines that meet at the mark, so that one along a line stays on it. */
+function positionOfCorner(draft, point, polygons) {
+  const mark = markOf(draft.division, point, polygons);
+  if (!point.offset) return mark;
+  const feet = [point.offset.east ?? 0, point.offset.north ?? 0];
+  const metres = metresByAxis(mark[1]);
+  const start = mark.map(
+    (degrees, axis) => degrees + (feet[axis] * METRES_PER_FOOT) / metres[axis],
+  );
+  const calls = [...point.corner.replace('C', '')].map((from) => ({
+    from,
+    feet: -SIDES[from].outward * feet[SIDES[from].axis],
+    line: boundingLine(polygons, from),
+  }));
+  return positionByCalls(start, calls);
+}
+
+/** The `[lon, lat]` of a tract's `footage` or `point`, or null if the land that it starts from is not fixed. */
+export function calledPosition(draft, tract) {
+  const point = tract.footage ? { footage: tract.footage, of: SECTION } : tract.point;
+  if (point.lat !== undefined) return [point.lon, point.lat];
+  const { polygons, isExact } = draft.draw(point.of);
+  if (!isExact || polygons.length === 0) return null;
+  return roundPosition(
+    (point.footage ? positionOfFootage : positionOfCorner)(draft, point, polygons),
+  );
+}
