@@ -34,7 +34,10 @@ export function createApp({ settings, origins, services, lookup, auth, log }) {
   app.use(requestLog(log), commonHeaders(settings, origins));
 
   // Lookups are most of the traffic, so they come first and skip what they do not need.
-  app.use(['/sections', '/counties', '/townships', '/lookup/text', '/lookup/neighbors'], compress);
+  app.use(
+    ['/sections', '/counties', '/townships', '/lookup/text', '/lookup/batch', '/lookup/neighbors'],
+    compress,
+  );
   app.use(
     lookupRoutes({
       lookup,

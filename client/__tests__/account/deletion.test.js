@@ -50,7 +50,7 @@ test.each([
 
 test('a request whose reply is lost is finished at the next contact', async () => {
   world.loseReply(/deletion/);
-  await expect(requestDeletion()).rejects.toMatchObject({ code: 'offline' });
+  await expect(requestDeletion()).rejects.toMatchObject({ code: 'unreachable' });
   await phone.restart();
   await phone.sync();
   expectErased();
@@ -61,5 +61,5 @@ test('a sign-in that had already ended is not taken for a deletion', async () =>
   await expect(requestDeletion()).rejects.toMatchObject({ code: 'unauthenticated' });
   expect(isMarked()).toBe(false);
   expect(accountKeys()).not.toEqual([]);
-  expect(phone.app.useSessionStore.getState().notice).toMatch('Sign in again');
+  expect(phone.app.useSessionStore.getState().notice).toBe('expired');
 });

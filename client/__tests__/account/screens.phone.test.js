@@ -78,7 +78,7 @@ describe('Settings', () => {
     await press('Kilometres');
     await press('Degrees, minutes and seconds');
     await press('Montana');
-    const stored = (key) => JSON.parse(phone.storage.get(`device/settings/${key}`)).value;
+    const stored = (key) => JSON.parse(phone.storage.get(`account/user-1/settings/${key}`)).value;
     expect(['units', 'coordFormat', 'defaultState'].map(stored)).toEqual(['km', 'dms', 'MT']);
   });
 
@@ -97,10 +97,10 @@ describe('Settings', () => {
     expect(screen.getByText(/Write to support@example.com/)).toBeOnTheScreen();
   });
 
-  test('Contact support opens the website where the backend has no address', async () => {
+  test('Contact support opens its page where the backend has no address', async () => {
     await openSettings({ supportEmail: null });
     await press('Contact support');
-    expect(openURL).toHaveBeenCalledWith('http://backend.test/website');
+    expect(openURL).toHaveBeenCalledWith('http://backend.test/support');
   });
 
   test('a lapsed user can request deletion, and is told when it fails', async () => {

@@ -20,6 +20,8 @@ export function createFakeAccounts(now) {
         subscriptionStatus: 'trialing',
         currentPeriodEnd: null,
         deletionRequestedAt: null,
+        emailConfirmed: true,
+        subscriptionWaiting: false,
         supportEmail: 'support@example.com',
       };
       accounts.set(email, { profile, favorites: createFakeFavorites(now) });
@@ -30,7 +32,15 @@ export function createFakeAccounts(now) {
   function issueTokens(form) {
     // The hosted page's code is simply the email.
     const signIn = form.code ? { email: form.code } : grants.get(form.refresh_token);
-    if (!signIn || signIn.ended) return { status: 400, data: { error: 'invalid_grant' } };
+    if (!signIn || signIn.ended) {
+      const isDeleted = [...accounts.values()].some(
+        ({ profile }) => profile.id === form.account_id && profile.deletionRequestedAt,
+      );
+      return {
+        status: 400,
+        data: { error: 'invalid_grant', ...(isDeleted && { account_deleted: true }) },
+      };
+    }
     issued += 1;
     accessTokens.set(`access-${issued}`, signIn);
     grants.set(`refresh-${issued}`, signIn);

@@ -3,6 +3,7 @@ import { AxiosError, CanceledError } from 'axios';
 import { createFakeAccounts } from './fakeAccounts';
 import { answerLookup } from './fakeLookups';
 import { ok, refusal } from './fakeReplies';
+import { phone } from './phone';
 import { SECTIONS } from './sections';
 
 export const EMAIL = 'field@example.com';
@@ -10,7 +11,7 @@ export const EMAIL = 'field@example.com';
 const sleep = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 /**
- * A stand-in for the backend, as an axios adapter. Tests set `offline`, `paymentRequired`,
+ * A stand-in for the backend, as an axios adapter. Tests set `offline`, `stopped`, `paymentRequired`,
  * `delayMs` (at or above the timeout, lookups time out) and `sections`, and read `requests`.
  */
 export function createFakeServer({ now = () => Date.now() } = {}) {
@@ -19,6 +20,7 @@ export function createFakeServer({ now = () => Date.now() } = {}) {
   const server = {
     ...accounts,
     offline: false,
+    stopped: false,
     paymentRequired: false,
     delayMs: 0,
     sections: [...SECTIONS],
@@ -48,13 +50,17 @@ export function createFakeServer({ now = () => Date.now() } = {}) {
       accounts.endSignIns(profile.email);
       return ok(profile);
     }
+    if (line === 'POST /me/confirmation') return ok(profile);
+    if (line === 'POST /favorites') return favorites.saveMany(JSON.parse(body));
     if (line === 'GET /favorites') return favorites.changesSince(params.since);
     if (line.startsWith('PUT /favorites/')) return favorites.save(last, JSON.parse(body));
     if (line.startsWith('DELETE ')) return favorites.save(last, { ...params, deleted: true });
     if (server.paymentRequired || !hasActiveAccess(profile, now())) {
       return refusal(402, 'subscription_required', 'A subscription is required to search');
     }
-    if (line.startsWith('GET /lookup/')) return answerLookup(server.sections, last, params);
+    if (line.includes(' /lookup/')) {
+      return answerLookup(server.sections, last, body ? JSON.parse(body) : params);
+    }
     return ok({ type: 'FeatureCollection', features: [] });
   }
 
@@ -75,7 +81,8 @@ export function createFakeServer({ now = () => Date.now() } = {}) {
 
   async function adapter(config) {
     const networkError = () => new AxiosError('Network Error', 'ERR_NETWORK', config);
-    if (server.offline) throw networkError();
+    phone.isConnected = !server.offline;
+    if (server.offline || server.stopped) throw networkError();
     const request = {
       line: `${config.method.toUpperCase()} ${config.url}`,
       params: config.params ?? {},

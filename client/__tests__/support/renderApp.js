@@ -39,6 +39,7 @@ export async function press(name) {
 
 export async function setOnline(server, isConnected) {
   server.offline = !isConnected;
+  phone.isConnected = isConnected;
   act(() => phone.networkListeners.forEach((listener) => listener({ isConnected })));
   await settle();
 }

@@ -1,9 +1,9 @@
-import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { checkAccessQuietly } from '../services/accessService';
 import { sendRevocations } from '../services/auth/revocations';
 import { syncFavorites } from '../services/favorites/sync';
+import { onReconnect } from '../services/network';
 import { useAccessStatus } from '../stores/accessStore';
 import { retryFailedWrites } from '../stores/storageHealthStore';
 
@@ -20,11 +20,15 @@ export function useBackgroundChecks(signedIn) {
       syncFavorites({ retryFailed: true });
     }
     catchUp();
-    const subscriptions = [
-      AppState.addEventListener('change', (state) => state === 'active' && catchUp()),
-      addNetworkStateListener(({ isConnected }) => isConnected && catchUp()),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    const foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && catchUp(),
+    );
+    const stopWatchingNetwork = onReconnect(catchUp);
+    return () => {
+      foreground.remove();
+      stopWatchingNetwork();
+    };
   }, [signedIn]);
 
   // A weak signal can come back without any event, and must still lift the 72-hour lock.

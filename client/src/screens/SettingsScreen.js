@@ -3,6 +3,7 @@ import Banner from '../components/common/Banner';
 import Card from '../components/common/Card';
 import AccountFacts from '../components/settings/AccountFacts';
 import DeletionDialog from '../components/settings/DeletionDialog';
+import EmailConfirmation from '../components/settings/EmailConfirmation';
 import Menu from '../components/settings/Menu';
 import MenuRow from '../components/settings/MenuRow';
 import Preferences from '../components/settings/Preferences';
@@ -12,7 +13,7 @@ import StorageBanner from '../components/shell/StorageBanner';
 import { usePageFrame } from '../hooks/usePageFrame';
 import { useTask } from '../hooks/useTask';
 import { AccessService } from '../services/accessService';
-import { contactSupport } from '../services/support';
+import { contactSupport, openPrivacyPage } from '../services/support';
 import { useProfile } from '../stores/accessStore';
 
 export default function SettingsScreen() {
@@ -25,6 +26,7 @@ export default function SettingsScreen() {
       <Card>
         <AccountFacts />
       </Card>
+      <EmailConfirmation />
       <Preferences />
       {handOff.error && <Banner kind="error">{handOff.error}</Banner>}
       <Menu>
@@ -39,6 +41,12 @@ export default function SettingsScreen() {
           label="Contact support"
           icon="mail-outline"
           onPress={() => handOff.run(contactSupport)}
+        />
+        <MenuRow
+          external
+          label="Privacy"
+          icon="shield-checkmark-outline"
+          onPress={() => handOff.run(openPrivacyPage)}
         />
         <MenuRow
           label="Request data deletion"

@@ -5,16 +5,31 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import ActionButton from '../components/common/ActionButton';
 import AppMark from '../components/common/AppMark';
 import Banner from '../components/common/Banner';
+import Tappable from '../components/common/Tappable';
 import { useTask } from '../hooks/useTask';
-import { signIn } from '../services/account';
+import { launch, signIn } from '../services/account';
+import { openPrivacyPage } from '../services/support';
 import { useSessionStore } from '../stores/sessionStore';
 import { signInScreenStyles as styles } from '../styles/account.styles';
 
-const FAILURE = 'Signing in did not finish. Try again.';
+const NOTICES = {
+  unfinished: 'Signing in did not finish. Try again.',
+  expired: 'You were signed out. Sign in again; your saved places are safe.',
+  keystore: 'This phone could not unlock your sign-in. Sign in again; your saved places are safe.',
+  deleted:
+    'You asked for your account to be deleted. Its data has been removed from this phone, and leaves our servers within 30 days of the request.',
+  notErased:
+    'You asked for your account to be deleted, but its data could not be removed from this phone. Uninstall the app to remove it.',
+};
+
+// The keystore's fault may have passed, and signing in needs a signal.
+const ACTIONS = { keystore: { label: 'Try again', onPress: launch } };
 
 export default function SignInScreen() {
   const notice = useSessionStore((state) => state.notice);
-  const signingIn = useTask(signIn, FAILURE);
+  const signingIn = useTask(signIn, NOTICES.unfinished);
+  const privacy = useTask(openPrivacyPage, 'No browser could be opened.');
+  const error = signingIn.error ?? privacy.error;
   return (
     <SafeAreaView style={styles.screen}>
       <StatusBar style="light" />
@@ -29,10 +44,10 @@ export default function SignInScreen() {
             there.
           </Text>
         </View>
-        {signingIn.error ? (
-          <Banner kind="error">{signingIn.error}</Banner>
+        {error ? (
+          <Banner kind="error">{error}</Banner>
         ) : (
-          notice && <Banner>{notice}</Banner>
+          notice && <Banner action={ACTIONS[notice]}>{NOTICES[notice]}</Banner>
         )}
         <ActionButton
           kind="pill"
@@ -50,6 +65,14 @@ export default function SignInScreen() {
         />
         <Text style={styles.smallPrint}>New accounts get a free 7-day trial.</Text>
         <Text style={styles.states}>{STATE_CODES.join(' · ')}</Text>
+        <Tappable
+          role="link"
+          aria-label="Privacy"
+          style={styles.link}
+          onPress={() => privacy.run()}
+        >
+          <Text style={styles.linkLabel}>Privacy</Text>
+        </Tappable>
       </ScrollView>
     </SafeAreaView>
   );

@@ -5,6 +5,7 @@ import AppMark from '../components/common/AppMark';
 import Banner from '../components/common/Banner';
 import Card from '../components/common/Card';
 import AccountFacts from '../components/settings/AccountFacts';
+import EmailConfirmation from '../components/settings/EmailConfirmation';
 import Menu from '../components/settings/Menu';
 import MenuRow from '../components/settings/MenuRow';
 import SignOutRow from '../components/settings/SignOutRow';
@@ -16,8 +17,7 @@ import { subscriptionRequiredScreenStyles as styles } from '../styles/account.st
 import { colors } from '../theme';
 
 async function refreshStatus() {
-  if ((await AccessService.refresh()) === 'ended')
-    showToast('This account has no subscription yet');
+  if ((await AccessService.refresh()) === 'ended') showToast('Checked: no subscription is active');
 }
 
 export default function SubscriptionRequiredScreen() {
@@ -39,6 +39,7 @@ export default function SubscriptionRequiredScreen() {
       <Card>
         <AccountFacts />
       </Card>
+      <EmailConfirmation onlyIfWaiting />
       {error && <Banner kind="error">{error}</Banner>}
       <ActionButton
         label="Subscribe on website"

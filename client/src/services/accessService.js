@@ -1,7 +1,6 @@
 import { accessStatus, useAccessStore } from '../stores/accessStore';
 import { api, ApiError } from './api';
-import { openLink } from './openLink';
-import { serverUrl } from './serverAddress';
+import { openHostedPage } from './support';
 
 let checksStarted = 0;
 let newestCheckApplied = 0;
@@ -16,7 +15,6 @@ export const rememberProfile = (profile) =>
   useAccessStore.save({
     lastCheck: { profile, checkedAt: Date.now() },
     refused: false,
-    deletionAsked: false,
   });
 
 export const AccessService = {
@@ -34,7 +32,7 @@ export const AccessService = {
     return accessStatus();
   },
 
-  openWebsite: () => openLink(`${serverUrl}/website`),
+  openWebsite: () => openHostedPage('/website'),
 };
 
 /** For checks that the user did not ask for: a failure leaves the cached status in force. */

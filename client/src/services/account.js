@@ -1,15 +1,13 @@
-import { useAccessStore } from '../stores/accessStore';
 import { useClockStore } from '../stores/clockStore';
-import { eraseAccountStorage } from '../stores/createPersistedStore';
-import { useFavoritesStore, useSyncCursorStore } from '../stores/favoritesStore';
 import { useSessionStore } from '../stores/sessionStore';
-import { useSettingsStore } from '../stores/settingsStore';
 import { useStorageHealthStore } from '../stores/storageHealthStore';
-import { dismissToast } from '../stores/toastStore';
-import { AccessService, fetchProfile, rememberProfile } from './accessService';
+import { dismissToast, showToast } from '../stores/toastStore';
+import { checkAccessQuietly, fetchProfile, rememberProfile } from './accessService';
+import { eraseAccountData, loadAccountData, unloadAccountData } from './accountData';
 import { api } from './api';
-import { authorize } from './auth/oauth';
-import { queueRevocation, sendRevocations } from './auth/revocations';
+import { interruptedGrant, visitHostedPage } from './auth/hostedPage';
+import { exchangeGrant } from './auth/oauth';
+import { revokeWhenOnline } from './auth/revocations';
 import {
   currentSession,
   loadStoredSession,
@@ -17,71 +15,76 @@ import {
   setCurrentSession,
   storeSession,
 } from './auth/session';
-import { reportError, setCrashUser } from './crashReports';
-import { removeSharedFiles } from './sharedFiles';
+import { reportError } from './crashReports';
+import { adoptOrphans } from './favorites/lifecycle';
 
-const ACCOUNT_STORES = [useAccessStore, useSyncCursorStore, useFavoritesStore];
-
-const NOTICES = {
-  expired: 'You were signed out. Sign in again; your saved places are safe.',
-  deleted: 'Your data has been removed from this phone, and will be deleted within 30 days.',
-  notErased:
-    'Your data will be deleted within 30 days, but could not be removed from this phone. Uninstall the app to remove it.',
-};
-
-async function loadAccount(accountId) {
-  await useAccessStore.load(accountId);
-  await useSyncCursorStore.load(accountId);
-  const allReadable = await useFavoritesStore.load(accountId);
-  // Reading the server's list from the start brings back what the phone could not read.
-  if (!allReadable) await useSyncCursorStore.save({ cursor: null });
-  setCrashUser(accountId);
-}
+const showSignIn = (notice = null) => useSessionStore.setState({ phase: 'signedOut', notice });
+const showApp = () => useSessionStore.setState({ phase: 'signedIn', notice: null });
 
 function unloadAccount() {
   setCurrentSession(null);
-  ACCOUNT_STORES.forEach((store) => store.unload());
-  setCrashUser(null);
+  unloadAccountData();
 }
 
-/** The account's stored data stays, pending changes included, unless `erase` is set. */
-async function closeSession({ notice = null, erase = false } = {}) {
+/** The account's stored data stays, pending changes included, unless it was deleted. */
+async function closeSession(reason) {
   const { accountId } = currentSession();
   useSessionStore.setState({ phase: 'starting' });
   unloadAccount();
   dismissToast();
   useStorageHealthStore.setState({ foundNewerData: false, foundDamagedData: false });
-  let shownNotice = notice;
-  if (erase) {
-    // Before the token goes, so that an app killed here finishes the job at its next launch.
-    await Promise.all([eraseAccountStorage(accountId), removeSharedFiles()]).catch(() => {
-      shownNotice = NOTICES.notErased;
-    });
-  }
+  // Before the token goes, so that an app killed here finishes the job at its next launch.
+  const dataRemains = reason === 'deleted' && !(await eraseAccountData(accountId));
   await storeSession(null).catch(reportError);
-  useSessionStore.setState({ phase: 'signedOut', notice: shownNotice });
+  showSignIn(dataRemains ? 'notErased' : reason);
 }
 
-const closeDeletedAccount = () => closeSession({ notice: NOTICES.deleted, erase: true });
+onSessionRefused(({ accountDeleted }) => closeSession(accountDeleted ? 'deleted' : 'expired'));
 
-// A deletion revokes every token, so a refusal is how the app learns that a lost request arrived.
-onSessionRefused(() =>
-  useAccessStore.getState().deletionAsked
-    ? closeDeletedAccount()
-    : closeSession({ notice: NOTICES.expired }),
-);
+async function openNewSession(grant) {
+  const session = { accountId: null, tokens: await exchangeGrant(grant) };
+  setCurrentSession(session);
+  try {
+    const profile = await fetchProfile();
+    session.accountId = profile.id;
+    await loadAccountData(profile.id);
+    await rememberProfile(profile);
+    await adoptOrphans(profile);
+  } catch (error) {
+    unloadAccount();
+    throw error;
+  }
+  await storeSession(session).catch((error) => {
+    reportError(error);
+    showToast('This phone could not keep your sign-in, so you will be asked for it next time');
+  });
+  showApp();
+}
+
+async function openStoredSession(session) {
+  const knowsAccount = await loadAccountData(session.accountId);
+  setCurrentSession(session);
+  // iOS keeps the keychain when the app is removed, and whoever installs it next may be a stranger.
+  const isReinstalled = !knowsAccount && !useClockStore.getState().lastServerTime;
+  if (isReinstalled) signOut();
+  else showApp();
+}
 
 /** Opens the stored sign-in without the network, so that the app starts offline. */
 export async function launch() {
   useSessionStore.setState({ phase: 'starting' });
+  let session, grant;
   try {
-    await Promise.all([useSettingsStore.load(), useClockStore.load()]);
-    const session = await loadStoredSession();
-    if (session?.accountId) {
-      await loadAccount(session.accountId);
-      setCurrentSession(session);
-    }
-    useSessionStore.setState({ phase: session?.accountId ? 'signedIn' : 'signedOut' });
+    grant = await interruptedGrant();
+    session = await loadStoredSession();
+  } catch (error) {
+    reportError(error);
+  }
+  try {
+    await useClockStore.load();
+    if (grant) await openNewSession(grant).catch(() => showSignIn('unfinished'));
+    else if (session?.accountId) await openStoredSession(session);
+    else showSignIn(session === undefined ? 'keystore' : null);
   } catch (error) {
     reportError(error);
     unloadAccount();
@@ -91,21 +94,8 @@ export async function launch() {
 
 /** `prompt` is 'login' or 'create'. Does nothing if the user leaves the hosted page. */
 export async function signIn(prompt) {
-  const tokens = await authorize(prompt);
-  if (!tokens) return;
-  const session = { accountId: null, tokens };
-  setCurrentSession(session);
-  try {
-    const profile = await fetchProfile();
-    session.accountId = profile.id;
-    await loadAccount(profile.id);
-    await rememberProfile(profile);
-    await storeSession(session);
-  } catch (error) {
-    unloadAccount();
-    throw error;
-  }
-  useSessionStore.setState({ phase: 'signedIn', notice: null });
+  const grant = await visitHostedPage(prompt);
+  if (grant) await openNewSession(grant);
 }
 
 export async function signOut() {
@@ -114,15 +104,17 @@ export async function signOut() {
   await closeSession();
   // A refresh under way replaces the token that has to be revoked.
   await session.renewal?.catch(() => {});
-  await queueRevocation(session.tokens.refreshToken).catch(reportError);
-  await sendRevocations();
+  await revokeWhenOnline(session.tokens.refreshToken);
 }
 
 /** Rejects, having cleared nothing, unless the server has marked the account. */
 export async function requestDeletion() {
-  // Proves that the sign-in works, so that a refusal from here on can only mean the deletion.
-  await AccessService.refresh();
-  await useAccessStore.save({ deletionAsked: true });
-  await api.post('/me/deletion');
-  await closeDeletedAccount();
+  try {
+    await api.post('/me/deletion');
+  } catch (error) {
+    // If only the reply was lost, the next contact learns of the deletion.
+    checkAccessQuietly();
+    throw error;
+  }
+  await closeSession('deleted');
 }

@@ -35,10 +35,10 @@ function acceptReply(response) {
 
 async function recoverOrReject(error) {
   const { config, response } = error;
-  if (!config?.getSession) throw toApiError(error);
+  if (!config?.getSession) throw await toApiError(error);
   const session = config.getSession();
   requireCurrent(session);
-  if (response?.status !== 401 || config.isRepeat) throw toApiError(error);
+  if (response?.status !== 401 || config.isRepeat) throw await toApiError(error);
 
   if (config.accessToken === session.tokens.accessToken) await renewTokens(session);
   requireCurrent(session);

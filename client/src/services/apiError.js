@@ -1,12 +1,16 @@
 import axios from 'axios';
+import { isOffline } from './network';
 
 const MESSAGES = {
   offline: "You're offline",
+  unreachable: 'The server cannot be reached. Try again in a moment.',
   timeout: 'The server took too long to answer.',
   server_error: 'Something went wrong on our side. Try again in a moment.',
   cancelled: 'The request was cancelled.',
   unauthenticated: 'Sign in again to continue.',
 };
+
+const EXPLAINED_OUTAGES = ['survey_not_installed', 'mail_unavailable'];
 
 /** A failed request. It holds no URL or body, which would carry search text into crash reports. */
 export class ApiError extends Error {
@@ -20,15 +24,17 @@ export class ApiError extends Error {
   }
 }
 
-export function toApiError(error) {
+export const isUnanswered = (error) => ['offline', 'unreachable', 'timeout'].includes(error?.code);
+
+export async function toApiError(error) {
   if (error instanceof ApiError) return error;
   if (axios.isCancel(error)) return new ApiError('cancelled');
   if (error.code === 'ETIMEDOUT') return new ApiError('timeout');
-  if (!error.response) return new ApiError('offline');
+  if (!error.response) return new ApiError((await isOffline()) ? 'offline' : 'unreachable');
 
   const { status, data } = error.response;
   const { code, message, candidates, notices } = data?.error ?? {};
-  const fitToShow = code && message && (status < 500 || code === 'survey_not_installed');
+  const fitToShow = code && message && (status < 500 || EXPLAINED_OUTAGES.includes(code));
   return fitToShow
     ? new ApiError(code, { message, status, candidates, notices })
     : new ApiError('server_error', { status });

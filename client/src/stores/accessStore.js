@@ -9,7 +9,7 @@ const CLOCK_SLACK = 5 * millisecondsInMinute;
 
 /**
  * `lastCheck` is `{profile, checkedAt}`: the last reply of /me, and the phone's time then.
- * `refused` is set by a 402, and `deletionAsked` by a deletion request; the next check clears both.
+ * `refused` is set by a 402, and cleared by the next check.
  */
 export const useAccessStore = createPersistedStore({
   name: 'access',
@@ -20,7 +20,7 @@ export const useAccessStore = createPersistedStore({
     key === 'lastCheck'
       ? typeof value.profile.email === 'string' && Number.isFinite(value.checkedAt)
       : typeof value === 'boolean',
-  defaults: { lastCheck: null, refused: false, deletionAsked: false },
+  defaults: { lastCheck: null, refused: false },
 });
 
 /** 'active', 'ended', or 'unverified' when the last check is too old to trust. */

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 /**
  * `phase` is 'starting', 'unreadable' (storage could not be read), 'signedOut' or 'signedIn'.
- * `notice` tells the Sign-in screen why the user is there.
+ * `notice` names why the user is at the Sign-in screen, which has the words for it.
  */
 export const useSessionStore = create(() => ({ phase: 'starting', notice: null }));
 

@@ -24,6 +24,14 @@ export const signInScreenStyles = StyleSheet.create({
   pitch: { ...typography.body, ...onMaroon, lineHeight: 24, maxWidth: 300 },
   smallPrint: { ...typography.strong, ...onMaroon, marginTop: spacing.xs },
   states: { ...typography.chip, ...onMaroon, color: colors.primaryTint },
+  link: {
+    minHeight: 44,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  linkLabel: { ...typography.body, ...onMaroon, textDecorationLine: 'underline' },
 });
 
 export const subscriptionRequiredScreenStyles = StyleSheet.create({

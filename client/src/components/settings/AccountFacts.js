@@ -1,5 +1,6 @@
 import { Text, View } from 'react-native';
 import { useAccessStatus, useProfile } from '../../stores/accessStore';
+import { serverNow } from '../../stores/clockStore';
 import { accountFactsStyles as styles } from '../../styles/account.styles';
 import { describeAccess } from '../../utils/accessWording';
 
@@ -8,7 +9,7 @@ export default function AccountFacts() {
   const ended = useAccessStatus() === 'ended';
   if (!profile) return <Text style={styles.label}>Go online to see your account.</Text>;
 
-  const { state, dateLabel, date } = describeAccess(profile, ended);
+  const { state, dateLabel, date } = describeAccess(profile, ended, serverNow());
   const facts = [
     ['Signed in as', profile.email],
     ['Status', state],

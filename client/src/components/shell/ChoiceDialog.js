@@ -4,17 +4,18 @@ import { Dialog, Portal } from 'react-native-paper';
 import { choiceDialogStyles as styles } from '../../styles/common.styles';
 import ActionButton from '../common/ActionButton';
 
-/** A question whose answers are the buttons given as children, and a way out. */
+/** A question whose answers are the buttons given as children, and a way out unless it is `busy`. */
 export default function ChoiceDialog({
   title,
   message,
   cancelLabel = 'Cancel',
+  busy = false,
   onCancel,
   children,
 }) {
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog visible dismissable={!busy} onDismiss={onCancel} style={styles.dialog}>
         <ScrollView
           role="dialog"
           aria-label={title}
@@ -26,7 +27,7 @@ export default function ChoiceDialog({
           </Text>
           <Text style={styles.message}>{message}</Text>
           {children}
-          <ActionButton kind="text" label={cancelLabel} onPress={onCancel} />
+          <ActionButton kind="text" label={cancelLabel} disabled={busy} onPress={onCancel} />
         </ScrollView>
       </Dialog>
     </Portal>
@@ -37,6 +38,7 @@ ChoiceDialog.propTypes = {
   title: PropTypes.string.isRequired,
   message: PropTypes.string.isRequired,
   cancelLabel: PropTypes.string,
+  busy: PropTypes.bool,
   onCancel: PropTypes.func.isRequired,
   children: PropTypes.node.isRequired,
 };

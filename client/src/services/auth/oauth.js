@@ -1,14 +1,9 @@
-import { AuthRequest } from 'expo-auth-session';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { ApiError, toApiError } from '../apiError';
 import { createHttpClient } from '../http';
-import { redirectUri, serverUrl } from '../serverAddress';
+import { redirectUri } from '../serverAddress';
 
-const CLIENT_ID = 'land-locator-app';
-const OAUTH_PATH = '/api/auth/oauth2';
-
-// On the web, the sign-in popup comes back to this app, and this hands its code to the opener.
-maybeCompleteAuthSession();
+export const CLIENT_ID = 'land-locator-app';
+export const OAUTH_PATH = '/api/auth/oauth2';
 
 // expo-auth-session's own token calls have no timeout, and hide the status of a refusal.
 export const oauthHttp = createHttpClient();
@@ -22,7 +17,9 @@ async function post(endpoint, fields) {
     const { status, data } = error.response ?? {};
     // Only the sign-in service's own refusal counts: a proxy or a Wi-Fi portal can send a 400 too.
     const refused = [400, 401].includes(status) && /^invalid_/.test(data?.error);
-    throw refused ? new ApiError('unauthenticated', { status }) : toApiError(error);
+    if (!refused) throw await toApiError(error);
+    const accountDeleted = data.account_deleted === true;
+    throw Object.assign(new ApiError('unauthenticated', { status }), { accountDeleted });
   }
 }
 
@@ -35,30 +32,21 @@ async function requestTokens(fields) {
   };
 }
 
-/** Opens the hosted page ('login' or 'create'). Resolves to tokens, or null if the user left. */
-export async function authorize(prompt) {
-  const request = new AuthRequest({
-    clientId: CLIENT_ID,
-    redirectUri,
-    scopes: ['email', 'offline_access'],
-    extraParams: { prompt },
-  });
-  const outcome = await request.promptAsync(
-    { authorizationEndpoint: `${serverUrl}${OAUTH_PATH}/authorize` },
-    { preferEphemeralSession: true },
-  );
-  if (outcome.type === 'error') throw outcome.error;
-  if (outcome.type !== 'success') return null;
-  return requestTokens({
+export const exchangeGrant = ({ code, codeVerifier }) =>
+  requestTokens({
     grant_type: 'authorization_code',
-    code: outcome.params.code,
-    code_verifier: request.codeVerifier,
+    code,
+    code_verifier: codeVerifier,
     redirect_uri: redirectUri,
   });
-}
 
-export const refreshTokens = (refreshToken) =>
-  requestTokens({ grant_type: 'refresh_token', refresh_token: refreshToken });
+/** The account's id lets a refusal say whether the account was deleted. */
+export const refreshTokens = ({ accountId, tokens }) =>
+  requestTokens({
+    grant_type: 'refresh_token',
+    refresh_token: tokens.refreshToken,
+    account_id: accountId ?? '',
+  });
 
 export const revokeToken = (refreshToken) =>
   post('revoke', { token: refreshToken, token_type_hint: 'refresh_token' });

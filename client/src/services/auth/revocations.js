@@ -6,11 +6,6 @@ const MOST_KEPT = 10;
 
 const loadWaiting = async () => (await loadSecret('revocations')) ?? [];
 
-/** Keeps a signed-out token until the server has revoked it, as signing out works offline. */
-export async function queueRevocation(refreshToken) {
-  await storeSecret('revocations', [...(await loadWaiting()), refreshToken].slice(-MOST_KEPT));
-}
-
 /** Never rejects: what could not be sent waits for the next connection. */
 export async function sendRevocations() {
   try {
@@ -23,5 +18,16 @@ export async function sendRevocations() {
     }
   } catch {
     // Still queued.
+  }
+}
+
+/** Keeps a signed-out token until the server has revoked it, as signing out works offline. */
+export async function revokeWhenOnline(refreshToken) {
+  try {
+    await storeSecret('revocations', [...(await loadWaiting()), refreshToken].slice(-MOST_KEPT));
+    await sendRevocations();
+  } catch {
+    // The keystore has failed, so this is the only chance.
+    await revokeToken(refreshToken).catch(() => {});
   }
 }

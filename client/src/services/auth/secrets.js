@@ -1,4 +1,4 @@
-import { readSecret, writeSecret } from './vault';
+import { readSecret, removeSecret, writeSecret } from './vault';
 
 // The version is in the key, so no release reads or overwrites the format of another.
 const keyOf = (name) => `land-locator.${name}.v1`;
@@ -13,4 +13,6 @@ export async function loadSecret(name) {
   }
 }
 
-export const storeSecret = (name, value) => writeSecret(keyOf(name), JSON.stringify(value));
+/** Null removes the secret, which works even while Android's keystore does not. */
+export const storeSecret = (name, value) =>
+  value === null ? removeSecret(keyOf(name)) : writeSecret(keyOf(name), JSON.stringify(value));

@@ -23,9 +23,9 @@ export function onSessionRefused(handler) {
 
 async function renew(session) {
   try {
-    session.tokens = await refreshTokens(session.tokens.refreshToken);
+    session.tokens = await refreshTokens(session);
   } catch (error) {
-    if (error.code === 'unauthenticated' && session === current) await handleRefusal();
+    if (error.code === 'unauthenticated' && session === current) await handleRefusal(error);
     throw error;
   }
   // If this write fails, the new tokens still work until the app closes.

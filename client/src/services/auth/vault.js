@@ -5,3 +5,4 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 
 export const readSecret = (key) => SecureStore.getItemAsync(key, OPTIONS);
 export const writeSecret = (key, text) => SecureStore.setItemAsync(key, text, OPTIONS);
+export const removeSecret = (key) => SecureStore.deleteItemAsync(key, OPTIONS);

@@ -1,3 +1,4 @@
 // Browsers have no keychain.
 export const readSecret = async (key) => localStorage.getItem(key);
 export const writeSecret = async (key, text) => localStorage.setItem(key, text);
+export const removeSecret = async (key) => localStorage.removeItem(key);
