@@ -1,9 +1,15 @@
 import { createAccountTables } from './migrations/001-accounts.js';
 import { createOAuthTables } from './migrations/002-oauth.js';
 import { createFavoriteTable } from './migrations/003-favorites.js';
+import { addFavoriteHistory } from './migrations/004-favoriteHistory.js';
 
 // Append only: a database's format version is the number of these that it has had.
-const MIGRATIONS = [createAccountTables, createOAuthTables, createFavoriteTable];
+const MIGRATIONS = [
+  createAccountTables,
+  createOAuthTables,
+  createFavoriteTable,
+  addFavoriteHistory,
+];
 const FORMAT_TABLE = 'landLocatorFormat';
 
 export const FORMAT_VERSION = MIGRATIONS.length;
