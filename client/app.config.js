@@ -1,4 +1,5 @@
 const { buildSettings } = require('./native/buildSettings');
+const { privacyManifest } = require('./native/privacyManifest');
 const { colors } = require('./src/theme/colors');
 
 const LOCATION_ONLY_IN_USE = {
@@ -6,7 +7,8 @@ const LOCATION_ONLY_IN_USE = {
     'Your location gives the land description where you stand, and the distance to a section.',
   locationAlwaysPermission: false,
   locationAlwaysAndWhenInUsePermission: false,
-  motionUsagePermission: false,
+  // Never shown. The App Store refuses an upload without it, since expo-location links CoreMotion.
+  motionUsagePermission: 'Land Locator does not use your motion or fitness activity.',
 };
 
 // Expo's template and modules ask for these by default.
@@ -22,6 +24,12 @@ const FIREBASE_PLUGINS = [
   '@react-native-firebase/crashlytics',
 ];
 
+// Firebase's pods, once Swift Package Manager is off, build only as static frameworks.
+const FIREBASE_LINKING = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
+
 module.exports = ({ config }) => {
   const { serverUrl, mapsKeys, firebaseFiles } = buildSettings();
   const hasFirebase = { android: Boolean(firebaseFiles.android), ios: Boolean(firebaseFiles.ios) };
@@ -30,6 +38,7 @@ module.exports = ({ config }) => {
     ios: {
       ...config.ios,
       googleServicesFile: firebaseFiles.ios,
+      privacyManifests: privacyManifest({ sendsCrashReports: hasFirebase.ios }),
       // Plain HTTP reaches only a backend on the developer's own network.
       infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
     },
@@ -40,6 +49,11 @@ module.exports = ({ config }) => {
       googleServicesFile: firebaseFiles.android,
     },
     plugins: [
+      // Listed first so that it runs last: it removes the line by which Firebase finds its place.
+      [
+        'expo-build-properties',
+        { ios: { enableSceneSupport: true, ...(hasFirebase.ios && FIREBASE_LINKING) } },
+      ],
       'expo-dev-client',
       ['expo-location', LOCATION_ONLY_IN_USE],
       ['expo-secure-store', { faceIDPermission: false }],
@@ -52,6 +66,7 @@ module.exports = ({ config }) => {
         { androidGoogleMapsApiKey: mapsKeys.android, iosGoogleMapsApiKey: mapsKeys.ios },
       ],
       './native/withStorageRoom',
+      './native/withPacksOutOfBackups',
       ...(hasFirebase.android || hasFirebase.ios ? FIREBASE_PLUGINS : []),
     ],
     extra: {

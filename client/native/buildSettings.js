@@ -1,13 +1,17 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { parseEnv } = require('node:util');
+const iconv = require('iconv-lite');
 
 const ROOT = path.join(__dirname, '../..');
+
+// PowerShell writes UTF-16.
+const textOf = (bytes) => iconv.decode(bytes, bytes.includes(0) ? 'utf-16' : 'utf8');
 
 /** The settings of a phone build, from the environment and then the repository's one .env. */
 function buildSettings() {
   const file = path.join(ROOT, '.env');
-  const fromFile = fs.existsSync(file) ? parseEnv(fs.readFileSync(file, 'utf8')) : {};
+  const fromFile = fs.existsSync(file) ? parseEnv(textOf(fs.readFileSync(file))) : {};
   const env = { ...fromFile, ...process.env };
   const fileAt = (setting) => (setting ? path.resolve(ROOT, setting) : undefined);
   return {
