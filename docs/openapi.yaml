@@ -264,6 +264,7 @@ paths:
     get:
       summary: Section outlines for the map, at most 600
       parameters:
+        - { name: quarterLines, in: query, schema: { type: boolean } }
         - $ref: '#/components/parameters/bbox'
       responses:
         '200':
@@ -658,8 +659,8 @@ components:
                   state: { type: [string, 'null'] }
                   county: { type: [string, 'null'] }
                   tract: { type: object }
-                  centerLat: { type: number }
-                  centerLon: { type: number }
+                  centerLat: { type: [number, 'null'] }
+                  centerLon: { type: [number, 'null'] }
                   choice: { description: Sent back beside the same text }
 
     Account:
@@ -771,6 +772,7 @@ components:
         - polygon
         - areaAcres
         - basis
+        - extent
         - tract
         - notices
       properties:
@@ -786,6 +788,7 @@ components:
         areaAcres: { type: number }
         basis: { enum: [surveyed, computed, estimated] }
         accuracyM: { type: number, description: Only when the basis is estimated }
+        text: { type: string, description: The tract's own words }
         extent: { enum: [exact, within] }
         statedAcres: { type: number }
         traverse:
@@ -828,7 +831,7 @@ components:
               properties:
                 type: object
                 oneOf:
-                  - required: [mtrs, section, basis, centerLat, centerLon]
+                  - required: [mtrs, section, township, state, basis, centerLat, centerLon]
                   - required: [name, state]
 
     SavedResult:

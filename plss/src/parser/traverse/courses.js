@@ -1,0 +1,119 @@
+// A course has what its words give of these:
+//   azimuth (with isCardinal for a plain compass word), or turn from the last course, or toward
+//   feet; and to: 'beginning', a point or a line (see marks.js)
+//   curve: {radius, side, and degrees where no chord is given}
+//   along: 'survey', 'water' or 'other'
+import { AZIMUTHS } from './marks.js';
+
+const HEADING =
+  /(?<!\b(?:the|said|its|that|such|\w+'s|of) |\d )\b([nsew]|[ns][ew])(ly)?\b(?! (?:of|line|boundary|corner|quarter|half|section|side|bank|rightofway)\b| ?[\d¼½/])/;
+const DISTANCE =
+  /(?<!\b(?:radius of|the [nsew]) )#([\d.]+)#(?! (?:(?:due )?[nsew]{1,2}(?:ly)? (?:of|from|and #)|from\b|of\b|radius|distant|wide))/;
+const ARRIVAL =
+  /(?<!\b(?:parallel|angles?|perpendicular|tangent|adjacent|next|keeping|common) )\b(?:to(?! (?:the )?(?:right|left)\b)|until|reaching|meeting|arriving|intersecting|for (?:a|the) (?:true )?pob)\b/;
+const AT_BEGINNING = /(?<!\b(?:of|from) (?:the |said )?(?:true )?)\bpob\b/;
+const BROKEN_BEARING = /^ ?[ns] ~[\d.]+~(?![^#]*\b(?:right|left|of)\b)/;
+const WATER =
+  /\b(?:river|creek|stream|shore\w*|lake\w*|slough|bank|meander\w*|water'?s?|channel|thread|ditch|canal|coulee|draw|bluff)\b/;
+const FOLLOWS = /\b(?:along|on|upon|with|by|following|in)\b(?! an? )/;
+const FEATURE =
+  /\b(?:rightofway|road|street|avenue|highway|hwy|rail\w+|rr|track|fence|trail|center ?line)\b/;
+
+const numberAfter = (text, form) => {
+  const match = form.exec(text);
+  return match ? Number(match.slice(1).find(Boolean)) : undefined;
+};
+
+const sideOf = (text) =>
+  ({ right: 1, rt: 1, left: -1, lt: -1 })[/\b(right|left|rt|lt)\b(?! angles?)/.exec(text)?.[1]];
+
+function headingOf(text) {
+  const azimuth = numberAfter(text, /\bazimuth (?:of )?~([\d.]+)~/);
+  if (azimuth !== undefined) return { azimuth };
+  const swung = /~([\d.]+)~ ([nsew]) of ([nsew])\b/.exec(text);
+  if (swung) {
+    const [to, from] = [AZIMUTHS[swung[2]], AZIMUTHS[swung[3]]];
+    return { azimuth: (from + 360 + ((to - from + 360) % 360 === 90 ? 1 : -1) * swung[1]) % 360 };
+  }
+  const bearing = numberAfter(text, /@([\d.]+)@/);
+  if (bearing !== undefined) return { azimuth: bearing };
+  const [, letters, roughly] = HEADING.exec(text) ?? [];
+  if (!letters) return {};
+  const isFirm = letters.length === 1 && !(roughly && FEATURE.test(text));
+  return isFirm ? { azimuth: AZIMUTHS[letters], isCardinal: true } : { toward: AZIMUTHS[letters] };
+}
+
+/** The turns that the words allow. A compass word beside them picks one. */
+function turnsOf(text) {
+  const angle = numberAfter(text, /~([\d.]+)~/);
+  const side = sideOf(text);
+  if (angle === undefined) {
+    if (
+      /\bright angles?\b|\bperpendicular/.test(text) &&
+      !/angles? (?:to|with) (?!the last|the right|the left)/.test(text)
+    )
+      return side ? [side * 90] : [90, -90];
+    return /\b(?:continu\w+|same (?:line|course|bearing))\b/.test(text) ? [0] : undefined;
+  }
+  const turn = /\b(?:interior|included|inside)\b/.test(text) ? 180 - angle : angle;
+  if (side) return [side * turn];
+  return /deflect|interior|included/.test(text)
+    ? [turn, -turn]
+    : [turn, -turn, 180 - turn, turn - 180];
+}
+
+function curveOf(text) {
+  const radius = numberAfter(text, /\bradius[^#@~]{0,12}#([\d.]+)#|#([\d.]+)# radius/);
+  const side = sideOf(text);
+  const chord = text.slice(text.search(/\bchord\b/));
+  const azimuth = numberAfter(chord, /@([\d.]+)@/);
+  const arc = numberAfter(text, /\b(?<!chord )(?:arc|length|distance)\b[^#@~]{0,16}#([\d.]+)#/);
+  const degrees = numberAfter(text, /~([\d.]+)~/) ?? (arc / radius) * (180 / Math.PI);
+  if (azimuth !== undefined) {
+    const given = numberAfter(
+      chord.replace(/\b(?:radius|arc)[^#@~]{0,16}#[\d.]+#/g, ''),
+      /#([\d.]+)#/,
+    );
+    const feet = given ?? (2 * radius * Math.sin((degrees * Math.PI) / 360) || undefined);
+    return { azimuth, feet, curve: radius && side ? { radius, side } : undefined };
+  }
+  const isTangent = radius && side && degrees < 360 && !/\bnon[ -]?tangent/.test(text);
+  return isTangent ? { curve: { radius, side, degrees } } : { along: 'other', isBent: true };
+}
+
+function alongOf(way, marks) {
+  if (!FOLLOWS.test(way) && !/\bparallel\b/.test(way)) return undefined;
+  if (FEATURE.test(way)) return 'other';
+  if (WATER.test(way)) return 'water';
+  return marks.lineIn(way) || /\b(?:section|quarter|range) ?line\b/.test(way) ? 'survey' : 'other';
+}
+
+function targetOf(arrival, heading, marks) {
+  if (/\bpob\b/.test(arrival)) return undefined;
+  const point = marks.pointIn(arrival.replace(ARRIVAL, ''));
+  if (point) return point;
+  if (heading.isCardinal && /^\w+ (?:the|said) section line\b/.test(arrival)) {
+    return { side: 'NESW'[heading.azimuth / 90], of: { said: 'section' }, feet: 0 };
+  }
+  return (!FEATURE.test(arrival) && marks.lineIn(arrival)) || undefined;
+}
+
+/** One course, from the marked words after "thence". */
+export function readCourse(text, marks) {
+  const split = text.search(ARRIVAL);
+  const [way, arrival] = split < 0 ? [text, ''] : [text.slice(0, split), text.slice(split)];
+  const to = AT_BEGINNING.test(text) ? 'beginning' : undefined;
+  if (/\b(?:curve|arc|radius)\b/.test(way)) return { ...curveOf(text), to };
+
+  const heading = headingOf(way);
+  const feet = numberAfter(text, DISTANCE);
+  const isBearing = heading.azimuth !== undefined && !heading.isCardinal;
+  return {
+    ...heading,
+    turns: isBearing ? undefined : turnsOf(way),
+    feet,
+    along: alongOf(way, marks),
+    to: to ?? (feet === undefined ? targetOf(arrival, heading, marks) : undefined),
+    isDamaged: way.includes('?') || BROKEN_BEARING.test(way) || undefined,
+  };
+}

@@ -1,0 +1,77 @@
+// Gives a passage one spelling for each word that the course grammar needs.
+
+const KEY_WORDS = `thence north south east west northeast northwest southeast southwest northerly
+  southerly easterly westerly corner quarter section beginning degrees minutes seconds distance
+  parallel along hundred hundredths`.split(/\s+/);
+// Real words that are one letter from a key word.
+const NOT_DAMAGE = new Set(
+  `whence hence forth worth mouth youth last past fast cast vast ease easy best rest test nest went
+  wet corners corder quarters sections degree minute second distances among long alone hundreds
+  hundredth eat`.split(/\s+/),
+);
+const COMPASS = { north: 'n', south: 's', east: 'e', west: 'w' };
+
+const REWRITES = [
+  [/([a-z])-\s*\n\s*(?=[a-z])/g, '$1'],
+  [/[#@~]/g, '?'],
+  [/\s+/g, ' '],
+  [/%%d/g, '°'],
+  [/(\d),(?=\d{3}(?!\d))/g, '$1'],
+  [/\br(?:ight|t)?[ .-]*o(?:f|\.)[ .-]*w(?:ay)?\b\.?|\br\/w\b/g, 'rightofway'],
+  [/\b(?:first|second|third|fourth|fifth|sixth|\w+th|\d+\w\w) course\b[,:]?/g, ''],
+  [/\b(deg|min|sec|ft|cor|pt|beg|th|rds?|chs?|lks?|[nsew])\.(?!\d)/g, '$1 '],
+  [/ ?(?:,? more o[rf] less\b|m\/l\b|\+\/-|±|\+(?= ?f))/g, ' '],
+];
+
+const SYNONYMS = [
+  [/(?<![a-z]|\d ?)(?:th|thn|thnc|then|thense|th[a-z\d]{2,3}(?<!ri)ce)(?![a-z])/g, 'thence'],
+  [/thence[;:,]?/g, ' thence '],
+  [
+    /\b(?:point|place|pt|pl)[ -]*of[ -]*(?:\w+ )?(?:begi \S+|beg[a-z]*|commencement|start\w*)|\bt?p\.? ?o\.? ?b\b|(?<=\bto (?:the )?)(?:beginning|beg|start(?:ing point)?)\b(?! of)/g,
+    'pob',
+  ],
+  [
+    /\b(north|south)[ -]?(east|west)(erly|ward|wardly)?\b/g,
+    (_, ns, ew, ly) => COMPASS[ns] + COMPASS[ew] + (ly ? 'ly' : ''),
+  ],
+  [
+    /\b(north|south|east|west)(erly|ward|wardly)?\b/g,
+    (_, side, ly) => COMPASS[side] + (ly ? 'ly' : ''),
+  ],
+  [/\b([ns]) ([ew])(?= cor)/g, '$1$2'],
+  [/\b([nsew]{1,2})'ly\b/g, '$1ly'],
+  [/ ?\((?:[nsew]{1,2}|1\/4|seconds)\)/g, ''],
+  [/\b(?!sec\b(?! of))([ns][ew])\/?c\b/g, '$1 corner'],
+  [/(?<![a-z])(?:cor|crnr)\b/g, ' corner'],
+  [/\b(?:alg|al)\b/g, 'along'],
+  [/\b(?:ln|li)\b/g, 'line'],
+  [/\bsd\b/g, 'said'],
+  [/\bfr\b/g, 'from'],
+  [/ ?& ?/g, ' and '],
+  [/ +/g, ' '],
+];
+
+function isOneSlipFrom(word, key) {
+  if (Math.abs(word.length - key.length) > 1) return false;
+  let same = 0;
+  while (same < key.length && word[same] === key[same]) same += 1;
+  const skip = (longer, shorter) => same + (longer.length >= shorter.length ? 1 : 0);
+  return word.slice(skip(word, key)) === key.slice(skip(key, word));
+}
+
+function mend(word) {
+  if (KEY_WORDS.includes(word) || NOT_DAMAGE.has(word) || /\d\d/.test(word)) return word;
+  const keys = KEY_WORDS.filter((key) => isOneSlipFrom(word, key) && !word.startsWith(key));
+  return keys.length === 1 ? keys[0] : word;
+}
+
+const rewrite = (text, rules) => rules.reduce((so, [form, to]) => so.replace(form, to), text);
+
+/** Lower case, with compass words as letters ("ne", "nly") and "pob" for the point of beginning. */
+export function respell(passage) {
+  const mended = rewrite(passage.toLowerCase(), REWRITES).replace(
+    /[a-z][a-z\d\ufffd]{2,}[a-z\ufffd]/g,
+    mend,
+  );
+  return rewrite(mended, SYNONYMS);
+}
