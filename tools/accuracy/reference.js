@@ -8,6 +8,16 @@ import { inScratchFolder } from '../scratchFolder.js';
 
 export const readCsv = (file) => parse(readFileSync(file), { columns: true });
 
+export const readFeatures = (file) => JSON.parse(readFileSync(file, 'utf8')).features;
+
+export const readJsonLines = (file) =>
+  readFileSync(file, 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+
+export const centerOf = ({ centerLat, centerLon }) => ({ lat: centerLat, lon: centerLon });
+
 export const filesIn = (folder) => readdirSync(folder).map((name) => path.join(folder, name));
 
 export const share = (hits, total) => `${((100 * hits) / total).toFixed(2)}% (${hits} of ${total})`;

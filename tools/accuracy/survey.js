@@ -1,14 +1,20 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { distanceMetres, formatMtrs, makeTract, polygonsOf } from '#plss';
 import { measure } from '../../locator/src/geometry/measure.js';
 import { cornerPositions } from '../../locator/src/geometry/wholeSquare.js';
 import { parseSectionId, parseSubdivisionId } from '../../server/src/survey/import/rowIds.js';
 import { quantile } from '../grid-fit/statistics.js';
-import { attempt, filesIn, readCsv, share, withImported } from './reference.js';
+import {
+  attempt,
+  centerOf,
+  filesIn,
+  readCsv,
+  readFeatures,
+  share,
+  withImported,
+} from './reference.js';
 
-const readFeatures = (file) => JSON.parse(readFileSync(file, 'utf8')).features;
-const centerOf = ({ centerLat, centerLon }) => ({ lat: centerLat, lon: centerLon });
 const locateTract = (lookup, tract) =>
   attempt(() => lookup.locateText(formatMtrs(tract), { state: tract.state }));
 

@@ -92,14 +92,15 @@ export function latticeLine({ lattice }, side) {
   return [lattice[0][row], lattice[1][row], lattice[2][row], lattice[3][row], lattice[4][row]];
 }
 
-/** The lines between opposite quarter corners, as far as they are on the land. */
-export function quarterLines({ lattice, polygons, isFractional }) {
+/** The lines between opposite quarter corners, as far as they are on the section or on a `part` of it. */
+export function quarterLines({ lattice, polygons, isWhole }, part = polygons) {
   const lines = [
     [lattice[2][0], lattice[2][4]],
     [lattice[0][2], lattice[4][2]],
   ];
-  return (isFractional ? lines.flatMap((line) => stretchesOn(polygons, ...line)) : lines).map(
-    (line) => line.map(roundPosition),
+  const isAllOnLand = isWhole && part === polygons;
+  return (isAllOnLand ? lines : lines.flatMap((line) => stretchesOn(part, ...line))).map((line) =>
+    line.map(roundPosition),
   );
 }
 

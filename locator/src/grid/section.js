@@ -25,7 +25,11 @@ function build({ meridian, column, row }, ring, accuracyM, territories) {
       ? [territories[0].state]
       : distinct(deepestFirst(territories, center).map(({ state }) => state));
   const tract = tractOfCell(states[0], meridian, column, row);
-  return { record: { tract, polygons: [[ring]], accuracyM, states }, center, territories };
+  return {
+    record: { tract, polygons: [[ring]], accuracyM, states, territories },
+    center,
+    territories,
+  };
 }
 
 function deepestFirst(territories, center) {

@@ -1,4 +1,5 @@
 import { containsPoint, metresPerDegree } from '#plss';
+import { intersect, subtract } from '../geometry/clip.js';
 import { TERRITORIES } from './territories.js';
 
 // An edge that runs north or east, give or take the outline's rounding, is a surveyed line.
@@ -39,8 +40,12 @@ function boundary(polygons, keepsInside) {
     }
     return side * nearest;
   }
-  return { holds, depthAt };
+  const clip = (land) => (keepsInside ? intersect : subtract)(land, polygons);
+  return { holds, depthAt, clip };
 }
+
+// The outlines cut the bends off rivers.
+const OUTLINE_DOUBT = { straight: -200, winding: -2000 };
 
 export const NO_SLACK = { straight: 0, winding: 0 };
 
@@ -60,9 +65,14 @@ export function territoryNamed(name, stateOutlines) {
     ...outside.map((ring) => boundary(closed(ring), false)),
   ];
   return {
+    name,
     state,
     allowsTownshipRow: (v) => v >= south && v < north,
     holds: (lon, lat) => boundaries.every(({ holds }) => holds(lon, lat)),
+    /** The part of some land that it holds. */
+    clip: (polygons) => boundaries.reduce((land, { clip }) => clip(land), polygons),
+    /** Whether a point is outside the state, or so near its line that the coarse outline cannot tell. */
+    mayBeBeyondState: (lon, lat) => boundaries[0].depthAt(lon, lat, OUTLINE_DOUBT) < 0,
     /** Metres inside (negative outside), with each kind of edge moved outwards by its slack. */
     depthAt: (lon, lat, slack) =>
       Math.min(...boundaries.map(({ depthAt }) => depthAt(lon, lat, slack))),

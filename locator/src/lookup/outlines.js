@@ -2,16 +2,17 @@ import { formatMtrs, geometryOf } from '#plss';
 import { quarterLines } from '../geometry/cut.js';
 import { centerOf } from '../geometry/measure.js';
 import { Division } from '../land/division.js';
+import { withoutOverlaps } from './overlaps.js';
 import { sectionOfRecord } from './sectionFinder.js';
 import { townshipLabel } from './townships.js';
 
 const MAX_SECTIONS = 600;
 
-function collect(items, limit, propertiesOf) {
+function collect(items, truncated, propertiesOf) {
   return {
     type: 'FeatureCollection',
-    truncated: items.length > limit,
-    features: items.slice(0, limit).map((item) => ({
+    truncated,
+    features: items.map((item) => ({
       type: 'Feature',
       properties: propertiesOf(item),
       geometry: geometryOf(item.polygons),
@@ -21,8 +22,8 @@ function collect(items, limit, propertiesOf) {
 
 /** GeoJSON for the map's overlays. */
 export function createOutlines({ survey, grid, finder, coarseIndex, allowsEstimates }) {
-  function propertiesOf(section, withQuarterLines) {
-    const { tract, polygons, states, accuracyM } = section;
+  function propertiesOf({ section, polygons }, withQuarterLines) {
+    const { tract, states, accuracyM } = section;
     const center = centerOf(polygons);
     const frame = withQuarterLines && new Division(section, survey).frame;
     return {
@@ -33,7 +34,7 @@ export function createOutlines({ survey, grid, finder, coarseIndex, allowsEstima
       basis: accuracyM ? 'estimated' : 'surveyed',
       centerLat: center.lat,
       centerLon: center.lon,
-      ...(withQuarterLines && { quarterLines: frame ? quarterLines(frame) : [] }),
+      ...(withQuarterLines && { quarterLines: frame ? quarterLines(frame, polygons) : [] }),
     };
   }
 
@@ -46,14 +47,16 @@ export function createOutlines({ survey, grid, finder, coarseIndex, allowsEstima
             .sectionsIn(bounds, 2 * MAX_SECTIONS + 1)
             .map(finder.unsurveyedSection)
             .filter(Boolean);
-    return collect([...surveyed, ...estimated], MAX_SECTIONS, (section) =>
-      propertiesOf(section, withQuarterLines),
+    const found = [...surveyed, ...estimated];
+    const drawn = withoutOverlaps(found.slice(0, MAX_SECTIONS));
+    return collect(drawn, found.length > MAX_SECTIONS, (each) =>
+      propertiesOf(each, withQuarterLines),
     );
   }
 
   // The built-in outlines are light enough to send all 700 at once.
   const counties = (bounds) =>
-    collect(coarseIndex.inBounds(bounds), Infinity, ({ name, state }) => ({ name, state }));
+    collect(coarseIndex.inBounds(bounds), false, ({ name, state }) => ({ name, state }));
 
   return { sections, counties };
 }

@@ -1,4 +1,4 @@
-import { distanceMetres, formatMtrs, LocatorError, polygonsOf } from '#plss';
+import { distanceMetres, formatMtrs, LocatorError, polygonsOf, STATES } from '#plss';
 import { fortyAt, tenAt } from '../geometry/cut.js';
 import { measure } from '../geometry/measure.js';
 import { isOnOrIn } from '../land/calledPoint.js';
@@ -6,6 +6,8 @@ import { Division } from '../land/division.js';
 import { drawTract } from '../land/drawTract.js';
 import { notInstalled } from './notInstalled.js';
 import { landResult } from './result.js';
+
+const OTHER_STATE_M = 2500;
 
 /** The smaller lands that hold a point, as the `parts` and `lots` of each. */
 function landsAround({ frame }, { lon, lat, parts, lot }) {
@@ -18,7 +20,7 @@ function landsAround({ frame }, { lon, lat, parts, lot }) {
 }
 
 /** Turns a point into the section that holds it. */
-export function createPointLookup({ survey, finder, countyIndex, allowsEstimates }) {
+export function createPointLookup({ survey, finder, coarseIndex, countyIndex, allowsEstimates }) {
   function surveyedAt(point, sections) {
     if (sections.length === 1) return { section: sections[0], notices: [] };
     const metresTo = ({ polygons }) => distanceMetres(point, measure(polygons));
@@ -39,8 +41,16 @@ export function createPointLookup({ survey, finder, countyIndex, allowsEstimates
     const mayBeInside = county || (allowsEstimates && !countyIndex().isFine);
     const section = mayBeInside && finder.estimatedAt(point.lon, point.lat);
     if (!section) return { refusal: county ? 'section_not_found' : 'outside_coverage' };
-    const notices = county ? [] : ['This point is near a state line and may lie beyond it'];
-    return { section, notices };
+    return { section, notices: [] };
+  }
+
+  /** The survey knows its own state, but the grid has only a coarse outline to go by. */
+  function stateLineNotices({ territories }, point, state) {
+    const own = territories?.find((territory) => territory.state === state);
+    if (!own?.mayBeBeyondState(point.lon, point.lat)) return [];
+    const other = coarseIndex.near(point, OTHER_STATE_M).find((county) => county.state !== state);
+    const whereabouts = other ? `be in ${STATES[other.state].name}` : 'lie beyond it';
+    return [`This point is near a state line and may ${whereabouts}`];
   }
 
   /** `{section, notices}`, or the code of a `refusal`. */
@@ -59,8 +69,9 @@ export function createPointLookup({ survey, finder, countyIndex, allowsEstimates
   function resultOf(division, tract, point, notices) {
     const land = drawTract(division, tract);
     land.point = point;
-    if (notices.length > 0) land.notices.unshift(...notices);
-    return landResult(division.section, land, countyIndex());
+    const result = landResult(division.section, land, countyIndex());
+    result.notices.unshift(...notices, ...stateLineNotices(division.section, point, result.state));
+    return result;
   }
 
   function locate(position, withDivisions) {

@@ -12,8 +12,8 @@ import { unite } from '../geometry/clip.js';
 import { acresOf, roundPosition } from '../geometry/measure.js';
 import { boundsIfAbsent } from '../pack/absent.js';
 
-// A section is `{tract, polygons, states, pieces, accuracyM}`. Surveyed ones have
-// `pieces`, one record a state; estimated ones have `accuracyM`.
+// A section is `{tract, polygons, states}`. Surveyed ones also have `pieces`, one record a
+// state; estimated ones have `accuracyM`, and the `territories` of their grid.
 
 const RIVER_WIDTH_M = 800;
 const LARGEST_CUT_SECTION_ACRES = 1000;
@@ -83,11 +83,11 @@ export function createSectionFinder({ survey, grid }) {
       (state) => isOpen(state) && !surveyed.some(({ tract }) => tract.state === state),
     );
     if (states.length === 0) return null;
-    const { tract, accuracyM } = record;
+    const { tract, accuracyM, territories } = record;
     const polygons = boundsIfAbsent(record)
       ? record.polygons
       : [[record.polygons[0][0].map(roundPosition)]];
-    return { tract, polygons, states, accuracyM };
+    return { tract, polygons, states, accuracyM, territories };
   }
 
   const unsurveyedSection = (record) => estimatedSection(record, survey.findSections(record.tract));
