@@ -1,14 +1,14 @@
 // A drawing is `{polygons, basis, isExact}`. Where it is not exact, the land lies somewhere inside it.
-import { describeLots } from '#plss';
+import { describeLots, landOf } from '#plss';
 import { intersect, subtract, weld } from '../geometry/clip.js';
 import { acresOf } from '../geometry/measure.js';
 import { stripByAcres, stripByFeet, stripByShare } from '../geometry/strip.js';
 import { findLot } from './lots.js';
+import { drawTraverse } from './traverse.js';
 
 const BASES_WEAKEST_FIRST = ['estimated', 'computed', 'surveyed'];
 // A strip may ask for this much more than its land has, as a full quarter's 160 acres often does.
 const STRIP_EXCESS = 1.1;
-const LEAST_SHARE_INSIDE = 0.5;
 
 const exact = ({ polygons, basis }) => ({ polygons, basis, isExact: true });
 const somewhereIn = (drawing) => ({ ...drawing, isExact: false });
@@ -27,14 +27,28 @@ export class Draft {
   usualLots = new Set();
   unknownLots = new Set();
 
-  /** `followTraverse(node)` is `drawTraverse` with this tract's surroundings. */
-  constructor(division, followTraverse) {
+  /**
+   * `divisionOf(reference)` is the section of other land that the tract mentions, or null.
+   * `tract` is what is being drawn.
+   */
+  constructor(division, divisionOf, tract) {
     this.division = division;
-    this.followTraverse = followTraverse;
+    this.divisionOf = divisionOf;
+    this.tract = tract;
   }
 
   draw(land) {
     return DRAWERS[land.type](land, this);
+  }
+
+  /** The outline of other land that the tract mentions, if that is fixed. */
+  polygonsOf(reference) {
+    const division = this.divisionOf(reference);
+    if (!division) return null;
+    const aside = new Draft(division, this.divisionOf, reference);
+    const drawing = aside.draw(landOf(reference));
+    for (const lot of aside.usualLots) this.usualLots.add(lot);
+    return drawing.isExact && !isEmpty(drawing) ? drawing.polygons : null;
   }
 
   /** Gives up on something inside `drawing`, with the reason. */
@@ -135,13 +149,13 @@ function drawStrip(node, draft) {
 }
 
 function drawTraversed(node, draft) {
-  const { polygons, doubt, beginning, misclosureFeet } = draft.followTraverse(node);
+  const { tract } = draft;
+  const { polygons, doubt, beginning, misclosureFeet } = drawTraverse(node, {
+    polygonsOf: (reference) => draft.polygonsOf(reference),
+    statedAcres: node.statedAcres ?? (node === tract.land ? tract.statedAcres : undefined),
+  });
   if (beginning) draft.traverse ??= { beginning, misclosureFeet };
-  const holder = draft.draw(node.within);
-  if (!polygons) return draft.doubt(holder, doubt);
-  if (!isEmpty(holder) && shareInside(polygons, holder.polygons) < LEAST_SHARE_INSIDE) {
-    return draft.doubt(holder, 'The courses lead outside the land that they are said to lie in');
-  }
+  if (!polygons) return draft.doubt(draft.draw(node.within), doubt);
   return exact({ polygons, basis: draft.division.isSurveyed ? 'computed' : 'estimated' });
 }
 

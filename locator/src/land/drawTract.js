@@ -72,15 +72,11 @@ function checkAcreage(land, draft, notices = []) {
   for (const notice of acreageNotices(statedAcres, acres, notices)) draft.notices.add(notice);
 }
 
-function startDraft(division, _asked, _outlineOf) {
-  return new Draft(division, () => ({ doubt: 'Metes and bounds are not drawn' }));
-}
-
 /**
  * What a tract names in a section: `{tract, polygons, basis, isExact, notices}`, and `point`,
- * `statedAcres` and `traverse` where they apply. `outlineOf(reference)` draws other land that it mentions.
+ * `statedAcres` and `traverse` where they apply. For `divisionOf`, see `Draft`.
  */
-export function drawTract(division, asked, outlineOf) {
+export function drawTract(division, asked, divisionOf) {
   const { section } = division;
   const { statedAcres } = asked;
   if (isWholeSection(asked) && !statedAcres) {
@@ -88,7 +84,7 @@ export function drawTract(division, asked, outlineOf) {
     return { tract: section.tract, polygons, basis, isExact: true, notices: [] };
   }
 
-  const draft = startDraft(division, asked, outlineOf);
+  const draft = new Draft(division, divisionOf, asked);
   const drawn = draft.draw(landOf(asked));
   const land = {
     ...(drawn.polygons.length > 0 ? drawn : { ...division.whole(), isExact: false }),

@@ -23,7 +23,9 @@ const squareOf = (tract) => ({
 
 /** Leaves out a point that cannot be placed, so that the land still shows. */
 function drawPossible(division, tract) {
-  const draw = (asked) => drawTract(division, asked, () => null);
+  const divisionOf = ({ section }) =>
+    section === null || section === tract.section ? division : null;
+  const draw = (asked) => drawTract(division, asked, divisionOf);
   const bare = { ...tract, footage: undefined, point: undefined };
   try {
     return draw(tract.point?.lat === undefined ? tract : bare);

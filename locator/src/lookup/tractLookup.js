@@ -99,25 +99,21 @@ export function createTractLookup({ survey, finder, countyIndex, allowsEstimates
     return error;
   }
 
-  /** The outline of land that a tract mentions, in its own section or one beside it, if that is fixed. */
-  function outlineOf(division, reference) {
-    const { section } = division;
-    const address = { ...section.tract, state: null };
-    for (const field of ADDRESS) address[field] = reference[field] ?? address[field];
-    const isOwn = ADDRESS.every((field) => address[field] === section.tract[field]);
-    const center = measure(section.polygons);
-    const other = !isOwn && finder.fitting(address).find((found) => isNear(found, center));
-    if (!isOwn && !other) return null;
-    const { parts = [], lots = [], land } = reference;
-    const drawn = draw(isOwn ? division : new Division(other, survey), { parts, lots, land });
-    return drawn.isExact ? drawn.polygons : null;
+  /** The section that a tract mentions, which is its own or one beside it; null if there is none as sure. */
+  function divisionOf(own, reference) {
+    const { tract, polygons } = own.section;
+    const address = { ...tract, state: null };
+    for (const field of ADDRESS) address[field] = reference[field] ?? tract[field];
+    if (ADDRESS.every((field) => address[field] === tract[field])) return own;
+    const section = finder.fitting(address).find((found) => isNear(found, measure(polygons)));
+    const division = section && new Division(section, survey);
+    return division?.isSurveyed === own.isSurveyed ? division : null;
   }
 
-  const draw = (division, tract) =>
-    drawTract(division, tract, (reference) => outlineOf(division, reference));
-
-  const resultIn = (division, tract) =>
-    landResult(division.section, draw(division, tract), countyIndex());
+  function resultIn(division, tract) {
+    const land = drawTract(division, tract, (reference) => divisionOf(division, reference));
+    return landResult(division.section, land, countyIndex());
+  }
 
   function doubtsAbout({ twins = [], asked: { counties } }, result) {
     const doubts = twins.map(
