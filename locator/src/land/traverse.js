@@ -15,6 +15,7 @@ const closes = (boundary) => boundary?.misclosureFeet <= MISCLOSURE_SHARE * boun
 const wanders = ({ along, azimuth, isCardinal, feet }) =>
   along === 'water' && (azimuth === undefined || isCardinal || feet === undefined);
 const doubtThat = (clause) => `The metes and bounds ${clause}`;
+const STRAYS = doubtThat('lead outside the land that the text puts them in');
 
 /** "Commencing" may be followed by ties with no word of where they end; only closing shows it. */
 function figureOf({ first, legs }, ties) {
@@ -39,17 +40,13 @@ function doubtAbout(ring, polygons, { isAssumed }, { statedAcres, within }) {
   }
   if (isAssumed && !statedAcres) return doubtThat('follow a line whose course they do not give');
   if (within?.length && acresOf(intersect(polygons, within)) < LEAST_SHARE_WITHIN * acres) {
-    return doubtThat('lead outside the land that the text puts them in');
+    return STRAYS;
   }
   return undefined;
 }
 
-/**
- * Draws a traverse. Gives `polygons` where they are exactly the land, and otherwise a `doubt`;
- * `beginning` and `misclosureFeet` come with either, as far as they are known.
- */
-export function drawTraverse(traverse, { polygonsOf, statedAcres }) {
-  const ground = traverse.start && groundOf(traverse, polygonsOf);
+function draw(traverse, { polygonsOf, statedAcres }, isInnermost) {
+  const ground = traverse.start && groundOf(traverse, polygonsOf, isInnermost);
   const walk = ground && legsOf(traverse, ground);
   if (!walk) return { doubt: doubtThat('do not start from a known corner of the survey') };
 
@@ -76,4 +73,16 @@ export function drawTraverse(traverse, { polygonsOf, statedAcres }) {
   const within = polygonsOf(makeTract({ land: traverse.within }));
   const doubt = doubtAbout(ring, polygons, boundary, { statedAcres, within });
   return doubt ? { ...facts, doubt } : { ...facts, polygons };
+}
+
+/**
+ * Draws a traverse. Gives `polygons` where they are exactly the land, and otherwise a `doubt`;
+ * `beginning` and `misclosureFeet` come with either, as far as they are known.
+ */
+export function drawTraverse(traverse, context) {
+  const drawn = draw(traverse, context, false);
+  if (drawn.doubt !== STRAYS) return drawn;
+  const other = draw(traverse, context, true);
+  // A beginning that is off the land would only mislead.
+  return other.polygons ? other : { doubt: STRAYS };
 }

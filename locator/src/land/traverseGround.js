@@ -25,17 +25,17 @@ const isOfParts = (land) =>
   land.type === 'union' ? land.lands.every(isOfParts) : ['section', 'aliquot'].includes(land.type);
 
 /** What "said quarter" and the like mean, for a traverse in the land `within`; null if nothing. */
-function tractMeant({ said, ...reference }, within) {
+function tractMeant({ said, ...reference }, { within, isInnermost }) {
   const parts = within.type === 'aliquot' ? within.parts : [];
   const whole = makeTract({ land: within });
   const outerQuarters = (count) => {
     const outer = parts.slice(-count);
     const areQuarters = outer.length === count && outer.every((part) => QUARTERS.includes(part));
-    return areQuarters ? makeTract({ parts: outer }) : null;
+    return areQuarters ? makeTract({ parts: [...(reference.parts ?? []), ...outer] }) : null;
   };
   if (said === 'land') return within.type === 'within' ? null : whole;
   if (said === 'lot') return within.type === 'lot' ? whole : null;
-  if (said === 'quarter') return outerQuarters(1);
+  if (said === 'quarter') return outerQuarters(isInnermost ? parts.length : 1);
   if (said === 'forty') return outerQuarters(2);
   // "Said east half" may be that of a lot or a strip, and not the section's.
   if (said === 'part' && !isOfParts(within) && reference.lots.length === 0) return null;
@@ -56,10 +56,14 @@ function squareCorners(polygons) {
   return share > LEAST_SQUARE_SHARE && share < 1 / LEAST_SQUARE_SHARE ? corners : null;
 }
 
-/** The ground around a traverse's start, or null where its land cannot be found. */
-export function groundOf({ start, within }, polygonsOf) {
+/**
+ * The ground around a traverse's start, or null where its land cannot be found. With `isInnermost`,
+ * "said quarter" is the smallest part named and not the section's quarter.
+ */
+export function groundOf({ start, within }, polygonsOf, isInnermost) {
+  const meant = (reference) => tractMeant(reference, { within, isInnermost });
   const cornersOfTract = (tract) => tract && squareCorners(polygonsOf(tract));
-  const home = cornersOfTract(tractMeant(start.of, within));
+  const home = cornersOfTract(meant(start.of));
   if (!home) return null;
   const origin = home.SW;
   const perDegree = metresPerDegree((home.SW.lat + home.NW.lat) / 2);
@@ -70,7 +74,7 @@ export function groundOf({ start, within }, polygonsOf) {
   const sideOf = (corners, side) => ENDS[side].map((name) => onPlane(corners[name]));
 
   function spot({ at, of }) {
-    const tract = tractMeant(of, within);
+    const tract = meant(of);
     const isSection = tract?.land
       ? tract.land.type === 'section'
       : tract?.parts.length + tract?.lots.length === 0;
@@ -90,7 +94,7 @@ export function groundOf({ start, within }, polygonsOf) {
 
   /** A line as a point on it and its azimuth. */
   function line({ side, of, feet }) {
-    const corners = cornersOfTract(tractMeant(of, within));
+    const corners = cornersOfTract(meant(of));
     if (!corners) return null;
     const [from, to] = sideOf(corners, side);
     const azimuth = azimuthBetween(from, to);

@@ -51,15 +51,16 @@ function headingOf(course, last, compass) {
 }
 
 /** Half the angle through which a leg turns: positive to the right, and 0 where it is straight. */
-function halfTurnOf({ curve, feet }) {
+function halfTurnOf({ curve, feet }, heading) {
   if (!curve) return 0;
   const degrees = curve.degrees ?? (2 * Math.asin(Math.min(1, feet / 2 / curve.radius))) / RADIANS;
-  return (curve.side * degrees) / 2 || 0;
+  const side = curve.side ?? Math.sign(turnBetween(heading, curve.concave));
+  return (side * degrees) / 2 || 0;
 }
 
 /** The points that a leg passes after `from`, ending at its end. */
 function pointsOf(leg, from) {
-  const half = halfTurnOf(leg);
+  const half = leg.halfTurn;
   const steps = Math.max(1, Math.ceil(Math.abs(2 * half) / ARC_STEP_DEGREES));
   return Array.from({ length: steps }, (_, step) => {
     const swept = (half * (step + 1)) / steps;
@@ -77,7 +78,8 @@ export function legsOf(traverse, ground) {
     from && moves.reduce((at, { azimuth, feet }) => advance(at, compass(azimuth), feet), from);
 
   function aimed(leg, from) {
-    const point = leg.to.at && moved(ground.spot(leg.to), leg.to.moves);
+    const spot = leg.to.at === 'beginning' ? beginning : leg.to.at && ground.spot(leg.to);
+    const point = moved(spot, leg.to.moves);
     if (point) {
       const azimuth = azimuthBetween(from, point);
       const miss = Math.abs(turnBetween(leg.azimuth ?? leg.toward ?? azimuth, azimuth));
@@ -90,17 +92,19 @@ export function legsOf(traverse, ground) {
   }
 
   const first = moved(corner, traverse.start.moves);
-  let [position, heading] = [first, undefined];
-  const legs = traverse.courses.map((course) => {
+  let [position, heading, beginning] = [first];
+  const legs = traverse.courses.map((course, index) => {
+    if (index === (traverse.ties ?? 0)) beginning = position;
     const leg = { ...course, azimuth: headingOf(course, heading, compass) };
+    leg.halfTurn = halfTurnOf(leg, leg.azimuth ?? heading);
     if (course.curve?.degrees && heading !== undefined) {
-      leg.azimuth = heading + halfTurnOf(course);
+      leg.azimuth = heading + leg.halfTurn;
       leg.feet = 2 * course.curve.radius * sine(course.curve.degrees / 2);
     }
     if (position && course.to && course.to !== 'beginning')
       Object.assign(leg, aimed(leg, position));
     position = position && isKnown(leg) ? advance(position, leg.azimuth, leg.feet) : null;
-    heading = leg.azimuth === undefined ? undefined : leg.azimuth + halfTurnOf(leg);
+    heading = leg.azimuth === undefined ? undefined : leg.azimuth + leg.halfTurn;
     return leg;
   });
   return { first, legs };

@@ -1,9 +1,9 @@
 // A course has what its words give of these:
 //   azimuth (with isCardinal for a plain compass word), or turn from the last course, or toward
 //   feet; and to: 'beginning', a point or a line (see marks.js)
-//   curve: {radius, side, and degrees where no chord is given}
+//   curve: {radius, side or the azimuth to which it is concave, and degrees where no chord is given}
 //   along: 'survey', 'water' or 'other'
-import { AZIMUTHS } from './marks.js';
+import { AZIMUTHS, movesIn } from './marks.js';
 
 const HEADING =
   /(?<!\b(?:the|said|its|that|such|\w+'s|of) |\d )\b([nsew]|[ns][ew])(ly)?\b(?! (?:of|line|boundary|corner|quarter|half|section|side|bank|rightofway)\b| ?[\d¼½/])/;
@@ -65,6 +65,8 @@ function turnsOf(text) {
 function curveOf(text) {
   const radius = numberAfter(text, /\bradius[^#@~]{0,12}#([\d.]+)#|#([\d.]+)# radius/);
   const side = sideOf(text);
+  const concave = AZIMUTHS[/\bconcave (?:to (?:the )?)?([nsew]{1,2})(?:ly)?\b/.exec(text)?.[1]];
+  const curve = radius && (side || concave !== undefined) ? { radius, side, concave } : undefined;
   const chord = text.slice(text.search(/\bchord\b/));
   const azimuth = numberAfter(chord, /@([\d.]+)@/);
   const arc = numberAfter(text, /\b(?<!chord )(?:arc|length|distance)\b[^#@~]{0,16}#([\d.]+)#/);
@@ -75,10 +77,10 @@ function curveOf(text) {
       /#([\d.]+)#/,
     );
     const feet = given ?? (2 * radius * Math.sin((degrees * Math.PI) / 360) || undefined);
-    return { azimuth, feet, curve: radius && side ? { radius, side } : undefined };
+    return { azimuth, feet, curve };
   }
-  const isTangent = radius && side && degrees < 360 && !/\bnon[ -]?tangent/.test(text);
-  return isTangent ? { curve: { radius, side, degrees } } : { along: 'other', isBent: true };
+  const isTangent = curve && degrees < 360 && !/\bnon[ -]?tangent/.test(text);
+  return isTangent ? { curve: { ...curve, degrees } } : { along: 'other', isBent: true };
 }
 
 function alongOf(way, marks) {
@@ -89,7 +91,13 @@ function alongOf(way, marks) {
 }
 
 function targetOf(arrival, heading, marks) {
-  if (/\bpob\b/.test(arrival)) return undefined;
+  if (/\bpob\b/.test(arrival)) {
+    const moves =
+      /# [nsew](?:ly)? (?:of|from) (?:the|said) (?:true )?pob/.test(arrival) && movesIn(arrival);
+    return moves && /\b(?:point|stake|pin)\b/.test(arrival)
+      ? { at: 'beginning', moves }
+      : undefined;
+  }
   const point = marks.pointIn(arrival.replace(ARRIVAL, ''));
   if (point) return point;
   if (heading.isCardinal && /^\w+ (?:the|said) section line\b/.test(arrival)) {

@@ -27,8 +27,10 @@ const MOVE = new RegExp(
   String.raw`#([\d.]+)#[ ,]*(?:due |in an? )?${HEADING}(?! (?:line|quarter))|${HEADING}[ ,]*(?:(?:along|on) [^#]{0,60}?)?(?:for )?(?:a distance of )?#([\d.]+)#`,
   'g',
 );
-const HEAD_OF_CLAUSE =
-  /^(?:\W|\b(?:beg\w*|com\w*|start\w*|for|reference|at|from|to|in|the|an?|its|that|such|said|point|found|set|existing|iron|stone|stake|pin|pipe|rod|monument|marking|also|likewise|\w+'?s)\b)*$/;
+const AWAY_FROM =
+  /\b(?:[nsew]{1,2}(?:ly)? of|\w \w+ from|opposite|where|between|beyond|toward\w*)\b/;
+const INSIDE_SAID =
+  / of (?:said|that|such|the) (?:(forty|quarter[ -]quarter)|(quarter)|(?!sec)\w+)(?: section)?$/;
 const RENAMING =
   /,? (?:(?:which|that|said|this)(?: (?:point|corner))? (?:is|being|lies)|being|also known as|the same being) /;
 
@@ -41,6 +43,11 @@ function referenceIn(phrase, referenceOf) {
     const tract = referenceOf(phrase.replace(/^of /, ''));
     if (!tract || tract.land?.type === 'within') return null;
     const { text: _text, notices: _notices, ...reference } = tract;
+    const inside = INSIDE_SAID.exec(phrase);
+    if (inside) {
+      const said = SAID_NAMES[inside.slice(1).findIndex(Boolean)];
+      return said ? { said, parts: tract.parts } : null;
+    }
     const pointsBack = /\b(?:said|that|such|aforesaid)\b/.test(phrase) && !tract.section;
     return pointsBack ? { ...reference, said: 'part' } : reference;
   }
@@ -77,12 +84,20 @@ function sharedBy(numbers) {
   return toward('row', 'NS') + toward('column', 'EW');
 }
 
-function movesIn(text, isReversed) {
+export function movesIn(text, isReversed) {
   return [...text.matchAll(MOVE)].map((match) => {
     const [feet, bearing, letter] = match[1] ? match.slice(1, 4) : [match[6], match[4], match[5]];
     const azimuth = ((letter ? AZIMUTHS[letter] : Number(bearing)) + (isReversed ? 180 : 0)) % 360;
     return { azimuth, feet: Number(feet), isCardinal: Boolean(letter) };
   });
+}
+
+/** "On the east line, 660 feet from the northeast corner" needs no direction. */
+function movesAlong([line], { at }, text) {
+  const feet = /#([\d.]+)# (?:distant )?from /.exec(text)?.[1];
+  if (!feet || !line?.of || at.length !== 2 || !at.includes(line.side)) return [];
+  const azimuth = (AZIMUTHS[at.replace(line.side, '').toLowerCase()] + 180) % 360;
+  return [{ azimuth, feet: Number(feet), isCardinal: true }];
 }
 
 /** Reads points and lines, and remembers the land last named for those that name none. */
@@ -142,10 +157,11 @@ export function createMarkReader(referenceOf) {
     const spot = match ? spotOf(text, match) : crossingOf(lines);
     if (!spot?.of) return null;
     const moves = spot.moves ?? movesIn(text, /\b(?:from which|whence)\b/.test(before));
+    if (moves.length === 0) moves.push(...movesAlong(lines, spot, text));
     // A length that is not used, or a point only said to be near a corner, fixes nothing.
     const lengths = text.split('#').length >> 1;
     if (moves.length !== lengths || text.includes('?')) return null;
-    if (match && moves.length === 0 && !HEAD_OF_CLAUSE.test(before)) return null;
+    if (match && moves.length === 0 && AWAY_FROM.test(before)) return null;
     if (/\b(?:about|approx\w*|near)\b/.test(before)) return null;
     return { ...spot, moves };
   }

@@ -57,7 +57,7 @@ export function readTraverse(passage, referenceOf) {
     .filter((text, index) => index === 0 || /\w/.test(text));
   const start = marks.pointIn(opening);
   const courses = texts.map((text) => withoutGaps(readCourse(text, marks)));
-  const opensAtBeginning = !/^\W*com/.test(opening) || /\bpob\b/.test(opening);
+  const opensAtBeginning = !/^\W*(?:com|refer)/.test(opening) || /\bpob\b/.test(opening);
   return {
     type: 'traverse',
     words: passage.replace(/\s+/g, ' ').trim(),

@@ -38,7 +38,7 @@ const SYNONYMS = [
     /\b(north|south|east|west)(erly|ward|wardly)?\b/g,
     (_, side, ly) => COMPASS[side] + (ly ? 'ly' : ''),
   ],
-  [/\b([ns]) ([ew])(?= cor)/g, '$1$2'],
+  [/\b([ns]) +([ew])(?= *(?:cor|1\/4|¼|\/4|quarter))/g, '$1$2'],
   [/\b([nsew]{1,2})'ly\b/g, '$1ly'],
   [/ ?\((?:[nsew]{1,2}|1\/4|seconds)\)/g, ''],
   [/\b(?!sec\b(?! of))([ns][ew])\/?c\b/g, '$1 corner'],
