@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { LocatorError } from '#plss';
+import { inputLines, print } from './standardStreams.js';
 
 const describeRefusal = ({ message, details }) =>
   [
@@ -33,17 +32,6 @@ export async function answerInputs({ words, json, answer, describe }) {
     }
   }
 
-  if (!isBatch) {
-    process.stdout.write(outputFor(words.join(' ')));
-    return;
-  }
-
-  // A reader such as `head` may stop early; that is not a fault.
-  process.stdout.on('error', (error) => {
-    if (error.code !== 'EPIPE') throw error;
-    process.exit();
-  });
-  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-    if (!process.stdout.write(outputFor(line))) await once(process.stdout, 'drain');
-  }
+  if (!isBatch) await print(outputFor(words.join(' ')));
+  else for await (const lines of inputLines()) await print(lines.map(outputFor).join(''));
 }
