@@ -49,7 +49,6 @@ module.exports = ({ config }) => {
       googleServicesFile: firebaseFiles.android,
     },
     plugins: [
-      // Listed first so that it runs last: it removes the line by which Firebase finds its place.
       [
         'expo-build-properties',
         { ios: { enableSceneSupport: true, ...(hasFirebase.ios && FIREBASE_LINKING) } },
