@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const Accuracy = { High: 4 };
 export const PermissionStatus = {
   GRANTED: 'granted',
@@ -5,7 +7,12 @@ export const PermissionStatus = {
   UNDETERMINED: 'undetermined',
 };
 
-const untouched = () => ({ permission: 'undetermined', answer: 'denied', watchers: new Set() });
+const untouched = () => ({
+  permission: 'undetermined',
+  answer: 'denied',
+  precise: true,
+  watchers: new Set(),
+});
 
 /** The phone's receiver. `answer` is what its owner says to the permission prompt. */
 export const gps = untouched();
@@ -14,11 +21,19 @@ afterEach(() => {
   Object.assign(gps, untouched());
 });
 
-export const getForegroundPermissionsAsync = jest.fn(async () => ({ status: gps.permission }));
+const response = () => ({
+  status: gps.permission,
+  ...Platform.select({
+    ios: { ios: { accuracy: gps.precise ? 'full' : 'reduced' } },
+    android: { android: { accuracy: gps.precise ? 'fine' : 'coarse' } },
+  }),
+});
+
+export const getForegroundPermissionsAsync = jest.fn(async () => response());
 
 export const requestForegroundPermissionsAsync = jest.fn(async () => {
   if (gps.permission === 'undetermined') gps.permission = gps.answer;
-  return { status: gps.permission };
+  return response();
 });
 
 export const watchPositionAsync = jest.fn(async (_options, onPosition) => {

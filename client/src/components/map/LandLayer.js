@@ -35,7 +35,7 @@ export default function LandLayer({ result, destination = destinationOf(result) 
         <View style={[styles.dot, styles.destination]} />
       </MapMark>
       {pointIsApart && (
-        <MapMark point={point} level={3} label={point.called ? 'Called point' : 'Searched point'}>
+        <MapMark point={point} level={3} label={destinationOf(result).name}>
           <View style={[styles.dot, styles.searched]} />
         </MapMark>
       )}

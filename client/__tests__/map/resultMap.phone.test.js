@@ -1,34 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { gps } from 'expo-location';
 import { mapHandle } from 'react-native-maps';
-import { press, renderApp, settle } from '../support/renderApp';
+import { isFramed, layOutMap, lookAt, map } from '../support/nativeMap';
+import { press, renderApp } from '../support/renderApp';
 import { moveTo, openResult } from '../support/searching';
 import { KANSAS_QUARTER, KANSAS_SECTION, NEBRASKA_SECTION } from '../support/sections';
 
 const DENVER = { lat: 39.74, lon: -104.99 };
 
-const map = () => screen.getByTestId('map');
-
 async function open(result) {
   const server = await renderApp();
   await openResult(server, result);
   return server;
-}
-
-function startMap() {
-  fireEvent(map(), 'mapReady');
-  fireEvent(map(), 'layout', { nativeEvent: { layout: { width: 390, height: 800 } } });
-}
-
-function isFramed({ lat, lon }) {
-  const [[southWest, northEast]] = mapHandle.fitToCoordinates.mock.lastCall;
-  return (
-    southWest.latitude < lat &&
-    lat < northEast.latitude &&
-    southWest.longitude < lon &&
-    lon < northEast.longitude
-  );
 }
 
 test('Google’s map is padded and framed on the land only once it is ready', async () => {
@@ -37,7 +21,7 @@ test('Google’s map is padded and framed on the land only once it is ready', as
   expect(map().props.mapPadding).toBeUndefined();
   expect(mapHandle.fitToCoordinates).not.toHaveBeenCalled();
 
-  startMap();
+  layOutMap();
   expect(map().props.mapPadding.bottom).toBeGreaterThan(0);
   for (const [lon, lat] of KANSAS_SECTION.polygon.coordinates[0])
     expect(isFramed({ lat, lon })).toBe(true);
@@ -52,9 +36,10 @@ test('land in pieces is drawn piece by piece, with its holes', async () => {
   const [hole] = KANSAS_QUARTER.polygon.coordinates;
   const coordinates = [[outer, hole], NEBRASKA_SECTION.polygon.coordinates];
   await open({ ...KANSAS_SECTION, polygon: { type: 'MultiPolygon', coordinates } });
-  const [first, second] = screen.getAllByTestId('land-outline');
-  expect(first.props.coordinates[0]).toEqual({ longitude: outer[0][0], latitude: outer[0][1] });
-  expect([first.props.holes.length, second.props.holes]).toEqual([1, undefined]);
+  const pieces = screen.getAllByTestId('land-outline').map(({ props }) => props);
+  const holed = pieces.filter(({ holes }) => holes);
+  expect([pieces.length, holed.length, holed[0].holes.length]).toEqual([2, 1, 1]);
+  expect(holed[0].coordinates[0]).toEqual({ longitude: outer[0][0], latitude: outer[0][1] });
 });
 
 test('an estimate is marked on the map, with its radius', async () => {
@@ -69,20 +54,13 @@ test('an estimate is marked on the map, with its radius', async () => {
 test('framing the user sends nothing to the backend', async () => {
   gps.permission = 'granted';
   const server = await open(KANSAS_SECTION);
-  startMap();
+  layOutMap();
   server.requests.length = 0;
   await moveTo(DENVER);
   await press('Show me and the land');
   expect([DENVER, { lat: 39.009, lon: -97.8445 }].map(isFramed)).toEqual([true, true]);
 
-  const overUser = {
-    latitude: DENVER.lat,
-    longitude: DENVER.lon,
-    latitudeDelta: 0.02,
-    longitudeDelta: 0.02,
-  };
-  fireEvent(map(), 'regionChangeComplete', overUser);
-  await settle();
+  await lookAt(DENVER, 0.02);
   expect(server.requests).toEqual([]);
 });
 
