@@ -12,20 +12,24 @@ function indexBoxes(boxes) {
   return index;
 }
 
-const edgeBoxes = (counties) =>
-  counties.flatMap(({ polygons }) =>
-    polygons
-      .flat()
-      .flatMap((ring) => ring.slice(1).map((to, from) => boundsOf([[[ring[from], to]]]))),
+/** Whether the box of any edge touches the bounds. */
+function hasEdgeIn(polygons, [west, south, east, north]) {
+  const touches = (a, b) =>
+    (a[0] >= west || b[0] >= west) &&
+    (a[0] <= east || b[0] <= east) &&
+    (a[1] >= south || b[1] >= south) &&
+    (a[1] <= north || b[1] <= north);
+  return polygons.some((rings) =>
+    rings.some((ring) => ring.some((to, index) => index > 0 && touches(ring[index - 1], to))),
   );
+}
 
 /**
  * Finds counties, each `{state, name, polygons}`. Only `isFine` boundaries, the Census's, can say
- * that land straddles a line.
+ * that land straddles a line. They come with `bounds`, and most are never decoded.
  */
 export function createCountyIndex(counties, { isFine }) {
-  const boxes = indexBoxes(counties.map(({ polygons }) => boundsOf(polygons)));
-  const edges = isFine && indexBoxes(edgeBoxes(counties));
+  const boxes = indexBoxes(counties.map((county) => county.bounds ?? boundsOf(county.polygons)));
 
   const inBounds = (bounds) =>
     boxes.search(bounds[0], bounds[1], bounds[2], bounds[3]).map((found) => counties[found]);
@@ -46,9 +50,9 @@ export function createCountyIndex(counties, { isFine }) {
 
   function sharing(polygons, center, states) {
     const bounds = boundsOf(polygons);
-    if (edges.search(bounds[0], bounds[1], bounds[2], bounds[3]).length === 0) return [];
     const candidates = inBounds(bounds).filter(({ state }) => states.includes(state));
-    if (candidates.length < 2) return [];
+    if (candidates.length < 2) return candidates;
+    if (!candidates.some((county) => hasEdgeIn(county.polygons, bounds))) return [];
     return candidates
       .map((county) => ({ county, acres: acresOf(intersect(polygons, county.polygons)) }))
       .filter(({ acres }) => acres >= SLIVER_SHARE * center.acres)

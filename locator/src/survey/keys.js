@@ -21,6 +21,8 @@ function lineValue(number, direction, directions) {
 
 export const firstKeyOfMtrs = (key) => key - (key % KEYS_PER_MTRS);
 
+export const firstKeyOfTownship = (key) => key - (key % (NUMBERS * KEYS_PER_MTRS));
+
 export const keyRangeFrom = (first) => [first, first + KEYS_PER_MTRS - 1];
 
 /** The first and last key of an MTRS, or null if no record could have it. */

@@ -1,4 +1,4 @@
-import { containsPoint } from '#plss';
+import { boundsOf, containsPoint } from '#plss';
 import { firstKeyOfMtrs, keyOf, keyRangeFrom, keyRangeOf, tractOfKey } from './keys.js';
 import { decodeBundle, decodeShape } from './shapes.js';
 import { loadSpatialIndex } from './spatialIndex.js';
@@ -23,11 +23,14 @@ function required(tables, table, key) {
   return record;
 }
 
+export const readText = (tables, table, key) =>
+  new TextDecoder().decode(required(tables, table, key));
+
+export const readJson = (tables, table, key) => JSON.parse(readText(tables, table, key));
+
 /** Each state's `{complete, sections, subdivisions}`. */
 export const readStates = (tables) =>
-  tables === NO_TABLES
-    ? {}
-    : JSON.parse(new TextDecoder().decode(required(tables, 'extras', EXTRAS.states)));
+  tables === NO_TABLES ? {} : readJson(tables, 'extras', EXTRAS.states);
 
 function spatialIndexOf(tables, states) {
   if (!Object.values(states).some(({ sections }) => sections > 0)) return () => [];
@@ -37,18 +40,42 @@ function spatialIndexOf(tables, states) {
   });
 }
 
-/** Counties are a bundle whose names are the state's code and then the county's name. */
-const decodeCounties = (bundle) =>
-  [...decodeBundle(bundle)].map(([name, shape]) => ({
-    state: name.slice(0, 2),
-    name: name.slice(2),
-    polygons: decodeShape(shape),
-  }));
+// V8 learns from where an array is made whether it will last. If lasting shapes came straight from
+// the decoder, it would put every later section in old space, and slow every lookup.
+const lastingCopy = (polygons) =>
+  polygons.map((rings) => rings.map((ring) => ring.map(([lon, lat]) => [lon, lat])));
 
-/** The locator's queries on the survey's tables. */
-export function readSurvey(tables) {
-  const states = readStates(tables);
-  const keysIn = spatialIndexOf(tables, states);
+/** A county's `{state, name, bounds}`, with `polygons` that are decoded on first use. */
+export function fineCounty({ state, name, bounds }, readShape) {
+  let polygons;
+  return {
+    state,
+    name,
+    bounds,
+    get polygons() {
+      return (polygons ??= lastingCopy(decodeShape(readShape())));
+    },
+  };
+}
+
+/** Counties are a bundle whose names are the state's code and then the county's name. */
+function countiesOf(tables) {
+  const bundle = tables.extras.get(EXTRAS.counties);
+  if (!bundle) return null;
+  return [...decodeBundle(bundle)].map(([name, shape]) => {
+    const bounds = boundsOf(decodeShape(shape));
+    return fineCounty({ state: name.slice(0, 2), name: name.slice(2), bounds }, () => shape);
+  });
+}
+
+const ascending = (a, b) => a - b;
+
+/**
+ * The locator's queries on tables of sections and subdivisions. `keysIn(bounds, limit)` is their
+ * spatial index, whose order does not matter.
+ */
+export function surveyOver(tables, { states, keysIn: unsortedKeysIn, readCounties }) {
+  const keysIn = (bounds, limit = Infinity) => unsortedKeysIn(bounds, limit).sort(ascending);
   const recordOf = (key, shape) => ({ tract: tractOfKey(key), polygons: decodeShape(shape) });
   const sectionsIn = (bounds, limit) =>
     keysIn(bounds, limit).map((key) => recordOf(key, required(tables, 'sections', key)));
@@ -83,11 +110,15 @@ export function readSurvey(tables) {
       }));
     },
     counties() {
-      if (counties === undefined) {
-        const bundle = tables.extras.get(EXTRAS.counties);
-        counties = bundle ? decodeCounties(bundle) : null;
-      }
+      if (counties === undefined) counties = readCounties();
       return counties;
     },
   };
+}
+
+/** The survey in the tables of a survey file. */
+export function readSurvey(tables) {
+  const states = readStates(tables);
+  const keysIn = spatialIndexOf(tables, states);
+  return surveyOver(tables, { states, keysIn, readCounties: () => countiesOf(tables) });
 }
