@@ -1,6 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { loadGrid } from '../../server/src/builtIn/builtIn.js';
+import { keyOf } from '#locator';
+import { loadBoundaries, loadGrid } from '../../server/src/builtIn/builtIn.js';
 
 /** Real quarter corners lie a metre or so off the straight line, which costs bytes to store. */
 const BEND_DEGREES = 1e-5;
@@ -12,6 +13,10 @@ const FORTIES =
 
 /** BLM has almost no forties in these states. */
 const UNDIVIDED_STATES = ['KS', 'NE'];
+
+/** This gives a county about 200 vertices. */
+const COUNTY_STEP_DEGREES = 0.01;
+const COUNTY_BEND_DEGREES = 2e-4;
 
 const padded = (number, width) => String(Math.floor(number)).padStart(width, '0');
 const lineCode = (number, direction) => `${padded(number, 3)}${(number % 1) * 4}${direction}`;
@@ -51,8 +56,9 @@ function ringIn(corners, west, south, size) {
 }
 
 /** A row of BLM's section layer. Its ring is made on demand, to save a gigabyte of memory. */
-class SectionRow {
+export class SectionRow {
   constructor({ tract, polygons }) {
+    this.key = keyOf(tract);
     this.FRSTDIVID = sectionIdOf(tract);
     this.PLSSID = this.FRSTDIVID.slice(0, 15);
     this.corners = polygons[0][0];
@@ -61,6 +67,20 @@ class SectionRow {
   get polygons() {
     return [[ringIn(this.corners, 0, 0, 4)]];
   }
+
+  get isDivided() {
+    return !UNDIVIDED_STATES.includes(this.PLSSID.slice(0, 2));
+  }
+
+  fortyAt(place) {
+    return [[ringIn(this.corners, place % 4, Math.floor(place / 4), 1)]];
+  }
+
+  /** Each `{label, polygons}`. */
+  get forties() {
+    if (!this.isDivided) return [];
+    return FORTIES.map((label, place) => ({ label, polygons: this.fortyAt(place) }));
+  }
 }
 
 /** The first `share` of the grid's sections, with 17 vertices each. */
@@ -68,6 +88,36 @@ export function fullSizeSections({ share = 1 } = {}) {
   const rows = Array.from(loadGrid().allSections(), (record) => new SectionRow(record));
   return rows.slice(0, Math.round(rows.length * share));
 }
+
+/** An edge with many slightly bent vertices, which are the same from either end. */
+function finerEdge(from, to) {
+  const steps = Math.ceil(Math.hypot(to[0] - from[0], to[1] - from[1]) / COUNTY_STEP_DEGREES);
+  return Array.from({ length: steps }, (_, step) => {
+    const [lon, lat] = [0, 1].map(
+      (axis) => (from[axis] * (steps - step) + to[axis] * step) / steps,
+    );
+    const phase = lon * 9001 + lat * 7001;
+    return [
+      lon + Math.sin(phase) * COUNTY_BEND_DEGREES,
+      lat + Math.cos(phase) * COUNTY_BEND_DEGREES,
+    ];
+  });
+}
+
+function finerRing(ring) {
+  const vertices = ring.slice(1).flatMap((to, index) => finerEdge(ring[index], to));
+  return [...vertices, vertices[0]];
+}
+
+/** The built-in counties, `{state, name, polygons}`, made as detailed as the Census's. */
+export const fullSizeCounties = () =>
+  loadBoundaries().counties.map(({ state, name, polygons }) => ({
+    state,
+    name,
+    polygons: polygons
+      .map((rings) => rings.map(finerRing).filter((ring) => ring.length > 3))
+      .filter((rings) => rings.length > 0),
+  }));
 
 function* geoJsonText(features) {
   let text = '{"type":"FeatureCollection","features":[';
@@ -95,14 +145,12 @@ export async function writeFullSizeSections(file, options) {
 
 /** Writes the forties in a hard order: those of one section lie as far apart as they can. */
 export async function writeFullSizeForties(file, options) {
-  const sections = fullSizeSections(options).filter(
-    ({ PLSSID }) => !UNDIVIDED_STATES.includes(PLSSID.slice(0, 2)),
-  );
+  const sections = fullSizeSections(options).filter(({ isDivided }) => isDivided);
   function* features() {
     for (const [place, label] of FORTIES.entries()) {
-      for (const { FRSTDIVID, corners } of sections) {
-        const ring = ringIn(corners, place % 4, Math.floor(place / 4), 1);
-        yield [{ FRSTDIVID, SECDIVID: `${FRSTDIVID}A${label}` }, [ring]];
+      for (const section of sections) {
+        const { FRSTDIVID } = section;
+        yield [{ FRSTDIVID, SECDIVID: `${FRSTDIVID}A${label}` }, section.fortyAt(place)[0]];
       }
     }
   }
