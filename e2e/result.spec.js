@@ -58,7 +58,7 @@ test('check 11: Navigate opens driving directions to the centre', async ({
   outsideRequests,
 }) => {
   await openResult(page, KANSAS);
-  await button(page, 'Navigate').click();
+  await button(page, 'Navigate').dblclick();
 
   await expect.poll(() => outsideRequests.length).toBeGreaterThan(0);
   const { origin, pathname, searchParams } = new URL(outsideRequests[0]);
@@ -66,6 +66,7 @@ test('check 11: Navigate opens driving directions to the centre', async ({
   expect(searchParams.get('destination')).toBe(centerOf(await locate(KANSAS)).replace(' ', ''));
   expect(searchParams.get('travelmode')).toBe('driving');
   await expect(summary(page)).toBeVisible();
+  expect(outsideRequests.filter((url) => url.includes('/maps/dir/'))).toHaveLength(1);
 });
 
 test('the details view copies its facts and opens neighbouring land', async ({ page, context }) => {
@@ -84,6 +85,34 @@ test('the details view copies its facts and opens neighbouring land', async ({ p
   await button(page, 'Show details').click();
   await button(page, 'Open the SW quarter').click();
   await expect(summary(page).getByText('6 12S 5W 23 SW')).toBeInViewport();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(summary(page).getByText('6 12S 5W 14 NE')).toBeVisible();
+});
+
+test('a tap on the map opens that section', async ({ page }) => {
+  await openResult(page, KANSAS);
+  await expect(page.getByText('13', { exact: true })).toBeVisible();
+  const { x, y, width, height } = await page.locator('.land-outline').boundingBox();
+  await page.mouse.click(x + width * 1.3, y + height / 2);
+  await expect(summary(page).getByText('6 12S 5W 13')).toBeInViewport();
+});
+
+test('on a small phone, two cautions leave the land and Navigate in view', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openResult(page, 'Part of the NE/4 of Sec 14 T12S R5W, Kansas, lying north of the creek');
+  await expect(
+    summary(page)
+      .getByText(/north of the creek/)
+      .last(),
+  ).toBeInViewport({ ratio: 1 });
+  const land = await page.locator('.land-outline').boundingBox();
+  const handle = await button(page, 'Show details').boundingBox();
+  expect(land.height).toBeGreaterThan(40);
+  expect(land.y + land.height).toBeLessThan(handle.y);
+
+  await button(page, 'Show details').click();
+  await expect(button(page, 'Navigate')).toBeInViewport({ ratio: 1 });
 });
 
 test('the sheet is dragged up to its details, and tapped back down', async ({ page }) => {

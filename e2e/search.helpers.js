@@ -4,7 +4,7 @@ export const choice = (page, name) => page.getByRole('radio', { name, exact: tru
 
 export const input = (page, name) => page.getByRole('textbox', { name, exact: true });
 
-export const summary = (page) => page.getByTestId('summary');
+export const summary = (page) => page.getByTestId('summary').filter({ visible: true });
 
 /** What the backend's own command line says of a description. */
 export const locate = async (text) => JSON.parse(await runCli('locate', text, '--json'));
@@ -17,9 +17,13 @@ export async function startIn(page, mode) {
   await choice(page, mode).click();
 }
 
-export async function openResult(page, text) {
+export async function searchText(page, text) {
   await startIn(page, 'MTRS');
   await input(page, 'Land description').fill(text);
   await button(page, 'Search').click();
+}
+
+export async function openResult(page, text) {
+  await searchText(page, text);
   await expect(button(page, 'Navigate')).toBeInViewport({ ratio: 1 });
 }

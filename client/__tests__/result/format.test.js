@@ -9,7 +9,6 @@ import {
   formatRadius,
   titleLines,
 } from '../../src/utils/format';
-import { tractOfChoice } from '../../src/utils/readings';
 import { KANSAS_QUARTER } from '../support/sections';
 
 test.each([
@@ -54,10 +53,18 @@ test('area and county leave out what does not apply', () => {
   expect(formatCountyAndState({ county: null, state: 'KS' })).toBe('Kansas');
 });
 
+test.each([
+  [{ areaAcres: 160, extent: 'within' }, 'Up to 160 acres'],
+  [{ areaAcres: 0.62 }, '0.62 acres'],
+  [{ areaAcres: 1 }, '1 acre'],
+  [{ areaAcres: 0 }, 'Under 0.01 acres'],
+])('%j is %s', (result, text) => {
+  expect(formatArea(result, 'mi')).toBe(text);
+});
+
 test('a title has the land over its township, or the whole description if there is no tract', () => {
   const { description } = KANSAS_QUARTER;
   const lines = ['NE¼ of Section 14', 'Township 12 South, Range 5 West, 6th P.M.'];
   expect(titleLines(KANSAS_QUARTER)).toEqual(lines);
-  expect(titleLines({ tract: tractOfChoice({ description }) })).toEqual(lines);
   expect(titleLines({ description })).toEqual([description, '']);
 });

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import { gps, requestForegroundPermissionsAsync } from 'expo-location';
-import { AppState } from 'react-native';
+import { AppState, Share } from 'react-native';
 import { press, renderApp, settle } from '../support/renderApp';
-import { lookupsOf, moveTo } from '../support/searching';
+import { lookupsOf, moveTo, pullSheetUp } from '../support/searching';
 
 const IN_KANSAS = { lat: 39.01, lon: -97.84 };
 
@@ -23,8 +24,35 @@ test('it shows the accuracy, and sends the position only when asked to', async (
   expect(lookupsOf(server)).toEqual([]);
 
   await press('Use my location');
-  expect(lookupsOf(server)[0].params).toEqual(IN_KANSAS);
-  expect(screen.getByText(/39\.010000, -97\.840000 ± 8 m/)).toBeOnTheScreen();
+  expect(lookupsOf(server)[0].params).toMatchObject(IN_KANSAS);
+  await pullSheetUp();
+  expect(screen.getByText('Accurate to 8 m')).toBeOnTheScreen();
+  expect(screen.getByText('39.010000, -97.840000')).toBeOnTheScreen();
+});
+
+test('after a failed search the coordinates can be passed on, and Retry takes a new fix', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const server = await openMode('granted');
+  await moveTo({ lat: 38.85, lon: -97.84 });
+  server.offline = true;
+  await press('Use my location');
+  await press('Copy your position');
+  await press('Share your position');
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith('38.850000, -97.840000');
+  expect(share.mock.calls[0][0].message).toMatch(/^https:.*query=38\.850000,-97\.840000\n/);
+
+  server.offline = false;
+  await moveTo(IN_KANSAS);
+  fireEvent.press(screen.getByText('Retry'));
+  await settle();
+  expect(lookupsOf(server).at(-1).params).toMatchObject(IN_KANSAS);
+});
+
+test('a fix in the Northwest Angle, beyond the limits for typing, is located', async () => {
+  await openMode('granted');
+  await moveTo({ lat: 49.3, lon: -95.05 });
+  await press('Use my location');
+  expect(screen.getByText('5 167N 34W 10')).toBeOnTheScreen();
 });
 
 test('a cached position from earlier is not taken for the current one', async () => {

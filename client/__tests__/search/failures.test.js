@@ -2,11 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signIn, signOut } from '../../src/services/account';
 import { useAccessStore } from '../../src/stores/accessStore';
 import { refusal } from '../support/fakeReplies';
-import { press, renderApp, settle } from '../support/renderApp';
+import { press, renderApp, setOnline, settle } from '../support/renderApp';
 import {
   field,
   holdNextLookup,
   pressSearch,
+  SEARCH,
   searchButton,
   searchText,
   type,
@@ -22,6 +23,7 @@ async function retry() {
 
 test.each([
   ['offline', { offline: true }, "You're offline"],
+  ['a stopped server', { stopped: true }, /^The server cannot be reached/],
   ['a timeout', { delayMs: 10_000 }, 'The server took too long to answer.'],
 ])('%s keeps the text, and Retry finishes the search', async (_name, fault, message) => {
   const server = await renderApp();
@@ -30,9 +32,19 @@ test.each([
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(field('Land description')).toHaveDisplayValue(KANSAS);
 
-  Object.assign(server, { offline: false, delayMs: 0 });
+  Object.assign(server, { offline: false, stopped: false, delayMs: 0 });
   await retry();
   expect(summary()).toBeOnTheScreen();
+});
+
+test('"You’re offline" goes when the connection comes back', async () => {
+  const server = await renderApp();
+  await setOnline(server, false);
+  await searchText(KANSAS);
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  await setOnline(server, true);
+  expect(screen.queryByText("You're offline")).toBeNull();
+  expect(searchButton()).toBeEnabled();
 });
 
 test.each([
@@ -41,7 +53,7 @@ test.each([
   [refusal(404, 'section_not_found'), 'Section not found in survey data', false],
 ])('a refusal is put in a user’s words: %#', async (reply, message, canRetry) => {
   const server = await renderApp();
-  server.onNext(/GET \/lookup/, () => reply);
+  server.onNext(SEARCH, () => reply);
   await searchText(KANSAS);
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.queryByText(/SQLITE|survey download/)).toBeNull();

@@ -1,9 +1,12 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { gps } from 'expo-location';
 import { useSettingsStore } from '../../src/stores/settingsStore';
 import { ok } from './fakeReplies';
 import { press, settle } from './renderApp';
+
+/** The requests that a search makes, as against those that fill in its Result. */
+export const SEARCH = /\/lookup\/(?!neighbors)/;
 
 /** The form's button, which comes before the tab of the same name. */
 export const searchButton = () => screen.getAllByLabelText('Search')[0];
@@ -29,7 +32,7 @@ export async function searchText(text) {
 
 /** Opens Result on exactly this LandResult. */
 export function openResult(server, result) {
-  server.onNext(/GET \/lookup/, () => ok(result));
+  server.onNext(SEARCH, () => ok({ tracts: [result] }));
   return searchText('6 12S 5W 14');
 }
 
@@ -41,7 +44,7 @@ export async function choose(field, option) {
 
 export async function pullSheetUp() {
   act(() => screen.UNSAFE_getByType(BottomSheet).props.animatedIndex.set(1));
-  await screen.findByText('Legal wording');
+  await settle();
 }
 
 export async function moveTo({ lat, lon }, { accuracy = 5, ageMs = 0 } = {}) {
@@ -52,20 +55,25 @@ export async function moveTo({ lat, lon }, { accuracy = 5, ageMs = 0 } = {}) {
 
 export const changeSettings = (patch) => act(() => void useSettingsStore.getState().update(patch));
 
-export const lookupsOf = (server) =>
-  server.requests.filter(({ line }) => line.includes('/lookup/'));
+export const lookupsOf = (server) => server.requests.filter(({ line }) => SEARCH.test(line));
 
 /** Holds the next lookup's reply until the returned function is called. */
 export function holdNextLookup(server) {
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  server.onNext(/GET \/lookup/, (answer) => held.then(answer));
+  server.onNext(SEARCH, (answer) => held.then(answer));
   return () => {
     release();
     return settle();
   };
 }
 
-afterEach(() =>
-  changeSettings({ units: 'mi', coordFormat: 'dec', defaultState: null, lastState: null }),
-);
+export async function searchPoint({ lat, lon }) {
+  await press('Lat/Long');
+  await type('Latitude', String(lat));
+  await type('Longitude', String(lon));
+  await pressSearch();
+}
+
+/** The first stop of the sheet that is in view. */
+export const summary = () => within(screen.getByTestId('summary'));

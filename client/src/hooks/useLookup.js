@@ -1,22 +1,32 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { lookUp } from '../services/lookups';
-import { useSearchAccess } from '../stores/accessStore';
+import { choiceRequest, lookUp } from '../services/lookups';
+import { accessStatus, useSearchAccess } from '../stores/accessStore';
 import { useSearchStore } from '../stores/searchStore';
+import { locatedTracts } from '../utils/deed';
 import { centerOf } from '../utils/destination';
 import { describeFailure } from '../utils/lookupFailure';
+import { useReconnection } from './useReconnection';
 
 const IDLE = { busy: false };
 
+function rememberPlace({ result, deed }) {
+  const land = result ?? locatedTracts(deed)[0];
+  useSearchStore.setState({ lastCenter: centerOf(land), lastFoundIn: land.state });
+}
+
 /**
- * Runs one lookup at a time and hands `onFound` the Result screen's params. A newer lookup,
- * `reset` or leaving the screen drops the one in flight, so a slow reply opens nothing.
+ * Runs one lookup at a time and hands `onFound` what `lookUp` resolves to. A newer lookup, `reset`
+ * or leaving the screen drops the one in flight, so a slow reply opens nothing. Where several
+ * places fit, `candidates` stay until `reset`, so that Back returns to them.
  */
 export function useLookup(onFound) {
+  const navigation = useNavigation();
   const { canSearch, reason } = useSearchAccess();
   const [state, setState] = useState(IDLE);
   const latest = useRef(null);
+  const update = (change) => setState((current) => ({ ...current, ...change }));
 
   const reset = useCallback(() => {
     latest.current?.controller.abort();
@@ -33,31 +43,43 @@ export function useLookup(onFound) {
     ),
   );
 
+  useReconnection(() => state.failure?.code === 'offline' && update({ failure: undefined }));
+
+  function fail(failure) {
+    const lapsed = failure.code === 'subscription_required' || accessStatus() === 'ended';
+    update({ busy: false, failure: lapsed ? undefined : failure });
+    // Home is Subscription Required once access has ended.
+    if (lapsed) navigation.navigate('Home', undefined, { pop: true });
+  }
+
   async function run(request) {
     latest.current?.controller.abort();
     const controller = new AbortController();
     latest.current = { request, controller };
     Keyboard.dismiss();
     if (!canSearch) {
-      setState({ ...IDLE, failure: { message: reason, canRetry: true } });
+      fail({ message: reason, canRetry: true });
       return;
     }
-    setState(({ choices }) => ({ busy: true, choices }));
+    update({ busy: true, failure: undefined });
     try {
-      const result = await lookUp(request, controller.signal);
+      const found = await lookUp(request, controller.signal);
       if (controller.signal.aborted) return;
-      // The other tracts of a deed are still wanted on the way back; rival places are not.
-      setState(({ choices }) => (choices?.code === 'several_tracts' ? { ...IDLE, choices } : IDLE));
-      useSearchStore.setState({ lastCenter: centerOf(result) });
-      onFound({ result, fixAccuracyM: request.fixAccuracyM });
+      update({ busy: false });
+      rememberPlace(found);
+      onFound(found);
     } catch (error) {
       if (controller.signal.aborted) return;
-      const { code, candidates } = error;
-      if (candidates)
-        setState({ ...IDLE, choices: { code, candidates, notices: request.notices } });
-      else setState(({ choices }) => ({ ...IDLE, choices, failure: describeFailure(error) }));
+      if (error.candidates) setState({ ...IDLE, candidates: error.candidates, inDoubt: request });
+      else fail(describeFailure(error));
     }
   }
 
-  return { ...state, run, reset, retry: () => run(latest.current.request) };
+  return {
+    ...state,
+    run,
+    reset,
+    retry: () => run(latest.current.request),
+    choose: (candidate) => run(choiceRequest(state.inDoubt, candidate)),
+  };
 }

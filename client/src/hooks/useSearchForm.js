@@ -5,8 +5,8 @@ import { useSettingsStore } from '../stores/settingsStore';
 import { blankForm, formProblems } from '../utils/searchForm';
 
 function startingValues() {
-  const { defaultState, lastState } = useSettingsStore.getState();
-  return useSearchStore.getState().draft ?? blankForm(defaultState ?? lastState);
+  const { defaultState, lastState, searchMode } = useSettingsStore.getState();
+  return useSearchStore.getState().draft ?? blankForm(defaultState ?? lastState, searchMode);
 }
 
 const validate = ({ value }) => formProblems(value);
@@ -25,7 +25,9 @@ export function useSearchForm({ onSubmit, onEdit }) {
   function change(fields) {
     for (const [name, value] of Object.entries(fields)) form.setFieldValue(name, value);
     useSearchStore.setState({ draft: form.state.values });
-    if (fields.state) useSettingsStore.getState().update({ lastState: fields.state });
+    const { update } = useSettingsStore.getState();
+    if (fields.state) update({ lastState: fields.state });
+    if (fields.mode) update({ searchMode: fields.mode });
     onEdit();
   }
 

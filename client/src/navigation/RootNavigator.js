@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ProblemPage from '../components/shell/ProblemPage';
 import { useBackgroundChecks } from '../hooks/useBackgroundChecks';
+import DeedScreen from '../screens/DeedScreen';
 import FavoritesMapScreen from '../screens/FavoritesMapScreen';
 import FavoritesScreen from '../screens/FavoritesScreen';
 import LaunchScreen from '../screens/LaunchScreen';
@@ -54,6 +55,7 @@ export default function RootNavigator() {
           <Stack.Screen name="MapPick" component={MapPickScreen} />
         )}
         <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Deed" component={DeedScreen} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="FavoritesMap" component={FavoritesMapScreen} />
       </Stack.Navigator>

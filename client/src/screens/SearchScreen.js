@@ -23,7 +23,7 @@ import { meridianChange } from '../utils/searchForm';
 export default function SearchScreen() {
   const navigation = useNavigation();
   const { canSearch, reason } = useSearchAccess();
-  const lookup = useLookup((params) => navigation.navigate('Result', params));
+  const lookup = useLookup((found) => navigation.navigate(found.deed ? 'Deed' : 'Result', found));
   const form = useSearchForm({
     onEdit: lookup.reset,
     onSubmit: (values) => void lookup.run(searchRequest(values, position.fix)),
@@ -46,19 +46,21 @@ export default function SearchScreen() {
 
   const chooseMode = (chosen) =>
     chosen === 'map' ? navigation.navigate('MapPick') : form.change({ mode: chosen });
-  const openTract = (tractIndex) => lookup.run({ ...searchRequest(form.values), tractIndex });
+  const ready = canSearch && !form.problems && (!isCurrent || Boolean(position.fix));
+  // The form is sent afresh, since the phone may have moved since the search failed.
+  const retry = ready ? form.submit : lookup.reset;
 
   const footer = (
     <>
       {!canSearch && (
         <Banner action={{ label: 'Check now', onPress: checkAccessQuietly }}>{reason}</Banner>
       )}
-      <LookupFailure lookup={lookup} hidden={Boolean(lookup.choices)} />
+      <LookupFailure lookup={{ ...lookup, retry }} hidden={Boolean(lookup.candidates)} />
       <ActionButton
         label={isCurrent ? 'Use my location' : 'Search'}
         icon={isCurrent ? 'locate' : 'search'}
         loading={lookup.busy}
-        disabled={!canSearch || Boolean(form.problems) || (isCurrent && !position.fix)}
+        disabled={!ready}
         onPress={form.submit}
       />
     </>
@@ -69,7 +71,7 @@ export default function SearchScreen() {
       <ModePicker mode={mode} onChange={chooseMode} onLayout={onHeaderLayout} />
       {(mode === 'section' || mode === 'quarter') && <TractFields form={form} />}
       {mode === 'latlon' && <CoordinateFields form={form} />}
-      {mode === 'mtrs' && <DescriptionField form={form} onOpenTract={openTract} />}
+      {mode === 'mtrs' && <DescriptionField form={form} />}
       {isCurrent && <CurrentLocationPanel position={position} />}
       <ChoiceList lookup={lookup} />
     </Screen>

@@ -1,9 +1,11 @@
 import * as Clipboard from 'expo-clipboard';
 import { showToast } from '../stores/toastStore';
 
+/** Resolves to whether it worked, having told the user if not. */
 export async function copyText(text, name) {
   const copied = await Clipboard.setStringAsync(text).catch(() => false);
-  showToast(copied ? `${name} copied` : `${name} could not be copied`);
+  if (!copied) showToast(`${name} could not be copied`);
+  return copied;
 }
 
 /** Hands the clipboard's text to `onText`, or says that there is none. */

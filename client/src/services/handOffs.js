@@ -1,6 +1,5 @@
 import { showToast } from '../stores/toastStore';
 import { directionsUrl } from '../utils/mapsLinks';
-import { shareMessage } from '../utils/shareMessage';
 import { openAppSettings, openMapsLink, shareText } from './externalApps';
 
 const tell = (message) => () => showToast(message);
@@ -10,8 +9,8 @@ export const navigateTo = (point) =>
     tell('No maps app or browser would open. Copy the coordinates instead.'),
   );
 
-export const shareResult = (result, settings) =>
-  shareText(shareMessage(result, settings)).catch(tell('Sharing did not open. Try again.'));
+export const share = (message) =>
+  shareText(message).catch(tell('Sharing did not open. Try again.'));
 
 export const openLocationSettings = () =>
   openAppSettings().catch(tell('Open Settings and allow location for this app.'));

@@ -1,43 +1,30 @@
-import { isInCoverageBox, LocatorError } from '@land-locator/plss';
-import { api } from './api';
+import { ask } from './locating';
 
-// A request is `{kind, params}`, with the `notices` of the text that it came from, if any.
-// `tractIndex` picks one tract from a text that has several.
+// A request is `{route, params}`, or a `{refusal}` that needs no lookup.
 
-export const textRequest = (text, { state, notices } = {}) => ({
-  kind: 'mtrs',
-  params: { q: text, state: state ?? undefined },
-  notices,
-});
+export const textRequest = (text) => ({ route: 'text', params: { text } });
+
+export const mtrsRequest = ({ mtrs, state }) => ({ route: 'mtrs', params: { q: mtrs, state } });
 
 export const pointRequest = ({ lat, lon, accuracyM }) => ({
-  kind: 'point',
-  params: { lat: Number(lat.toFixed(7)), lon: Number(lon.toFixed(7)) },
+  route: 'point',
+  params: { lat: Number(lat.toFixed(7)), lon: Number(lon.toFixed(7)), divisions: true },
   fixAccuracyM: accuracyM,
 });
 
-export const choiceRequest = ({ mtrs, state }, notices) => textRequest(mtrs, { state, notices });
+/** Settles `request` on one of the places that fit it. A text is sent again whole. */
+export const choiceRequest = (request, candidate) =>
+  request.route === 'text'
+    ? { ...request, params: { ...request.params, choice: candidate.choice } }
+    : mtrsRequest(candidate);
 
-async function fetchResult({ kind, params, tractIndex }, signal) {
-  if (kind === 'point' && !isInCoverageBox(params)) throw new LocatorError('outside_coverage');
-  try {
-    return (await api.get(`/lookup/${kind}`, { params, signal })).data;
-  } catch (error) {
-    const picked = error.code === 'several_tracts' && error.candidates[tractIndex];
-    if (!picked) throw error;
-    return fetchResult(choiceRequest(picked), signal);
+/** Resolves to the params of the Result screen, or to `{deed}` for a text of several tracts. */
+export async function lookUp({ route, params, refusal, fixAccuracyM }, signal) {
+  if (refusal) throw refusal;
+  const reply = await ask(route, params, signal);
+  if (route === 'text') {
+    return reply.tracts.length > 1 ? { deed: reply } : { result: reply.tracts[0] };
   }
-}
-
-export async function lookUp(request, signal) {
-  const result = await fetchResult(request, signal);
-  const { notices = [] } = request;
-  // A choice is opened by its MTRS, which no longer says "except the north 100 feet".
-  return { ...result, notices: [...new Set([...notices, ...(result.notices ?? [])])] };
-}
-
-/** `layer` is 'sections' or 'counties'. */
-export async function fetchOutlines(layer, bbox, signal) {
-  const { data } = await api.get(`/${layer}`, { params: { bbox }, signal });
-  return data.features;
+  const { divisions, ...result } = reply;
+  return { result, divisions, fixAccuracyM };
 }

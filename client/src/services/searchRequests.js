@@ -1,3 +1,4 @@
+import { isInCoverageBox, LocatorError } from '@land-locator/plss';
 import { readCoordinates, readDescription } from '../utils/readings';
 import { tractOfForm } from '../utils/searchForm';
 import { pointRequest, textRequest } from './lookups';
@@ -15,17 +16,21 @@ function fieldsRequest(values) {
     rangeDir,
     section,
   };
-  return { kind: values.mode, params: { ...address, quarter, quarterQuarter } };
+  return { route: values.mode, params: { ...address, quarter, quarterQuarter } };
 }
+
+/** The input limits hold for what is typed. Of a fix or a map pick, the locator decides. */
+const typedPointRequest = (point) =>
+  isInCoverageBox(point) ? pointRequest(point) : { refusal: new LocatorError('outside_coverage') };
 
 const BUILDERS = {
   section: fieldsRequest,
   quarter: fieldsRequest,
-  latlon: ({ lat, lon }) => pointRequest(readCoordinates(lat, lon).point),
+  latlon: ({ lat, lon }) => typedPointRequest(readCoordinates(lat, lon).point),
   current: (_values, fix) => pointRequest(fix),
   mtrs({ text }) {
-    const { point, notices } = readDescription(text);
-    return point ? pointRequest(point) : textRequest(text, { notices });
+    const { point } = readDescription(text);
+    return point ? typedPointRequest(point) : textRequest(text);
   },
 };
 

@@ -47,8 +47,28 @@ export const choiceRowStyles = StyleSheet.create({
   checkedLabel: { color: colors.onPrimary },
 });
 
+export const quietChoiceRowStyles = StyleSheet.create({
+  row: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.chip },
+  option: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radii.control,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+  },
+  checked: { borderColor: colors.primary, backgroundColor: colors.surface },
+  label: { ...typography.label, color: colors.text, textAlign: 'center' },
+  checkedLabel: { color: colors.primary },
+});
+
 export const pickerPanelStyles = StyleSheet.create({
   stage: { justifyContent: 'flex-end', alignItems: 'center', padding: spacing.sm },
+  stageAtTop: { justifyContent: 'flex-start' },
   panel: {
     width: '100%',
     maxWidth: CONTENT_WIDTH,

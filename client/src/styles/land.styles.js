@@ -1,60 +1,41 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, TOUCH_TARGET, typography } from '../theme';
+import { colors, spacing, TOUCH_TARGET, typography } from '../theme';
 
 export const sectionDiagramStyles = StyleSheet.create({
-  section: { borderWidth: 1.5, borderColor: colors.primary, backgroundColor: colors.surface },
-  forty: {
-    position: 'absolute',
-    borderLeftWidth: 1,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-  },
-  land: { position: 'absolute', backgroundColor: colors.landFill },
-  outlined: { borderWidth: 1.5, borderColor: colors.primary },
-  quarter: {
-    position: 'absolute',
-
-    borderWidth: 0.5,
-    borderColor: colors.primary,
-  },
-  quarterName: { ...typography.label, position: 'absolute', padding: 6, color: colors.primary },
-  // Each name keeps to its outer corner, clear of most of the shading.
+  quarter: { position: 'absolute', width: '50%', height: '50%' },
+  quarterName: { ...typography.label, position: 'absolute', padding: 10, color: colors.primary },
+  // Places a quarter in the section, and its name in its outer corner, clear of most shading.
   NW: { top: 0, left: 0 },
   NE: { top: 0, right: 0 },
   SW: { bottom: 0, left: 0 },
   SE: { bottom: 0, right: 0 },
-  spot: {
-    position: 'absolute',
-    width: 12,
-    height: 12,
-    marginLeft: -6,
-    marginBottom: -6,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.text,
-    pointerEvents: 'none',
-  },
 });
 
 export const townshipDiagramStyles = StyleSheet.create({
-  township: {
-    width: '100%',
-    maxWidth: 340,
-    gap: 1,
-    borderWidth: 2,
-    borderColor: colors.primary,
-    backgroundColor: colors.sectionLine,
-  },
-  row: { flexDirection: 'row', gap: 1 },
+  // Eight cells reach a thumb's width only by running out to the screen's edges.
+  diagram: { marginHorizontal: -spacing.md },
+  row: { flexDirection: 'row' },
   cell: {
     flex: 1,
-    aspectRatio: 1,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.surface,
+    borderWidth: 0.5,
+    borderColor: colors.sectionLine,
   },
+  beyond: { borderColor: colors.divider, backgroundColor: colors.ground },
+  empty: { borderColor: colors.transparent, backgroundColor: colors.transparent },
+  townshipLine: {
+    position: 'absolute',
+    top: '12.5%',
+    right: '12.5%',
+    bottom: '12.5%',
+    left: '12.5%',
+    borderWidth: 2,
+    borderColor: colors.primary,
+    pointerEvents: 'none',
+  },
+  beyondNumber: { color: colors.detail },
   current: { backgroundColor: colors.primary },
   number: typography.body,
   currentNumber: { fontWeight: '700', color: colors.onPrimary },

@@ -11,19 +11,25 @@ import {
 
 export const destinationPanelStyles = StyleSheet.create({
   panel: { paddingLeft: spacing.md, borderRadius: radii.control, backgroundColor: colors.ground },
-  course: {
+  lower: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 10,
-    marginRight: spacing.md,
-    paddingVertical: 6,
+    gap: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
+  course: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  prompt: { ...typography.label, flex: 1 },
   figure: { ...typography.heading, fontVariant: ['tabular-nums'] },
   origin: typography.detail,
-  presence: { ...typography.strong, color: colors.success },
+  presence: { ...typography.label, color: colors.success },
 });
 
 export const lookupProgressStyles = StyleSheet.create({
@@ -43,19 +49,19 @@ export const lookupProgressStyles = StyleSheet.create({
 });
 
 export const resultActionsStyles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
-  navigate: { flexGrow: 8, minHeight: 56 },
-  others: { flexGrow: 1, flexDirection: 'row' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  navigate: { flexGrow: 8, minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.sm },
+  others: { flexGrow: 1, flexDirection: 'row', marginRight: -spacing.md },
   action: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: TOUCH_TARGET,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     paddingHorizontal: spacing.xs,
   },
-  label: { ...typography.chip, color: colors.primary },
+  label: { ...typography.chip, fontSize: 12, color: colors.primary },
 });
 
 export const resultSheetStyles = StyleSheet.create({
@@ -67,21 +73,24 @@ export const resultSheetStyles = StyleSheet.create({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  details: { gap: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.xxl },
-});
-
-export const searchedPointPanelStyles = StyleSheet.create({
-  panel: {
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-    backgroundColor: colors.ground,
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  dock: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
   },
-  words: { gap: 1 },
-  piece: { ...typography.strong, fontSize: 15 },
-  coordinates: typography.detail,
-  navigate: { justifyContent: 'flex-start', paddingHorizontal: 0, paddingVertical: 0 },
+  actions: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+  overContent: softShadow,
 });
 
 export const sheetHandleStyles = StyleSheet.create({
@@ -94,7 +103,7 @@ export const sheetHandleStyles = StyleSheet.create({
     paddingTop: 18,
     paddingBottom: 6,
   },
-  countyAndState: { ...typography.strong, flex: 1, fontSize: 15 },
+  heading: { ...typography.strong, flex: 1, fontSize: 15 },
   hint: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   hintLabel: { ...typography.label, color: colors.primary },
   target: {
@@ -113,4 +122,22 @@ export const sheetHandleStyles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
+});
+
+export const tractRowStyles = StyleSheet.create({
+  number: {
+    minWidth: 30,
+    minHeight: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  failedNumber: { backgroundColor: colors.detail },
+  digits: { ...typography.label, color: colors.onPrimary },
+  land: typography.strong,
+  detail: typography.detail,
+  caution: { ...typography.detail, color: colors.notice },
+  reason: typography.error,
 });

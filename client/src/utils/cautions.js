@@ -2,16 +2,22 @@ import { metresToEdge, polygonsOf } from '@land-locator/plss';
 import { isEstimate, searchedPointOf } from './destination';
 import { formatRadius } from './format';
 
-/** Everything that a user must know before trusting a result, as sentences. */
-export function cautionsOf(result, units, fixAccuracyM = 0) {
+function edgeCaution(result, fixAccuracyM) {
   const searched = searchedPointOf(result);
+  if (!searched || !result.polygon) return undefined;
   const doubtM = fixAccuracyM + (result.accuracyM ?? 0);
-  return [
+  if (metresToEdge(polygonsOf(result.polygon), searched.lon, searched.lat) >= doubtM - 1) {
+    return undefined;
+  }
+  const divided = result.tract?.parts.length > 0 || result.tract?.lots.length > 0;
+  return `The point may be in the next ${divided ? 'tract' : 'section'}`;
+}
+
+/** Everything that a user must know before trusting a result, as sentences. */
+export const cautionsOf = (result, units, fixAccuracyM = 0) =>
+  [
     isEstimate(result) &&
       `Estimated position, usually within ${formatRadius(result.accuracyM, units)}`,
-    searched &&
-      metresToEdge(polygonsOf(result.polygon), searched.lon, searched.lat) < doubtM - 1 &&
-      'The point is near a section line and may be in the next section',
+    edgeCaution(result, fixAccuracyM),
     ...(result.notices ?? []),
   ].filter(Boolean);
-}

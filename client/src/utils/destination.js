@@ -8,7 +8,7 @@ export const isInexact = (result) => result.extent === 'within';
 // Favorites from the first release have footages, but no `called`.
 const isCalled = ({ point, tract }) => Boolean(point && (point.called || tract?.footage));
 
-/** The point from which a Lat/Long, Map or Current location search started, if any. */
+/** The point given by its coordinates, if any, as against one called by a corner or footages. */
 export const searchedPointOf = (result) => (isCalled(result) ? undefined : result.point);
 
 /**

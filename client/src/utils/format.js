@@ -2,11 +2,12 @@ import {
   compassPoint,
   describeLand,
   describeTownship,
+  joinWithAnd,
   METRES_PER_FOOT,
   METRES_PER_MILE,
   STATES,
 } from '@land-locator/plss';
-import { isEstimate } from './destination';
+import { isEstimate, isInexact } from './destination';
 
 const HECTARES_PER_ACRE = 0.40468564;
 
@@ -41,14 +42,39 @@ export function formatRadius(metres, units) {
 
 export const formatFixAccuracy = (metres) => `${withCommas(Math.ceil(metres))} m`;
 
+function formatFigure(area, rough) {
+  if (area < 0.01) return 'under 0.01';
+  if (area < 10) return String(Number(area.toFixed(2)));
+  return withCommas(rough ? Math.round(area) : area);
+}
+
+const inAcres = (figure) => `${figure} ${figure === '1' ? 'acre' : 'acres'}`;
+
+export const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
+
+/** "640 acres"; "About 641 acres" for an estimate; "Up to 160 acres" where the land is inexact. */
 export function formatArea(result, units) {
   const rough = isEstimate(result);
-  const figure = (area) => withCommas(rough && area > 10 ? Math.round(area) : area);
-  const acres = `${figure(result.areaAcres)} acres`;
-  const text =
-    units === 'km' ? `${figure(result.areaAcres * HECTARES_PER_ACRE)} ha (${acres})` : acres;
-  return rough ? `About ${text}` : text;
+  const acres = inAcres(formatFigure(result.areaAcres, rough));
+  const hectares = formatFigure(result.areaAcres * HECTARES_PER_ACRE, rough);
+  const text = units === 'km' ? `${hectares} ha (${acres})` : acres;
+  if (isInexact(result)) return `Up to ${text}`;
+  return rough ? `About ${text}` : capitalize(text);
 }
+
+/** The text's own acreage, as written. Null where it gives none. */
+export const formatStatedArea = ({ statedAcres }) =>
+  statedAcres
+    ? `Text says ${inAcres(statedAcres.toLocaleString('en-US', { maximumFractionDigits: 3 }))}`
+    : null;
+
+const LINES = { N: 'north', S: 'south', E: 'east', W: 'west' };
+
+export const formatFeet = (feet) => `${withCommas(feet)} ft`;
+
+/** "1,350 ft from the north line and 1,280 ft from the west line". */
+export const formatFootage = (footage) =>
+  joinWithAnd(footage.map(({ feet, from }) => `${formatFeet(feet)} from the ${LINES[from]} line`));
 
 /** "Ottawa County, Kansas", or as much of it as is known. */
 export const formatCountyAndState = ({ county, state }) =>

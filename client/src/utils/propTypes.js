@@ -8,12 +8,14 @@ export const fixType = shape({ lat: number.isRequired, lon: number.isRequired, a
 
 export const tractType = shape({ section: number, parts: array, lots: array, footage: array });
 
+/** A favorite stored by another client may have only the required keys. */
 export const landResultType = shape({
   description: string.isRequired,
-  mtrs: string.isRequired,
+  mtrs: string,
   centerLat: number.isRequired,
   centerLon: number.isRequired,
-  polygon: object.isRequired,
+  polygon: object,
+  extent: oneOf(['exact', 'within']),
   basis: oneOf(['surveyed', 'computed', 'estimated']),
   accuracyM: number,
   tract: tractType,
@@ -21,11 +23,27 @@ export const landResultType = shape({
   notices: arrayOf(string),
 });
 
+/** The reply of /lookup/text. Each tract is a result, or `{text, error}`. */
+export const deedType = shape({
+  tracts: arrayOf(object).isRequired,
+  areaAcres: number.isRequired,
+  statedAcres: number,
+  notices: arrayOf(string),
+});
+
+/** What `useShownResult` returns. */
+export const shownResultType = shape({
+  result: landResultType.isRequired,
+  destination: pointType.isRequired,
+  favorite: object,
+  divisions: object,
+});
+
 /** What `useLookup` returns. */
 export const lookupType = shape({
   busy: bool.isRequired,
   failure: object,
-  choices: object,
+  candidates: array,
   run: func.isRequired,
   retry: func.isRequired,
   reset: func.isRequired,

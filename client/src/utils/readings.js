@@ -1,5 +1,4 @@
 import {
-  describeTract,
   isInCoverageBox,
   joinWithAnd,
   LocatorError,
@@ -47,10 +46,6 @@ export function readDescription(text) {
   const missing = fields.length > 0 ? `Add the ${joinWithAnd(fields)}.` : undefined;
   return { ...reading, several, missing };
 }
-
-/** A lookup's choices carry no tract, but their descriptions read back to one. */
-export const tractOfChoice = ({ description }) =>
-  readDescription(description).tracts?.find((tract) => describeTract(tract) === description);
 
 /** What the text leaves for the lookup to settle, as a sentence. */
 export function openQuestions({ meridian, state, townshipDir, rangeDir }) {

@@ -39,7 +39,11 @@ export function meridianChange(values, state, meridian = soleMeridian(state)) {
   return change;
 }
 
-export const blankForm = (state = null) => ({ ...BLANK, ...meridianChange(BLANK, state) });
+export const blankForm = (state = null, mode = BLANK.mode) => ({
+  ...BLANK,
+  ...meridianChange(BLANK, state),
+  mode,
+});
 
 export const tractOfForm = (values) =>
   makeTract({

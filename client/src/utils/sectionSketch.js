@@ -1,55 +1,39 @@
-import { boundsOf, containsPoint, partBox, polygonsOf } from '@land-locator/plss';
-import { searchedPointOf } from './destination';
-import { boundsOfLand } from './mapBounds';
+import { sketchLand } from '@land-locator/locator';
+import { boundsOf, polygonsOf } from '@land-locator/plss';
+import { isInexact } from './destination';
 
-// A sketch is what SectionDiagram draws: `{boxes, spot}`.
+// A sketch is what SectionDiagram draws: `{polygons, extent, point, beginning}`, in fractions of
+// the section from its south-west corner. `sketchLand` makes one from a tract's words alone.
 
-const SECTION_FEET = 5280;
-const SAMPLES = 16;
+const WHOLE = [0, 0, 1, 1];
 
-function spotOfFootage(footage) {
-  const [north, east] = footage.map(({ feet, from }) => {
-    const fraction = Math.min(1, feet / SECTION_FEET);
-    return 'NE'.includes(from) ? 1 - fraction : fraction;
-  });
-  return { east, north };
-}
+/** Carries `[x, y]` from one box to the same place in another. */
+const carry =
+  ([west, south, east, north], [left, bottom, right, top]) =>
+  ([x, y]) => [
+    left + ((x - west) / (east - west)) * (right - left),
+    bottom + ((y - south) / (north - south)) * (top - bottom),
+  ];
 
-/** From the words alone. Only the survey knows where lots lie, so they are left unshaded. */
-export function sketchOfTract({ parts, lots, footage }) {
-  const onlyLots = lots.length > 0 && parts.length === 0;
-  return { boxes: onlyLots ? [] : [partBox(parts)], spot: footage && spotOfFootage(footage) };
-}
-
-function sampledBoxes(land, [west, south, east, north]) {
-  const boxes = [];
-  for (let row = 0; row < SAMPLES; row += 1) {
-    for (let column = 0; column < SAMPLES; column += 1) {
-      const lon = west + ((column + 0.5) / SAMPLES) * (east - west);
-      const lat = south + ((row + 0.5) / SAMPLES) * (north - south);
-      if (!containsPoint(land, lon, lat)) continue;
-      const cell = { west: column / SAMPLES, south: row / SAMPLES, north: (row + 1) / SAMPLES };
-      const run = boxes.at(-1);
-      if (run?.south === cell.south && run.east === cell.west) run.east += 1 / SAMPLES;
-      else boxes.push({ ...cell, east: (column + 1) / SAMPLES });
-    }
-  }
-  return boxes;
-}
-
-/** For a result. Given its section's polygons, lots are shaded where they really lie. */
+/**
+ * The words drawn on a square, which keeps a quarter on the diagram's lines. Lots and traverses
+ * depend on the ground, so given their section's polygons they are drawn as they really lie.
+ */
 export function sketchOfResult(result, sectionPolygons) {
-  const sketch = sketchOfTract(result.tract);
-  if (result.tract.lots.length > 0 && sectionPolygons) {
-    sketch.boxes = sampledBoxes(polygonsOf(result.polygon), boundsOf(sectionPolygons));
-  }
-  const searched = searchedPointOf(result);
-  if (searched) {
-    const [west, south, east, north] = boundsOfLand(result);
-    sketch.spot = {
-      east: (searched.lon - west) / (east - west),
-      north: (searched.lat - south) / (north - south),
-    };
-  }
-  return sketch;
+  const ground = polygonsOf(result.polygon);
+  const asOnGround = sectionPolygons && (result.tract.lots.length > 0 || result.traverse);
+  const toSquare = asOnGround && carry(boundsOf(sectionPolygons), WHOLE);
+  const polygons = toSquare
+    ? ground.map((rings) => rings.map((ring) => ring.map(toSquare)))
+    : sketchLand(result.tract).polygons;
+  if (polygons.length === 0) return { polygons };
+
+  const place = carry(boundsOf(ground), boundsOf(polygons));
+  const spot = (point) => point && place([point.lon, point.lat]);
+  return {
+    polygons,
+    extent: isInexact(result) ? 'within' : 'exact',
+    point: spot(result.point),
+    beginning: spot(result.traverse?.beginning),
+  };
 }

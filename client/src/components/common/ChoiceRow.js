@@ -1,10 +1,13 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { choiceRowStyles as styles } from '../../styles/controls.styles';
+import { choiceRowStyles, quietChoiceRowStyles } from '../../styles/controls.styles';
 import FieldFrame from './FieldFrame';
 import Tappable from './Tappable';
 
-/** One choice from a few, all in view. An option's `name` is what screen readers say for it. */
+/**
+ * One choice from a few, all in view. An option's `name` is what screen readers say for it.
+ * A `quiet` row does not compete with a screen's main action.
+ */
 export default function ChoiceRow({
   label,
   hideLabel,
@@ -14,7 +17,9 @@ export default function ChoiceRow({
   error,
   style,
   optionStyle,
+  quiet = false,
 }) {
+  const styles = quiet ? quietChoiceRowStyles : choiceRowStyles;
   return (
     <FieldFrame label={hideLabel ? undefined : label} error={error} style={style}>
       <View role="radiogroup" aria-label={label} style={styles.row}>
@@ -55,4 +60,5 @@ ChoiceRow.propTypes = {
   error: PropTypes.string,
   style: PropTypes.any,
   optionStyle: PropTypes.any,
+  quiet: PropTypes.bool,
 };

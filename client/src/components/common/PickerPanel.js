@@ -4,11 +4,16 @@ import { Modal, Portal } from 'react-native-paper';
 import { pickerPanelStyles as styles } from '../../styles/controls.styles';
 import RoundButton from './RoundButton';
 
-/** A list to choose from, over the screen and within reach of a thumb. */
-export default function PickerPanel({ title, footer, onClose, children }) {
+/** A panel over the screen: within reach of a thumb or, `forTyping`, clear of the keyboard. */
+export default function PickerPanel({ title, footer, forTyping = false, onClose, children }) {
   return (
     <Portal>
-      <Modal visible onDismiss={onClose} style={styles.stage} contentContainerStyle={styles.panel}>
+      <Modal
+        visible
+        onDismiss={onClose}
+        style={[styles.stage, forTyping && styles.stageAtTop]}
+        contentContainerStyle={styles.panel}
+      >
         <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
           <View style={styles.header}>
             <Text role="heading" style={styles.title}>
@@ -16,7 +21,9 @@ export default function PickerPanel({ title, footer, onClose, children }) {
             </Text>
             <RoundButton plain label="Close" icon="close" onPress={onClose} />
           </View>
-          <ScrollView contentContainerStyle={styles.list}>{children}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+            {children}
+          </ScrollView>
           {footer}
         </View>
       </Modal>
@@ -27,6 +34,7 @@ export default function PickerPanel({ title, footer, onClose, children }) {
 PickerPanel.propTypes = {
   title: PropTypes.string.isRequired,
   footer: PropTypes.node,
+  forTyping: PropTypes.bool,
   onClose: PropTypes.func.isRequired,
   children: PropTypes.node.isRequired,
 };

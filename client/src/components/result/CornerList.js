@@ -1,37 +1,36 @@
 import { cornersOf, polygonsOf } from '@land-locator/plss';
-import { navigateTo } from '../../services/handOffs';
-import { useSettingsStore } from '../../stores/settingsStore';
-import { isEstimate } from '../../utils/destination';
-import { formatCoordinates } from '../../utils/format';
+import { isEstimate, isInexact } from '../../utils/destination';
 import { landResultType } from '../../utils/propTypes';
-import RoundButton from '../common/RoundButton';
 import DetailGroup from './DetailGroup';
-import FactRow from './FactRow';
+import PlaceRow from './PlaceRow';
 
-const CORNERS = { NW: 'Northwest', NE: 'Northeast', SW: 'Southwest', SE: 'Southeast' };
+const WORDS = { N: 'north', S: 'south', E: 'east', W: 'west' };
+const IN_READING_ORDER = ['NW', 'NE', 'SW', 'SE'];
+
+/** Where one vertex is furthest both to the NW and to the NE, it is the north corner. */
+function distinctCorners(polygons) {
+  const corners = cornersOf(polygons);
+  const named = IN_READING_ORDER.map((corner) => {
+    const { lat, lon } = corners[corner];
+    const alike = IN_READING_ORDER.filter(
+      (other) => corners[other].lat === lat && corners[other].lon === lon,
+    );
+    const shared = [...corner].filter((letter) => alike.every((other) => other.includes(letter)));
+    const letters = shared.length > 0 ? shared : [...alike[0]];
+    return [letters.map((letter) => WORDS[letter]).join(''), { lat, lon }];
+  });
+  return [...new Map(named)];
+}
 
 export default function CornerList({ result }) {
-  const coordFormat = useSettingsStore((settings) => settings.coordFormat);
-  const corners = cornersOf(polygonsOf(result.polygon));
+  const title = isInexact(result) ? 'Corners of the outline' : 'Corners';
   return (
     <DetailGroup
-      title={isEstimate(result) ? 'Corners (estimated)' : 'Corners'}
+      title={isEstimate(result) ? `${title} (estimated)` : title}
       caption="Roads often follow section lines, so a corner may be easier to reach than the centre."
     >
-      {Object.entries(CORNERS).map(([corner, name]) => (
-        <FactRow
-          key={corner}
-          label={name}
-          value={formatCoordinates(corners[corner], coordFormat)}
-          copyAs={`${name.toLowerCase()} corner`}
-        >
-          <RoundButton
-            plain
-            label={`Navigate to the ${name.toLowerCase()} corner`}
-            icon="navigate-outline"
-            onPress={() => navigateTo(corners[corner])}
-          />
-        </FactRow>
+      {distinctCorners(polygonsOf(result.polygon)).map(([name, point]) => (
+        <PlaceRow key={name} name={`${name} corner`} point={point} />
       ))}
     </DetailGroup>
   );

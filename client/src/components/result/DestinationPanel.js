@@ -1,21 +1,22 @@
-import { bearingDegrees, distanceMetres } from '@land-locator/plss';
 import { Text, View } from 'react-native';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { destinationPanelStyles as styles } from '../../styles/result.styles';
-import { colors } from '../../theme';
-import { destinationOf } from '../../utils/destination';
-import { formatBearing, formatCoordinates, formatDistance } from '../../utils/format';
-import { presenceMessage } from '../../utils/presence';
-import { fixType, landResultType } from '../../utils/propTypes';
-import Icon from '../common/Icon';
+import { searchedPointOf } from '../../utils/destination';
+import { formatCoordinates } from '../../utils/format';
+import { fixType, shownResultType } from '../../utils/propTypes';
+import ChoiceRow from '../common/ChoiceRow';
+import Course from './Course';
 import FactRow from './FactRow';
 
-/** Names the destination and, once there is a fix, says how far it is and which way. */
-export default function DestinationPanel({ result, fix }) {
-  const { units, coordFormat } = useSettingsStore();
-  const destination = destinationOf(result);
-  const bearing = fix && bearingDegrees(fix, destination);
-  const presence = fix && presenceMessage(result, fix);
+const AIMS = [
+  { value: 'center', label: 'Centre' },
+  { value: 'point', label: 'Point' },
+];
+
+/** Names the destination, with the way there once there is a fix. A searched point adds a switch. */
+export default function DestinationPanel({ shown: { result, destination, aim, setAim }, fix }) {
+  const coordFormat = useSettingsStore((settings) => settings.coordFormat);
+  const switchable = Boolean(searchedPointOf(result));
   return (
     <View style={styles.panel}>
       <FactRow
@@ -24,20 +25,27 @@ export default function DestinationPanel({ result, fix }) {
         value={formatCoordinates(destination, coordFormat)}
         copyAs="coordinates"
       />
-      {fix && (
-        <View testID="distance-and-bearing" style={styles.course}>
-          <View style={{ transform: [{ rotate: `${bearing}deg` }] }}>
-            <Icon name="arrow-up-circle" size={24} color={colors.position} />
-          </View>
-          <Text style={styles.figure}>
-            {formatDistance(distanceMetres(fix, destination), units)}
-          </Text>
-          <Text style={styles.figure}>{formatBearing(bearing)}</Text>
-          <Text style={presence ? styles.presence : styles.origin}>{presence ?? 'from you'}</Text>
+      {(fix || switchable) && (
+        <View style={styles.lower}>
+          {fix ? (
+            <Course result={result} destination={destination} fix={fix} />
+          ) : (
+            <Text style={styles.prompt}>Go to</Text>
+          )}
+          {switchable && (
+            <ChoiceRow
+              quiet
+              hideLabel
+              label="Destination"
+              options={AIMS}
+              value={aim}
+              onChange={setAim}
+            />
+          )}
         </View>
       )}
     </View>
   );
 }
 
-DestinationPanel.propTypes = { result: landResultType.isRequired, fix: fixType };
+DestinationPanel.propTypes = { shown: shownResultType.isRequired, fix: fixType };

@@ -1,47 +1,42 @@
 import { formatMtrs, wholeSection } from '@land-locator/plss';
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { textRequest } from '../../services/lookups';
 import { landResultType } from '../../utils/propTypes';
 import { sketchOfResult } from '../../utils/sectionSketch';
 import SectionDiagram from '../land/SectionDiagram';
 import TownshipDiagram from '../land/TownshipDiagram';
 import DetailGroup from './DetailGroup';
 
-/** Where the land lies in its section and township. `sections` are the outlines around it. */
-export default function LandDiagrams({ result, sections, onOpen }) {
+/**
+ * Where the land lies in its section and township. `sections` are the outlines around it, and
+ * `onOpen` is given the `{mtrs, state}` of the land tapped.
+ */
+export default function LandDiagrams({ result, sections, cells, onOpen }) {
   const section = wholeSection(result.tract);
   const outline = sections.find(({ mtrs }) => mtrs === formatMtrs(section));
-
   const openQuarter = (quarter) =>
-    onOpen(textRequest(formatMtrs({ ...section, parts: [quarter] }), { state: result.state }));
-  // No state is named, since a township can run across a state line.
-  const openSection = (number) =>
-    onOpen(
-      textRequest(
-        formatMtrs(
-          number === section.section
-            ? section
-            : { ...section, section: number, sectionDup: undefined },
-        ),
-      ),
-    );
+    onOpen({ mtrs: formatMtrs({ ...section, parts: [quarter] }), state: result.state });
 
   return (
     <>
       <DetailGroup title="In the section" caption="North is up. Tap a quarter to open it.">
         <View style={styles.diagram}>
           <SectionDiagram
-            size={208}
+            size={232}
+            sketch={sketchOfResult(result, outline?.polygons)}
             onQuarterPress={openQuarter}
-            {...sketchOfResult(result, outline?.polygons)}
           />
         </View>
       </DetailGroup>
-      <DetailGroup title="In the township" caption="The usual numbering. Tap a section to open it.">
-        <View style={styles.diagram}>
-          <TownshipDiagram section={section.section} onSectionPress={openSection} />
-        </View>
+      <DetailGroup
+        title="In the township"
+        caption={
+          cells
+            ? 'With the sections around it. Tap one to open it.'
+            : 'The usual numbering. The real neighbours have not been loaded.'
+        }
+      >
+        <TownshipDiagram tract={section} cells={cells} onSectionPress={onOpen} />
       </DetailGroup>
     </>
   );
@@ -50,6 +45,7 @@ export default function LandDiagrams({ result, sections, onOpen }) {
 LandDiagrams.propTypes = {
   result: landResultType.isRequired,
   sections: PropTypes.array.isRequired,
+  cells: PropTypes.array,
   onOpen: PropTypes.func.isRequired,
 };
 

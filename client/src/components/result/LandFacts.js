@@ -20,33 +20,38 @@ function basisInWords(result, units) {
     : 'Taken from the Bureau of Land Management’s survey data.';
 }
 
-export default function LandFacts({ result }) {
-  const { units, coordFormat } = useSettingsStore();
-  const straddles = result.counties?.length > 1;
+/** A favorite stored by another client may lack any of these but the centre. */
+function factsOf(result, { units, coordFormat }) {
+  const { tract, counties = [], state } = result;
+  const straddles = counties.length > 1;
+  const place = straddles ? STATES[state].name : formatCountyAndState(result);
+  return [
+    { label: 'MTRS', value: result.mtrs, copyAs: 'MTRS' },
+    {
+      label: 'Legal wording',
+      value: tract && `${legalWording(tract)}, ${place}`,
+      copyAs: 'legal wording',
+    },
+    straddles
+      ? { label: 'Counties, largest share first', value: joinWithAnd(counties) }
+      : { label: 'County', value: result.county ?? 'Not known' },
+    { label: 'Meridian', value: result.meridianName },
+    { label: 'Area', value: result.areaAcres !== undefined && formatArea(result, units) },
+    { label: 'Centre', value: formatCoordinates(centerOf(result), coordFormat), copyAs: 'centre' },
+    {
+      label: 'Basis of the position',
+      value: result.basis && `${basisInWords(result, units)} This is not a legal survey.`,
+    },
+  ].filter(({ value }) => value);
+}
 
+export default function LandFacts({ result }) {
+  const settings = useSettingsStore();
   return (
     <DetailGroup title="Details">
-      <FactRow label="MTRS" value={result.mtrs} copyAs="MTRS" />
-      <FactRow
-        label="Legal wording"
-        value={`${legalWording(result.tract)}, ${straddles ? STATES[result.state].name : formatCountyAndState(result)}`}
-        copyAs="legal wording"
-      />
-      <FactRow
-        label={straddles ? 'Counties, largest share first' : 'County'}
-        value={straddles ? joinWithAnd(result.counties) : (result.county ?? 'Not known')}
-      />
-      <FactRow label="Meridian" value={result.meridianName} />
-      <FactRow label="Area" value={formatArea(result, units)} />
-      <FactRow
-        label="Centre"
-        value={formatCoordinates(centerOf(result), coordFormat)}
-        copyAs="centre"
-      />
-      <FactRow
-        label="Basis of the position"
-        value={`${basisInWords(result, units)} This is not a legal survey.`}
-      />
+      {factsOf(result, settings).map((fact) => (
+        <FactRow key={fact.label} {...fact} />
+      ))}
     </DetailGroup>
   );
 }

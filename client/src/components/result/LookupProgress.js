@@ -10,7 +10,7 @@ import LookupFailure from '../search/LookupFailure';
 /** Floats over the sheet while neighbouring land is opening, or when it would not. */
 export default function LookupProgress({ lookup }) {
   const { bottom } = useSafeAreaInsets();
-  if (lookup.choices || !(lookup.busy || lookup.failure)) return null;
+  if (lookup.candidates || !(lookup.busy || lookup.failure)) return null;
   return (
     <Card style={[styles.progress, { bottom }]}>
       {lookup.busy && <ActivityIndicator color={colors.primary} style={styles.spinner} />}

@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { navigateTo, shareResult } from '../../services/handOffs';
+import { useSingleTap } from '../../hooks/useSingleTap';
+import { navigateTo, share } from '../../services/handOffs';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { resultActionsStyles as styles } from '../../styles/result.styles';
-import { destinationOf } from '../../utils/destination';
-import { landResultType } from '../../utils/propTypes';
+import { shownResultType } from '../../utils/propTypes';
+import { shareMessage } from '../../utils/shareMessage';
 import ActionButton from '../common/ActionButton';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 
-export default function ResultActions({ result, favorite, onToggleFavorite }) {
+export default function ResultActions({
+  shown: { result, destination, favorite, toggleFavorite },
+}) {
+  const navigate = useSingleTap(navigateTo);
+  const shareOnce = useSingleTap(share);
   const navigation = useNavigation();
   const actions = [
     {
       label: 'Favourite',
       name: favorite && 'Remove favourite',
       icon: favorite ? 'star' : 'star-outline',
-      onPress: onToggleFavorite,
+      onPress: toggleFavorite,
     },
     {
       label: favorite?.note ? 'Edit note' : 'Add note',
@@ -27,7 +31,7 @@ export default function ResultActions({ result, favorite, onToggleFavorite }) {
     {
       label: 'Share',
       icon: 'share-outline',
-      onPress: () => shareResult(result, useSettingsStore.getState()),
+      onPress: () => shareOnce(shareMessage(result, useSettingsStore.getState())),
     },
   ];
   return (
@@ -35,7 +39,7 @@ export default function ResultActions({ result, favorite, onToggleFavorite }) {
       <ActionButton
         label="Navigate"
         icon="navigate"
-        onPress={() => navigateTo(destinationOf(result))}
+        onPress={() => navigate(destination)}
         style={styles.navigate}
       />
       <View style={styles.others}>
@@ -50,8 +54,4 @@ export default function ResultActions({ result, favorite, onToggleFavorite }) {
   );
 }
 
-ResultActions.propTypes = {
-  result: landResultType.isRequired,
-  favorite: PropTypes.shape({ id: PropTypes.string, note: PropTypes.string }),
-  onToggleFavorite: PropTypes.func.isRequired,
-};
+ResultActions.propTypes = { shown: shownResultType.isRequired };

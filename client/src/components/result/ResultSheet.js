@@ -27,13 +27,16 @@ function Background({ style }) {
 Background.propTypes = { style: PropTypes.any };
 
 /**
- * A sheet whose first stop is exactly as tall as `summary`, so that no notice is under the fold.
- * `children` are mounted only while it is lifted from there.
+ * A sheet whose first stop is as tall as `summary`, up to `restingLimit`. `children` are mounted
+ * only while it is lifted from there, and `actions` stay in view at every height.
  */
 export default function ResultSheet({
-  countyAndState,
+  heading,
+  moreLabel,
   fullHeight,
+  restingLimit,
   summary,
+  actions,
   onRestingHeight,
   children,
 }) {
@@ -42,14 +45,14 @@ export default function ResultSheet({
   const { bottom } = useSafeAreaInsets();
   const [handleHeight, measureHandle] = useHeight();
   const [summaryHeight, measureSummary] = useHeight();
+  const [actionsHeight, measureActions] = useHeight();
   const { stage, animatedIndex } = useSheetStage();
   const expanded = stage === 'expanded';
 
-  const measured = handleHeight > 0 && summaryHeight > 0;
+  const measured = handleHeight > 0 && summaryHeight > 0 && actionsHeight > 0;
   const settled = useSettled(measured) && measured;
-  const wanted = measured ? handleHeight + summaryHeight + bottom : 1;
-  const overflows = wanted >= fullHeight;
-  const restingHeight = overflows ? fullHeight / 2 : wanted;
+  const wanted = measured ? handleHeight + summaryHeight + actionsHeight : 1;
+  const restingHeight = Math.min(wanted, restingLimit);
   const snapPoints = useMemo(() => [restingHeight, fullHeight], [restingHeight, fullHeight]);
 
   useEffect(() => {
@@ -63,12 +66,12 @@ export default function ResultSheet({
   const toggle = () => sheet.current.snapToIndex(expanded ? 0 : 1);
 
   return (
-    <HandleProps value={{ countyAndState, expanded, onToggle: toggle, onLayout: measureHandle }}>
+    <HandleProps
+      value={{ heading, moreLabel, expanded, onToggle: toggle, onLayout: measureHandle }}
+    >
       <BottomSheet
         ref={sheet}
         snapPoints={snapPoints}
-        // Only the top stop scrolls, so a summary taller than the screen opens there.
-        index={overflows ? 1 : 0}
         animatedIndex={animatedIndex}
         enableDynamicSizing={false}
         enableOverDrag={false}
@@ -85,19 +88,34 @@ export default function ResultSheet({
         backgroundComponent={Background}
         containerStyle={styles.container}
       >
-        <BottomSheetScrollView ref={scroller} contentContainerStyle={{ paddingBottom: bottom }}>
+        <BottomSheetScrollView
+          ref={scroller}
+          contentContainerStyle={{ paddingBottom: actionsHeight }}
+        >
           <View testID="summary" style={styles.content} onLayout={measureSummary}>
             {summary}
           </View>
-          {stage !== 'resting' && <View style={[styles.content, styles.details]}>{children}</View>}
+          {stage !== 'resting' && <View style={styles.content}>{children}</View>}
         </BottomSheetScrollView>
       </BottomSheet>
+      <View style={styles.dock}>
+        <View
+          style={[styles.actions, (expanded || wanted > restingLimit) && styles.overContent]}
+          onLayout={measureActions}
+        >
+          {actions}
+          <View style={{ height: bottom }} />
+        </View>
+      </View>
     </HandleProps>
   );
 }
 
 ResultSheet.propTypes = {
-  countyAndState: PropTypes.string.isRequired,
+  heading: PropTypes.string.isRequired,
+  moreLabel: PropTypes.string,
+  restingLimit: PropTypes.number.isRequired,
+  actions: PropTypes.node.isRequired,
   fullHeight: PropTypes.number.isRequired,
   summary: PropTypes.node.isRequired,
   onRestingHeight: PropTypes.func.isRequired,

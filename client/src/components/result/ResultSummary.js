@@ -1,61 +1,47 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, Text, View } from 'react-native';
-import { useFavorite } from '../../hooks/useFavorite';
+import { StyleSheet, Text } from 'react-native';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { typography } from '../../theme';
 import { cautionsOf } from '../../utils/cautions';
-import { isEstimate, searchedPointOf } from '../../utils/destination';
-import { formatArea } from '../../utils/format';
-import { fixType, landResultType } from '../../utils/propTypes';
+import { fixType, shownResultType } from '../../utils/propTypes';
 import FactChip from '../common/FactChip';
 import LandTitle from '../land/LandTitle';
 import NoticeList from '../land/NoticeList';
 import StorageBanner from '../shell/StorageBanner';
+import AreaChips from './AreaChips';
 import DestinationPanel from './DestinationPanel';
-import ResultActions from './ResultActions';
-import SearchedPointPanel from './SearchedPointPanel';
+import DivisionPicker from './DivisionPicker';
 
-/** The sheet's first stop. Cautions come before Navigate, so that they are read first. */
-export default function ResultSummary({ result, favoriteId, fix, fixAccuracyM }) {
+/** The sheet's first stop. What does not fit there is cut from the end, so cautions come early. */
+export default function ResultSummary({ shown, fix, fixAccuracyM }) {
   const units = useSettingsStore((settings) => settings.units);
-  const { favorite, toggle } = useFavorite(result, favoriteId);
-  const searched = searchedPointOf(result);
+  const { result, favorite, divisions, division } = shown;
   return (
     <>
+      {divisions && <DivisionPicker divisions={divisions} division={division} />}
       <LandTitle large tract={result.tract} description={result.description} />
-      <View style={styles.chips}>
+      <AreaChips land={result}>
         {Boolean(favorite?.label) && <FactChip icon="star" label={favorite.label} />}
-        <FactChip label={result.mtrs} />
-        <FactChip label={formatArea(result, units)} />
-      </View>
+        {Boolean(result.mtrs) && <FactChip label={result.mtrs} />}
+      </AreaChips>
+      <NoticeList notices={cautionsOf(result, units, fixAccuracyM)} />
+      <StorageBanner />
+      <DestinationPanel shown={shown} fix={fix} />
       {Boolean(favorite?.note) && (
-        <Text numberOfLines={2} style={styles.note}>
+        <Text selectable style={styles.note}>
           {favorite.note}
         </Text>
       )}
-      <NoticeList notices={cautionsOf(result, units, fixAccuracyM)} />
-      <StorageBanner />
-      {searched && (
-        <SearchedPointPanel
-          point={searched}
-          estimated={isEstimate(result)}
-          fixAccuracyM={fixAccuracyM}
-        />
-      )}
-      <DestinationPanel result={result} fix={fix} />
-      <ResultActions result={result} favorite={favorite} onToggleFavorite={toggle} />
     </>
   );
 }
 
 ResultSummary.propTypes = {
-  result: landResultType.isRequired,
-  favoriteId: PropTypes.string,
+  shown: shownResultType.isRequired,
   fix: fixType,
   fixAccuracyM: PropTypes.number,
 };
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  note: { ...typography.detail, fontStyle: 'italic' },
+  note: typography.body,
 });

@@ -8,7 +8,13 @@ import Tappable from '../common/Tappable';
 const TAP_SLOP = 10;
 
 /** The top of the sheet. It can be dragged, or tapped by those who cannot drag. */
-export default function SheetHandle({ countyAndState, expanded, onToggle, onLayout }) {
+export default function SheetHandle({
+  heading,
+  moreLabel = 'Details',
+  expanded,
+  onToggle,
+  onLayout,
+}) {
   // A browser ends a mouse drag with a click, which must not undo the drag.
   const grabbedAt = useRef(null);
   const grab = ({ nativeEvent }) => {
@@ -23,13 +29,13 @@ export default function SheetHandle({ countyAndState, expanded, onToggle, onLayo
 
   return (
     <View style={styles.handle} onLayout={onLayout}>
-      <Text style={styles.countyAndState}>{countyAndState}</Text>
+      <Text style={styles.heading}>{heading}</Text>
       <View aria-hidden style={styles.hint}>
-        <Text style={styles.hintLabel}>{expanded ? 'Map' : 'Details'}</Text>
+        <Text style={styles.hintLabel}>{expanded ? 'Map' : moreLabel}</Text>
         <Icon name={expanded ? 'chevron-down' : 'chevron-up'} size={18} />
       </View>
       <Tappable
-        aria-label={expanded ? 'Hide details' : 'Show details'}
+        aria-label={`${expanded ? 'Hide' : 'Show'} ${moreLabel.toLowerCase()}`}
         aria-expanded={expanded}
         onPointerDown={grab}
         onPress={release}
@@ -42,9 +48,9 @@ export default function SheetHandle({ countyAndState, expanded, onToggle, onLayo
 }
 
 SheetHandle.propTypes = {
-  countyAndState: PropTypes.string.isRequired,
+  heading: PropTypes.string.isRequired,
+  moreLabel: PropTypes.string,
   expanded: PropTypes.bool.isRequired,
   onToggle: PropTypes.func.isRequired,
-
   onLayout: PropTypes.func.isRequired,
 };

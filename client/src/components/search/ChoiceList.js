@@ -1,30 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { ActivityIndicator, StyleSheet, Text } from 'react-native';
-import { choiceRequest } from '../../services/lookups';
+import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { colors, spacing, typography } from '../../theme';
-import { formatCountyAndState } from '../../utils/format';
+import { likeliestFirst } from '../../utils/candidates';
+import { formatCountyAndState, formatDistance } from '../../utils/format';
 import { lookupType } from '../../utils/propTypes';
-import { tractOfChoice } from '../../utils/readings';
+import FactChip from '../common/FactChip';
 import PickerPanel from '../common/PickerPanel';
-import LandTitle from '../land/LandTitle';
-import NoticeList from '../land/NoticeList';
 import ChoiceItem from './ChoiceItem';
 import LookupFailure from './LookupFailure';
 
-const stateFirst = (candidates, state) => [
-  ...candidates.filter((candidate) => candidate.state === state),
-  ...candidates.filter((candidate) => candidate.state !== state),
-];
-
-/** The places or tracts that a lookup could not choose between. The app never picks for the user. */
+/** The places that a lookup could not choose between. The app never picks for the user. */
 export default function ChoiceList({ lookup }) {
-  const defaultState = useSettingsStore((settings) => settings.defaultState);
+  const { defaultState, units } = useSettingsStore();
   const focused = useIsFocused();
-  if (!lookup.choices || !focused) return null;
+  const { fix } = useDevicePosition({ ask: 'never', enabled: Boolean(lookup.candidates) });
+  if (!lookup.candidates || !focused) return null;
 
-  const { code, candidates, notices } = lookup.choices;
-  const rivals = code === 'ambiguous';
   const footer = lookup.busy ? (
     <ActivityIndicator aria-label="Opening" color={colors.primary} style={styles.busy} />
   ) : (
@@ -33,33 +26,31 @@ export default function ChoiceList({ lookup }) {
 
   return (
     <PickerPanel
-      title={`${candidates.length} ${rivals ? 'places fit' : 'tracts in this text'}`}
+      title={`${lookup.candidates.length} places fit`}
       footer={footer}
       onClose={lookup.reset}
     >
-      <Text style={styles.advice}>
-        {rivals ? 'Choose by the county on your paper.' : 'Choose one to open.'}
-      </Text>
-      <NoticeList notices={notices} />
-      {(rivals ? stateFirst(candidates, defaultState) : candidates).map((candidate, index) => {
+      <Text style={styles.advice}>Choose by the county on your paper.</Text>
+      {likeliestFirst(lookup.candidates, fix, defaultState).map((candidate) => {
+        const { description, metres, needsSignal } = candidate;
         const countyAndState = formatCountyAndState(candidate) || 'Place not settled yet';
+        const facts = [
+          Number.isFinite(metres) && `${formatDistance(metres, units)} away`,
+          needsSignal && 'Needs a signal',
+        ].filter(Boolean);
         return (
           <ChoiceItem
-            key={index}
-            label={`${countyAndState}: ${candidate.description}`}
-            onPress={() => lookup.run(choiceRequest(candidate, notices))}
+            key={`${candidate.state} ${candidate.mtrs} ${candidate.choice}`}
+            label={[`${countyAndState}: ${description}`, ...facts].join('. ')}
+            onPress={() => lookup.choose(candidate)}
           >
-            {rivals ? (
-              <>
-                <Text style={styles.countyAndState}>{countyAndState}</Text>
-                <Text style={styles.detail}>{candidate.description}</Text>
-              </>
-            ) : (
-              <>
-                <LandTitle tract={tractOfChoice(candidate)} description={candidate.description} />
-                <Text style={styles.detail}>{countyAndState}</Text>
-              </>
-            )}
+            <Text style={styles.countyAndState}>{countyAndState}</Text>
+            <Text style={styles.detail}>{description}</Text>
+            <View style={styles.facts}>
+              {facts.map((fact) => (
+                <FactChip key={fact} label={fact} />
+              ))}
+            </View>
           </ChoiceItem>
         );
       })}
@@ -73,5 +64,6 @@ const styles = StyleSheet.create({
   advice: { ...typography.body, color: colors.detail },
   countyAndState: { ...typography.heading, color: colors.primary },
   detail: typography.detail,
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   busy: { padding: spacing.sm },
 });

@@ -1,4 +1,3 @@
-import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSettled } from '../../hooks/useSettled';
@@ -17,7 +16,7 @@ const LABEL = 'Land description';
 const SHORT_TEXT = 90;
 
 /** The MTRS form. It has no `maxLength`, since a deed cut short could name other land. */
-export default function DescriptionField({ form, onOpenTract }) {
+export default function DescriptionField({ form }) {
   const { text } = form.values;
   const reading = useMemo(() => readDescription(text), [text]);
   const settled = useSettled(text);
@@ -63,7 +62,7 @@ export default function DescriptionField({ form, onOpenTract }) {
         />
       </Card>
       {text.trim() ? (
-        <DescriptionPreview text={text} reading={reading} onOpenTract={onOpenTract} />
+        <DescriptionPreview text={text} reading={reading} />
       ) : (
         <DescriptionExamples onPick={setText} />
       )}
@@ -71,10 +70,7 @@ export default function DescriptionField({ form, onOpenTract }) {
   );
 }
 
-DescriptionField.propTypes = {
-  form: searchFormType.isRequired,
-  onOpenTract: PropTypes.func.isRequired,
-};
+DescriptionField.propTypes = { form: searchFormType.isRequired };
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs },

@@ -1,28 +1,31 @@
-import { describeTract } from '@land-locator/plss';
+import { sketchLand } from '@land-locator/locator';
 import PropTypes from 'prop-types';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { spacing, typography } from '../../theme';
 import { formatCoordinates } from '../../utils/format';
-import { sketchOfTract } from '../../utils/sectionSketch';
 import Card from '../common/Card';
 import LandTitle from '../land/LandTitle';
 import NoticeList from '../land/NoticeList';
 import SectionDiagram from '../land/SectionDiagram';
-import ChoiceItem from './ChoiceItem';
 import TractReading from './TractReading';
 
-function tractList(tracts, onOpenTract) {
-  return tracts.map((tract, index) => (
-    <ChoiceItem
-      key={index}
-      label={`Open ${describeTract(tract)}`}
-      leading={<SectionDiagram size={48} label="Section diagram" {...sketchOfTract(tract)} />}
-      onPress={() => onOpenTract(index)}
-    >
-      <LandTitle tract={tract} />
-    </ChoiceItem>
-  ));
+// Enough to see that a long text is being read, and few enough to redraw at each keystroke.
+const TRACTS_SHOWN = 5;
+
+function tractList(tracts) {
+  const more = tracts.length - TRACTS_SHOWN;
+  return (
+    <>
+      {tracts.slice(0, TRACTS_SHOWN).map((tract, index) => (
+        <View key={index} style={styles.tract}>
+          <SectionDiagram size={56} sketch={sketchLand(tract)} />
+          <LandTitle tract={tract} />
+        </View>
+      ))}
+      {more > 0 && <Text style={styles.heading}>{`and ${more} more`}</Text>}
+    </>
+  );
 }
 
 function rivalReadings(tracts) {
@@ -30,9 +33,9 @@ function rivalReadings(tracts) {
 }
 
 /** How the text is read, as it is typed. */
-export default function DescriptionPreview({ text, reading, onOpenTract }) {
+export default function DescriptionPreview({ text, reading }) {
   const coordFormat = useSettingsStore((settings) => settings.coordFormat);
-  const { point, tracts, several, notices } = reading;
+  const { point, tracts, several, notices, generalNotices } = reading;
   if (!point && !tracts) return null;
 
   let heading = 'Read as';
@@ -41,8 +44,8 @@ export default function DescriptionPreview({ text, reading, onOpenTract }) {
     heading = 'Read as a point';
     body = <LandTitle description={formatCoordinates(point, coordFormat)} />;
   } else if (several) {
-    heading = `${tracts.length} tracts. Tap one to open it.`;
-    body = tractList(tracts, onOpenTract);
+    heading = `Read as ${tracts.length} tracts`;
+    body = tractList(tracts);
   } else if (tracts.length > 1) {
     heading = `This reads ${tracts.length} ways. Search shows which exist.`;
     body = rivalReadings(tracts);
@@ -56,7 +59,7 @@ export default function DescriptionPreview({ text, reading, onOpenTract }) {
       <View aria-live="polite" style={styles.body}>
         {body}
       </View>
-      <NoticeList notices={notices} />
+      <NoticeList notices={several ? generalNotices : notices} />
     </Card>
   );
 }
@@ -64,11 +67,11 @@ export default function DescriptionPreview({ text, reading, onOpenTract }) {
 DescriptionPreview.propTypes = {
   text: PropTypes.string.isRequired,
   reading: PropTypes.object.isRequired,
-  onOpenTract: PropTypes.func.isRequired,
 };
 
 const styles = StyleSheet.create({
   preview: { gap: spacing.sm },
   heading: typography.label,
   body: { gap: spacing.sm },
+  tract: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

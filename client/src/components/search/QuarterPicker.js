@@ -1,19 +1,17 @@
 import PropTypes from 'prop-types';
-import { StyleSheet } from 'react-native';
 import ChoiceRow from '../common/ChoiceRow';
 
-const AS_ON_A_MAP = ['NW', 'NE', 'SW', 'SE'];
+const IN_READING_ORDER = ['NW', 'NE', 'SW', 'SE'];
 
-/** Four quarters, laid out as they lie. Tapping the chosen one clears it. */
-export default function QuarterPicker({ label, value, onChange }) {
+/** Tapping the chosen quarter clears it. */
+export default function QuarterPicker({ label, value, onChange, style }) {
   return (
     <ChoiceRow
       label={label}
-      options={AS_ON_A_MAP.map((quarter) => ({ value: quarter, label: quarter }))}
+      options={IN_READING_ORDER.map((quarter) => ({ value: quarter, label: quarter }))}
       value={value}
       onChange={(quarter) => onChange(quarter === value ? null : quarter)}
-      style={styles.picker}
-      optionStyle={styles.quarter}
+      style={style}
     />
   );
 }
@@ -22,9 +20,5 @@ QuarterPicker.propTypes = {
   label: PropTypes.string.isRequired,
   value: PropTypes.string,
   onChange: PropTypes.func.isRequired,
+  style: PropTypes.any,
 };
-
-const styles = StyleSheet.create({
-  picker: { flex: 1, justifyContent: 'space-between' },
-  quarter: { flexBasis: '40%' },
-});

@@ -45,28 +45,32 @@ export default function TractFields({ form }) {
       </View>
       <DirectedField form={form} name="township" nextInput={rangeInput} />
       <DirectedField ref={rangeInput} form={form} name="range" nextInput={sectionInput} />
-      <NumberField
-        ref={sectionInput}
-        form={form}
-        name="section"
-        label="Section"
-        returnKeyType={isQuarter ? 'done' : 'search'}
-        onFull={isQuarter ? Keyboard.dismiss : undefined}
-        onSubmitEditing={problems ? Keyboard.dismiss : form.submit}
-      />
-      {isQuarter && (
-        <View style={styles.quarters}>
+      <View style={styles.pair}>
+        <NumberField
+          ref={sectionInput}
+          form={form}
+          name="section"
+          label="Section"
+          returnKeyType={isQuarter ? 'done' : 'search'}
+          onFull={isQuarter ? Keyboard.dismiss : undefined}
+          onSubmitEditing={problems ? Keyboard.dismiss : form.submit}
+          style={styles.section}
+        />
+        {isQuarter && !problems?.errors.section && (
           <QuarterPicker
             label="Quarter"
             value={values.quarter}
             onChange={(quarter) => change({ quarter })}
+            style={styles.quarter}
           />
-          <QuarterPicker
-            label="Quarter-quarter (optional)"
-            value={values.quarterQuarter}
-            onChange={(quarterQuarter) => change({ quarterQuarter })}
-          />
-        </View>
+        )}
+      </View>
+      {isQuarter && (
+        <QuarterPicker
+          label="Quarter-quarter (optional)"
+          value={values.quarterQuarter}
+          onChange={(quarterQuarter) => change({ quarterQuarter })}
+        />
       )}
       {isQuarter && !problems && (
         <Text
@@ -83,11 +87,12 @@ export default function TractFields({ form }) {
 TractFields.propTypes = { form: searchFormType.isRequired };
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
+  card: { gap: spacing.sm, paddingTop: spacing.md },
   pair: { flexDirection: 'row', gap: spacing.sm },
   state: { flex: 1 },
   meridian: { width: '48%' },
-  quarters: { flexDirection: 'row', gap: spacing.xl },
+  section: { flex: 1 },
+  quarter: { width: '72%' },
   reading: { ...typography.heading, color: colors.primary, textAlign: 'center' },
   hint: typography.detail,
 });

@@ -1,10 +1,10 @@
+import { sketchLand } from '@land-locator/locator';
 import { joinWithAnd } from '@land-locator/plss';
 import PropTypes from 'prop-types';
 import { StyleSheet, Text, View } from 'react-native';
 import { spacing, typography } from '../../theme';
 import { formatCountyAndState } from '../../utils/format';
 import { mayBeUnfinishedMtrs, openQuestions } from '../../utils/readings';
-import { sketchOfTract } from '../../utils/sectionSketch';
 import Banner from '../common/Banner';
 import FactChip from '../common/FactChip';
 import LandTitle from '../land/LandTitle';
@@ -17,12 +17,13 @@ export default function TractReading({ text, reading: { tracts, counties, missin
     county: joinWithAnd(counties),
     state: tract.state,
   });
+  const sketch = sketchLand(tract);
   const unfinished = mayBeUnfinishedMtrs(text, tract);
   const open = !missing && !unfinished && counties.length === 0 && openQuestions(tract);
   return (
     <>
       <View style={styles.reading}>
-        <SectionDiagram size={80} label="Section diagram" {...sketchOfTract(tract)} />
+        <SectionDiagram size={96} sketch={sketch} />
         <View style={styles.words}>
           <LandTitle tract={tract} />
           {Boolean(countyAndState) && <FactChip label={countyAndState} />}
@@ -36,7 +37,7 @@ export default function TractReading({ text, reading: { tracts, counties, missin
       )}
       {Boolean(missing) && <Text style={styles.missing}>{missing}</Text>}
       {Boolean(open) && <Text style={styles.hint}>{open}</Text>}
-      {tract.lots.length > 0 && (
+      {tract.lots.length > 0 && sketch.polygons.length === 0 && (
         <Text style={styles.hint}>
           Lots are not shaded here: only the survey says where they lie.
         </Text>
