@@ -40,6 +40,11 @@ paths:
       summary: Mark the account for deletion and end all its sign-ins
       responses: *meResponses
 
+  /me/confirmation:
+    post:
+      summary: Mail a link that confirms the account's email, unless it is confirmed
+      responses: *meResponses
+
   /lookup/section:
     get:
       summary: Locate a section
@@ -479,6 +484,8 @@ paths:
                 code_verifier: { type: string }
                 redirect_uri: { type: string }
                 refresh_token: { type: string }
+                account_id:
+                  { type: string, description: Lets a refused refresh say `account_deleted` }
       responses:
         '200':
           description: New tokens
@@ -573,6 +580,44 @@ paths:
                 newPassword: { type: string, minLength: 8, maxLength: 128 }
       responses: *formResponses
 
+  /api/auth/request-password-reset:
+    post:
+      summary: The hosted forgotten-password form. It answers alike for every email
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: { type: string, format: email }
+      responses: *formResponses
+
+  /api/auth/confirm-email:
+    post:
+      summary: The hosted form that a confirmation link opens
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [token, password]
+              properties:
+                token: { type: string }
+                password: { type: string }
+      responses: *formResponses
+
+  /api/auth/delete-account:
+    post:
+      summary: The hosted form that asks for deletion without the app
+      security: []
+      requestBody: *credentials
+      responses: *formResponses
+
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer }
@@ -612,7 +657,11 @@ components:
     SubscriptionRequired: { description: '`subscription_required`', content: *error }
     TooLarge: { description: '`too_large`', content: *error }
     RateLimited: { description: '`rate_limited`, with a Retry-After header', content: *error }
-    Unavailable: { description: '`unavailable` or `survey_not_installed`', content: *error }
+    Unavailable:
+      {
+        description: '`unavailable`, `mail_unavailable` or `survey_not_installed`',
+        content: *error,
+      }
     NextAddress:
       description: Where the browser goes next, for a caller that asked for JSON
       content:
@@ -625,7 +674,10 @@ components:
           schema:
             type: object
             required: [error]
-            properties: { error: { type: string }, error_description: { type: string } }
+            properties:
+              error: { type: string }
+              error_description: { type: string }
+              account_deleted: { const: true, description: The `account_id` sent was deleted }
 
   schemas:
     Time: { type: string, format: date-time }
@@ -677,6 +729,10 @@ components:
       properties:
         id: { type: string }
         email: { type: string, format: email }
+        emailConfirmed: { type: boolean }
+        subscriptionWaiting:
+          type: boolean
+          description: A subscription sent by email starts when the email is confirmed
         createdAt: { $ref: '#/components/schemas/Time' }
         trialEndsAt: { $ref: '#/components/schemas/Time' }
         subscriptionStatus: { $ref: '#/components/schemas/SubscriptionStatus' }
