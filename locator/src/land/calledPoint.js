@@ -10,6 +10,7 @@ import {
 import { positionAt } from '../geometry/cut.js';
 import { boundingLine, metresByAxis, positionByCalls, SIDES } from '../geometry/lines.js';
 import { centerOf, roundPosition } from '../geometry/measure.js';
+import { between } from '../geometry/sideCorners.js';
 
 const ON_THE_LINE_M = 15;
 
@@ -55,10 +56,12 @@ function markOf({ frame }, { corner, of }, polygons) {
     const position = positionAt(frame.lattice, x, y);
     if (isOnOrIn(polygons, ...position)) return position;
   }
-  const { lon, lat } = centerOf(polygons);
-  if (corner === 'C') return [lon, lat];
-  const call = { feet: 0, from: corner, line: boundingLine(polygons, corner) };
-  return positionByCalls([lon, lat], [call]);
+  if (corner === 'C') {
+    const { lon, lat } = centerOf(polygons);
+    return [lon, lat];
+  }
+  const line = boundingLine(polygons, corner);
+  return positionByCalls(between(line[0], line.at(-1), 0.5), [{ feet: 0, from: corner, line }]);
 }
 
 /** Offsets run along the lines that meet at the mark, so that one along a line stays on it. */
