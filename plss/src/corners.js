@@ -1,22 +1,29 @@
 import { metresPerDegree } from './geodesy.js';
 
-/** The vertices that lie furthest to the NE, NW, SE and SW, as `{NE: {lat, lon}, …}`. */
-export function cornersOf(polygons) {
+/** The vertices that lie furthest to the NE, NW, SE and SW, as `{NE: [lon, lat], …}`. */
+export function cornerPositions(polygons) {
   const first = polygons[0][0][0];
   const scale = metresPerDegree(first[1]);
-  const furthestToward = (north, east) => {
-    let best = first;
-    for (const rings of polygons) {
-      for (const vertex of rings[0]) {
-        if ((vertex[0] - best[0]) * east + (vertex[1] - best[1]) * north > 0) best = vertex;
-      }
+  const aspect = scale.lon / scale.lat;
+  let NE = first;
+  let NW = first;
+  let SE = first;
+  let SW = first;
+  for (const rings of polygons) {
+    for (const vertex of rings[0]) {
+      const lon = vertex[0];
+      const lat = vertex[1];
+      if (lat - NE[1] > (NE[0] - lon) * aspect) NE = vertex;
+      if (lat - NW[1] > (lon - NW[0]) * aspect) NW = vertex;
+      if (SE[1] - lat > (SE[0] - lon) * aspect) SE = vertex;
+      if (SW[1] - lat > (lon - SW[0]) * aspect) SW = vertex;
     }
-    return { lat: best[1], lon: best[0] };
-  };
-  return {
-    NE: furthestToward(scale.lat, scale.lon),
-    NW: furthestToward(scale.lat, -scale.lon),
-    SE: furthestToward(-scale.lat, scale.lon),
-    SW: furthestToward(-scale.lat, -scale.lon),
-  };
+  }
+  return { NE, NW, SE, SW };
 }
+
+/** The same corners as `{NE: {lat, lon}, …}`. */
+export const cornersOf = (polygons) =>
+  Object.fromEntries(
+    Object.entries(cornerPositions(polygons)).map(([name, [lon, lat]]) => [name, { lat, lon }]),
+  );

@@ -11,37 +11,47 @@ export const geometryOf = (polygons) =>
 
 /** `[west, south, east, north]`. */
 export function boundsOf(polygons) {
-  const bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [outer] of polygons) {
-    for (const position of outer) {
-      bounds[0] = Math.min(bounds[0], position[0]);
-      bounds[1] = Math.min(bounds[1], position[1]);
-      bounds[2] = Math.max(bounds[2], position[0]);
-      bounds[3] = Math.max(bounds[3], position[1]);
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  for (const rings of polygons) {
+    for (const position of rings[0]) {
+      if (position[0] < west) west = position[0];
+      if (position[0] > east) east = position[0];
+      if (position[1] < south) south = position[1];
+      if (position[1] > north) north = position[1];
     }
   }
-  return bounds;
+  return [west, south, east, north];
 }
 
 export const boundsOverlap = (a, b) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 
+/** Whether a line due east from a point crosses a ring an odd number of times. */
+function crossesOddly(ring, lon, lat) {
+  let isOdd = false;
+  let wasNorth = ring[0][1] > lat;
+  for (let index = 1; index < ring.length; index += 1) {
+    const isNorth = ring[index][1] > lat;
+    if (isNorth === wasNorth) continue;
+    wasNorth = isNorth;
+    // Both neighbours must compute the same crossing, whichever way they run along the edge.
+    const low = ring[isNorth ? index - 1 : index];
+    const high = ring[isNorth ? index : index - 1];
+    if (lon < low[0] + ((lat - low[1]) / (high[1] - low[1])) * (high[0] - low[0])) isOdd = !isOdd;
+  }
+  return isOdd;
+}
+
 /** A point on a line shared by two polygons belongs to exactly one: that to its north or east. */
 export function containsPoint(polygons, lon, lat) {
-  return polygons.some((rings) => {
-    let inside = false;
-    for (const ring of rings) {
-      for (let index = 1; index < ring.length; index += 1) {
-        const rises = ring[index][1] > ring[index - 1][1];
-        // Both neighbours must compute the same crossing, whichever way they run along the edge.
-        const low = ring[rises ? index - 1 : index];
-        const high = ring[rises ? index : index - 1];
-        if (lat < low[1] || lat >= high[1]) continue;
-        const crossing = low[0] + ((lat - low[1]) / (high[1] - low[1])) * (high[0] - low[0]);
-        if (lon < crossing) inside = !inside;
-      }
-    }
-    return inside;
-  });
+  for (const rings of polygons) {
+    let isInside = false;
+    for (const ring of rings) isInside = isInside !== crossesOddly(ring, lon, lat);
+    if (isInside) return true;
+  }
+  return false;
 }
 
 /** `[west, south, east, north]`, grown on every side. */

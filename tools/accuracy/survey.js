@@ -1,8 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { distanceMetres, formatMtrs, makeTract, polygonsOf } from '#plss';
+import { cornerPositions, distanceMetres, formatMtrs, makeTract, polygonsOf } from '#plss';
 import { measure } from '../../locator/src/geometry/measure.js';
-import { cornerPositions } from '../../locator/src/geometry/wholeSquare.js';
 import { parseSectionId, parseSubdivisionId } from '../../server/src/survey/import/rowIds.js';
 import { quantile } from '../grid-fit/statistics.js';
 import {

@@ -1,10 +1,13 @@
-import { metresPerDegree, sectionCell } from '#plss';
+import { cornerPositions, metresPerDegree, sectionCell } from '#plss';
 import { between, sideCorners } from './sideCorners.js';
-import { cornerPositions, wholeSquare } from './wholeSquare.js';
+import { wholeSquare } from './wholeSquare.js';
+
+const SIXTEENTH_LINES = [1, 3];
 
 /** Where the line from `a` to `b` meets the line from `c` to `d`. */
 function crossing(a, b, c, d) {
-  const [runX, runY] = [d[0] - c[0], d[1] - c[1]];
+  const runX = d[0] - c[0];
+  const runY = d[1] - c[1];
   const share =
     ((c[0] - a[0]) * runY - (c[1] - a[1]) * runX) / ((b[0] - a[0]) * runY - (b[1] - a[1]) * runX);
   return between(a, b, share);
@@ -19,18 +22,17 @@ const shareOf = (side, index, axis) =>
  * quarter is then divided in the same way.
  */
 function fillLattice({ south, north, west, east }) {
-  const lattice = south.map((corner, column) => [corner, null, null, null, north[column]]);
-  lattice[0] = west;
-  lattice[4] = east;
+  const columnAt = (column) => [south[column], null, null, null, north[column]];
+  const lattice = [west, columnAt(1), columnAt(2), columnAt(3), east];
   lattice[2][2] = crossing(south[2], north[2], west[2], east[2]);
-  for (const odd of [1, 3]) {
+  for (const odd of SIXTEENTH_LINES) {
     const eastward = (shareOf(south, odd, 0) + shareOf(north, odd, 0)) / 2;
     const northward = (shareOf(west, odd, 1) + shareOf(east, odd, 1)) / 2;
     lattice[odd][2] = between(lattice[odd - 1][2], lattice[odd + 1][2], eastward);
     lattice[2][odd] = between(lattice[2][odd - 1], lattice[2][odd + 1], northward);
   }
-  for (const column of [1, 3]) {
-    for (const row of [1, 3]) {
+  for (const column of SIXTEENTH_LINES) {
+    for (const row of SIXTEENTH_LINES) {
       lattice[column][row] = crossing(
         lattice[column][row - 1],
         lattice[column][row + 1],
@@ -41,6 +43,9 @@ function fillLattice({ south, north, west, east }) {
   }
   return lattice;
 }
+
+const outerVertices = (polygons) =>
+  polygons.length === 1 ? polygons[0][0] : polygons.flatMap(([outer]) => outer);
 
 function pinToForty(lattice, { box, polygons }) {
   const corners = cornerPositions(polygons);
@@ -63,7 +68,7 @@ export function frameSection({ polygons, section, forties = [], hasNeighbourAt }
   const { NE, NW, SE, SW } = square.corners;
   const cell = sectionCell(section);
   // The vertices of a meander are not corners.
-  const vertices = square.isFractional ? [] : [].concat(...polygons.map(([outer]) => outer));
+  const vertices = square.isFractional ? [] : outerVertices(polygons);
   const northward = { vertices, scale, closing: cell.row === 5 };
   const westward = { vertices, scale, closing: cell.column === 0 && section <= 36 };
   const lattice = fillLattice({

@@ -3,14 +3,18 @@ import { containsPoint, metresPerDegree } from '#plss';
 
 const SQUARE_METRES_PER_ACRE = 4046.8564224;
 
-export const roundTo = (decimals, value) => Math.round(value * 10 ** decimals) / 10 ** decimals;
+const POWERS_OF_TEN = Array.from({ length: 10 }, (_, power) => 10 ** power);
+
+export const roundTo = (decimals, value) =>
+  Math.round(value * POWERS_OF_TEN[decimals]) / POWERS_OF_TEN[decimals];
 
 export const roundPosition = (position) => [roundTo(6, position[0]), roundTo(6, position[1])];
 
 /** Area and centroid. Outer rings run anticlockwise and holes clockwise, so holes subtract. */
 export function measure(polygons) {
   // Sums are taken from a vertex, because products of whole longitudes lose the small digits.
-  const [originLon, originLat] = polygons[0][0][0];
+  const originLon = polygons[0][0][0][0];
+  const originLat = polygons[0][0][0][1];
   let twiceArea = 0;
   let lonMoment = 0;
   let latMoment = 0;

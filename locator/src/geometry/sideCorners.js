@@ -21,18 +21,22 @@ function stationsAlong(start, end, vertices, scale) {
   for (const position of vertices) {
     const x = (position[0] - start[0]) * scale.lon;
     const y = (position[1] - start[1]) * scale.lat;
+    if (Math.abs(x * runY - y * runX) >= WIDE_REACH_M * length) continue;
     const along = (x * runX + y * runY) / length;
-    const aside = Math.abs(x * runY - y * runX) / length;
-    if (along > 1 && along < length - 1 && aside < WIDE_REACH_M) stations.push({ along, position });
+    if (along > 1 && along < length - 1) stations.push({ along, position });
   }
   return { stations, length };
 }
 
-function nearestStation(stations, along, reach) {
+/** The station nearest to a distance along the side, within `reach`, of those that `counts`. */
+function nearestStation(stations, along, reach, counts) {
   let nearest;
+  let nearestGap = Infinity;
   for (const station of stations) {
     const gap = Math.abs(station.along - along);
-    if (gap <= reach && (!nearest || gap < Math.abs(nearest.along - along))) nearest = station;
+    if (gap > reach || gap >= nearestGap || (counts && !counts(station))) continue;
+    nearest = station;
+    nearestGap = gap;
   }
   return nearest;
 }
@@ -46,13 +50,11 @@ export function sideCorners(start, end, { vertices, scale, closing }) {
   const hasStationAt = (along) => nearestStation(stations, along, SIXTEENTH_REACH_M);
   const expected = closing ? HALF_MILE_M : length / 2;
 
-  const patterned = nearestStation(
-    stations.filter(({ along }) => hasStationAt(along / 2) || hasStationAt((along + length) / 2)),
-    expected,
-    WIDE_REACH_M,
-  );
-  const { along, position: quarter = between(start, end, along / length) } = patterned ??
-    nearestStation(stations, expected, QUARTER_REACH_M) ?? { along: expected };
+  const showsPattern = ({ along }) => hasStationAt(along / 2) || hasStationAt((along + length) / 2);
+  const patterned = nearestStation(stations, expected, WIDE_REACH_M, showsPattern);
+  const middle = patterned ?? nearestStation(stations, expected, QUARTER_REACH_M);
+  const along = middle?.along ?? expected;
+  const quarter = middle?.position ?? between(start, end, along / length);
 
   const reach = patterned ? WIDE_REACH_M : SIXTEENTH_REACH_M;
   const lastShare = closing ? Math.min(along / 2 / (length - along), 0.99) : 0.5;

@@ -1,4 +1,4 @@
-import { boundsOf, cornersOf, METRES_PER_MILE, sectionCell } from '#plss';
+import { boundsOf, cornerPositions, METRES_PER_MILE, sectionCell } from '#plss';
 import { acresOf } from './measure.js';
 
 const SHORT_SIDE_M = 0.9 * METRES_PER_MILE;
@@ -48,7 +48,8 @@ function measuredFrom(axis, low, high, land) {
 
 /** The low and high section lines on one axis, and whether the land falls short of them. */
 function wholeSpan(axis, bounds, land) {
-  const [low, high] = [bounds[axis], bounds[axis + 2]];
+  const low = bounds[axis];
+  const high = bounds[axis + 2];
   const mile = METRES_PER_MILE / land.metres[axis];
   if ((high - low) * land.metres[axis] >= SHORT_SIDE_M) return { low, high, isShort: false };
 
@@ -75,17 +76,6 @@ function isFourSided(polygons, { NE, NW, SE, SW }, metres) {
     runs(SE, NE, NORTH_SOUTH) &&
     Math.abs(acresOf(polygons) / acresOf([[[SW, SE, NE, NW, SW]]]) - 1) < 0.1
   );
-}
-
-/** The four corner vertices as `{NE: [lon, lat], …}`. */
-export function cornerPositions(polygons) {
-  const { NE, NW, SE, SW } = cornersOf(polygons);
-  return {
-    NE: [NE.lon, NE.lat],
-    NW: [NW.lon, NW.lat],
-    SE: [SE.lon, SE.lat],
-    SW: [SW.lon, SW.lat],
-  };
 }
 
 /**

@@ -1,6 +1,6 @@
 import {
   containsPoint,
-  cornersOf,
+  cornerPositions,
   invalidQuery,
   METRES_PER_FOOT,
   metresToEdge,
@@ -8,7 +8,7 @@ import {
   SECTION,
 } from '#plss';
 import { positionAt } from '../geometry/cut.js';
-import { boundingLine, metresByAxis, positionByCalls, SIDES } from '../geometry/lines.js';
+import { boundingLine, metresByAxis, positionByCalls, sideLine, SIDES } from '../geometry/lines.js';
 import { centerOf, roundPosition } from '../geometry/measure.js';
 import { between } from '../geometry/sideCorners.js';
 
@@ -45,10 +45,14 @@ function positionOfFootage(draft, { footage, of }, polygons) {
   return position;
 }
 
+const furthestVertex = (polygons, { axis, outward }) =>
+  polygons
+    .flatMap(([ring]) => ring)
+    .reduce((best, vertex) => (outward * (vertex[axis] - best[axis]) > 0 ? vertex : best));
+
 /** A corner, the middle of a side, or the centre. The survey's own need not be the geometric ones. */
 function markOf({ frame }, { corner, of }, polygons) {
-  const corners = cornersOf(polygons);
-  if (corners[corner]) return [corners[corner].lon, corners[corner].lat];
+  if (corner.length === 2) return cornerPositions(polygons)[corner];
   if (frame && (of.type === 'section' || of.type === 'aliquot')) {
     const { west, south, east, north } = partBox(of.parts ?? []);
     const x = { W: west, E: east }[corner] ?? (west + east) / 2;
@@ -60,7 +64,8 @@ function markOf({ frame }, { corner, of }, polygons) {
     const { lon, lat } = centerOf(polygons);
     return [lon, lat];
   }
-  const line = boundingLine(polygons, corner);
+  const line = sideLine(polygons, corner);
+  if (!line) return furthestVertex(polygons, SIDES[corner]);
   return positionByCalls(between(line[0], line.at(-1), 0.5), [{ feet: 0, from: corner, line }]);
 }
 

@@ -15,6 +15,7 @@ const DECIMAL = /^\s*[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?\s*$/i;
 const isBlank = (value) => value === undefined || value === null || value === '';
 
 function readChoice(field, value, choices) {
+  if (choices.includes(value)) return value;
   const choice = String(value ?? '')
     .trim()
     .toUpperCase();
@@ -29,7 +30,8 @@ function readWholeNumber(field, value) {
 }
 
 function readDegrees(field, value, limit) {
-  if (DECIMAL.test(value) && Math.abs(value) <= limit) return Number(value);
+  const degrees = typeof value === 'number' || DECIMAL.test(value) ? Number(value) : NaN;
+  if (Math.abs(degrees) <= limit) return degrees;
   throw invalidQuery(`${field} must be a decimal number from -${limit} to ${limit}`);
 }
 

@@ -108,8 +108,12 @@ export function createSectionFinder({ survey, grid }) {
   /** Every section that fits a tract, whatever its duplicate codes. */
   function fitting(tract) {
     const sections = [];
-    for (const address of addressesOf(tract)) sections.push(...atAddress(address));
-    return tract.state ? sections.filter(({ states }) => states.includes(tract.state)) : sections;
+    for (const address of addressesOf(tract)) {
+      for (const section of atAddress(address)) {
+        if (!tract.state || section.states.includes(tract.state)) sections.push(section);
+      }
+    }
+    return sections;
   }
 
   /** Whether a section that is nowhere to be found might be in a state that is not yet imported. */
@@ -124,17 +128,23 @@ export function createSectionFinder({ survey, grid }) {
     });
   }
 
-  /** The surveyed sections at a point: more than one only where surveys overlap. */
-  function surveyedAt(lon, lat) {
+  function surveyedExactlyAt(lon, lat) {
     const sections = [];
-    for (const [east, north] of NUDGES) {
-      const holdsPoint = ({ polygons }) => containsPoint(polygons, lon + east, lat + north);
-      for (const records of survey.namesakesAround(lon + east, lat + north)) {
-        sections.push(...surveyedSections(records).filter(holdsPoint));
+    for (const records of survey.namesakesAround(lon, lat)) {
+      for (const section of surveyedSections(records)) {
+        if (containsPoint(section.polygons, lon, lat)) sections.push(section);
       }
-      if (sections.length > 0) break;
     }
     return sections;
+  }
+
+  /** The surveyed sections at a point: more than one only where surveys overlap. */
+  function surveyedAt(lon, lat) {
+    for (const nudge of NUDGES) {
+      const sections = surveyedExactlyAt(lon + nudge[0], lat + nudge[1]);
+      if (sections.length > 0) return sections;
+    }
+    return [];
   }
 
   /** The estimated section at a point that no surveyed section holds. */
