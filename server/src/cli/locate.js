@@ -1,6 +1,7 @@
 import { describeLots, describeParts, parseCoordinates, STATES } from '#plss';
 import { commonSettings } from '../settings/common.js';
 import { answerInputs } from './answerInputs.js';
+import { addTableOptions, answerTable } from './locateTable.js';
 
 const BASIS_WORDS = {
   surveyed: () => 'the official survey',
@@ -63,18 +64,20 @@ function locateAll(lookup, text, state) {
 }
 
 export function addLocateCommand(program) {
-  program
-    .command('locate')
+  addTableOptions(program.command('locate'))
     .description('locate a land description, or a point given as "lat, lon"')
     .argument('[text...]', 'what to locate; without it, one input a line from standard input')
     .option('--state <XX>', 'the state that the land is in')
     .option('--all', 'locate every tract of each input, and add up their acres')
     .option('--json', 'print one line of JSON for each input')
-    .action(async (words, { state, json, all }) => {
+    .action(async (words, options) => {
+      const { state, json, all } = options;
       const { createLookupService } = await import('../services/lookup.js');
       const lookup = createLookupService(commonSettings());
       const answer = (text) => (all ? locateAll : locateOne)(lookup, text, state);
-      await answerInputs({ words, json, answer, describe: all ? describeAll : describeResult });
+      if (options.table) await answerTable(lookup, { ...options, words });
+      else
+        await answerInputs({ words, json, answer, describe: all ? describeAll : describeResult });
       lookup.close();
     });
 }
