@@ -1,6 +1,8 @@
 import {
   containsPoint,
   cornerPositions,
+  describeLots,
+  describeParts,
   invalidQuery,
   METRES_PER_FOOT,
   metresToEdge,
@@ -86,13 +88,41 @@ function positionOfCorner(draft, point, polygons) {
   return positionByCalls(start, calls);
 }
 
-/** The `[lon, lat]` of a tract's `footage` or `point`, or null if the land that it starts from is not fixed. */
-export function calledPosition(draft, tract) {
-  const point = tract.footage ? { footage: tract.footage, of: SECTION } : tract.point;
-  if (point.lat !== undefined) return [point.lon, point.lat];
+/** The `[lon, lat]` of a corner or footages, or null if the land that they start from is not fixed. */
+function calledPosition(draft, point) {
   const { polygons, isExact } = draft.draw(point.of);
   if (!isExact || polygons.length === 0) return null;
   return roundPosition(
     (point.footage ? positionOfFootage : positionOfCorner)(draft, point, polygons),
   );
+}
+
+function nameOf({ parts, lots, land }) {
+  if (land || parts.length + lots.length === 0) return 'this land';
+  return parts.length > 0 ? `the ${describeParts(parts)}` : describeLots(lots);
+}
+
+/** Gives drawn land the `point` that its tract calls for by a corner or by footages, if it does. */
+export function addCalledPoint(land, draft) {
+  const { division, notices } = draft;
+  const { footage, point: named } = land.tract;
+  const call = footage ? { footage, of: SECTION } : named;
+  if (!call?.of) return;
+  const position = calledPosition(draft, call);
+  if (!position) {
+    notices.add('The point cannot be placed without the land that it is measured from');
+    return;
+  }
+
+  const [lon, lat] = position;
+  const isInSection = isOnOrIn(division.section.polygons, lon, lat);
+  const point = isInSection ? division.pointAt(lon, lat) : { lat, lon, parts: [], lot: null };
+  land.point = { ...point, called: true };
+  // Surveyed lots can stand in an estimated section, whose lines the call is measured from.
+  if (!division.isSurveyed) land.basis = 'estimated';
+  if (!isOnOrIn(land.polygons, lon, lat)) {
+    notices.add(
+      `The ${call.corner ? 'point' : 'footage call'} falls outside ${nameOf(land.tract)}`,
+    );
+  }
 }

@@ -1,14 +1,12 @@
-import { describeLots, describeParts, distanceMetres, landOf, METRES_PER_MILE } from '#plss';
+import { landOf } from '#plss';
 import { measure } from '../geometry/measure.js';
 import { acreageNotices, contradicts } from './acreage.js';
-import { calledPosition, isOnOrIn } from './calledPoint.js';
+import { addCalledPoint } from './calledPoint.js';
 import { Draft } from './drawLand.js';
+import { addGivenPoint } from './givenPoint.js';
 
 // The odd acres of a township lie in its lots, which the usual numbering draws without them.
 const USUAL_LOT_TOLERANCE = 0.25;
-
-// Older records are in NAD27, which is about this far from today's datum.
-const DATUM_SHIFT_M = 30;
 
 const isWholeSection = ({ parts, lots, land, footage, point }) =>
   parts.length === 0 && lots.length === 0 && !land && !footage && !point;
@@ -20,45 +18,6 @@ export function tractIn(section, { parts, lots, land, footage, point }) {
   if (land) tract.land = land;
   if (point) tract.point = point;
   return tract;
-}
-
-function nameOf({ parts, lots, land }) {
-  if (land || parts.length + lots.length === 0) return 'this land';
-  return parts.length > 0 ? `the ${describeParts(parts)}` : describeLots(lots);
-}
-
-/** Coordinates beside a description are a second witness, so they count only where the two agree. */
-function addGivenPoint(land, { division, notices }, [lon, lat]) {
-  if (isOnOrIn(land.polygons, lon, lat, DATUM_SHIFT_M + (division.section.accuracyM ?? 0))) {
-    land.point = division.pointAt(lon, lat);
-    return;
-  }
-  delete land.tract.point;
-  const miles = distanceMetres({ lon, lat }, measure(land.polygons)) / METRES_PER_MILE;
-  notices.add(
-    `Did not use the coordinates ${lat}, ${lon}: they are off this land, ${miles.toFixed(1)} miles from its centre`,
-  );
-}
-
-function addCalledPoint(land, draft) {
-  const { division, notices } = draft;
-  const position = calledPosition(draft, land.tract);
-  if (!position) {
-    notices.add('The point cannot be placed without the land that it is measured from');
-    return;
-  }
-  if (land.tract.point?.lat !== undefined) return addGivenPoint(land, draft, position);
-
-  const [lon, lat] = position;
-  const isInSection = isOnOrIn(division.section.polygons, lon, lat);
-  const point = isInSection ? division.pointAt(lon, lat) : { lat, lon, parts: [], lot: null };
-  land.point = { ...point, called: true };
-  // Surveyed lots can stand in an estimated section, whose lines the call is measured from.
-  if (!division.isSurveyed) land.basis = 'estimated';
-  if (!isOnOrIn(land.polygons, lon, lat)) {
-    const call = land.tract.point?.corner ? 'point' : 'footage call';
-    notices.add(`The ${call} falls outside ${nameOf(land.tract)}`);
-  }
 }
 
 /** An outline with much more land than the text says can only hold that land. */
@@ -97,7 +56,8 @@ export function drawTract(division, asked, divisionOf) {
     Object.assign(land.tract, { parts: [], lots: [], land: landOf(asked) });
   }
   if (statedAcres) checkAcreage(land, draft, asked.notices);
-  if (asked.footage || asked.point) addCalledPoint(land, draft);
+  addCalledPoint(land, draft);
+  addGivenPoint(land, draft);
   land.notices = draft.sentences(showsSection);
   return land;
 }

@@ -51,30 +51,33 @@ const nameOf = ({ tract, states }) => `${states[0]} ${formatMtrs(tract)}`;
 const areOfOneSurvey = (a, b) =>
   a.tract.meridian === b.tract.meridian && a.states.some((state) => b.states.includes(state));
 
-const stepOn = (section) => ({ section, polygons: section.polygons });
+function stepOn(section, met) {
+  met.add(nameOf(section));
+  return { section, polygons: section.polygons };
+}
 
 /** The township diagram around a section, with each cell found by walking to it. */
 export function createNeighborLookup({ survey, points }) {
-  /** The section that adjoins a step of the walk on one side: one of the same survey, if any does. */
-  function stepFrom({ section, polygons }, side) {
+  /** A section not yet `met` that adjoins a step of the walk: one of the same survey, if any does. */
+  function stepFrom({ section, polygons }, side, met) {
     for (const metres of STEPS_M) {
       let foreign;
       for (const position of positionsBeyond(polygons, side, metres)) {
         const next = points.sectionAt(...position);
-        if (!next || (section && nameOf(next) === nameOf(section))) continue;
-        if (!section || areOfOneSurvey(next, section)) return stepOn(next);
+        if (!next || met.has(nameOf(next))) continue;
+        if (!section || areOfOneSurvey(next, section)) return stepOn(next, met);
         foreign ??= next;
       }
-      if (foreign) return stepOn(foreign);
+      if (foreign) return stepOn(foreign, met);
     }
     return { polygons: mileBeyond(polygons, side) };
   }
 
   /** A whole row or column of steps through `start`, as `[index, step]`. */
-  function walk(start, index, [back, forward]) {
+  function walk(start, index, [back, forward], met) {
     const steps = [start];
-    for (let at = index; at > FIRST_CELL; at -= 1) steps.unshift(stepFrom(steps[0], back));
-    for (let at = index; at < LAST_CELL; at += 1) steps.push(stepFrom(steps.at(-1), forward));
+    for (let at = index; at > FIRST_CELL; at -= 1) steps.unshift(stepFrom(steps[0], back, met));
+    for (let at = index; at < LAST_CELL; at += 1) steps.push(stepFrom(steps.at(-1), forward, met));
     return steps.map((step, at) => [at + FIRST_CELL, step]);
   }
 
@@ -95,12 +98,15 @@ export function createNeighborLookup({ survey, points }) {
     const section = points.requireSection(point);
     // A section numbered above 36 has no place in the diagram, and takes the middle.
     const own = sectionCell(section.tract.section <= 36 ? section.tract.section : 21);
-    // Rows are walked last, because sections line up along them even across a correction line.
-    const cells = walk(stepOn(section), own.row, 'SN').flatMap(([row, start]) =>
-      walk(start, own.column, 'WE')
-        .filter(([, step]) => step.section)
-        .map(([column, step]) => cellOf(column, row, step.section)),
-    );
+    const met = new Set();
+    // Sections line up along rows even at a correction line. The nearest rows have first claim.
+    const cells = walk(stepOn(section, met), own.row, 'SN', met)
+      .sort(([a], [b]) => Math.abs(a - own.row) - Math.abs(b - own.row))
+      .flatMap(([row, start]) =>
+        walk(start, own.column, 'WE', met)
+          .filter(([, step]) => step.section)
+          .map(([column, step]) => cellOf(column, row, step.section)),
+      );
     const { frame } = new Division(section, survey);
     return { cells, quarterLines: frame ? quarterLines(frame) : [] };
   };

@@ -1,4 +1,12 @@
-import { describeTract, invalidQuery, joinWithAnd, makeTract, meridianCode, missingFields, parseDescription } from '#plss';
+import {
+  describeTract,
+  invalidQuery,
+  joinWithAnd,
+  makeTract,
+  meridianCode,
+  missingFields,
+  parseDescription,
+} from '#plss';
 import { inState } from './queries.js';
 
 const CANONICAL_SECTION = /^([1-9]\d?) (1?\d?\d)([NS]) (1?\d?\d)([EW]) ([12]?\d|3[0-6])$/;

@@ -83,6 +83,20 @@ export function createTextLookup({ tracts: lookup, locatePoint }) {
     return lookup.resultsOf(matches[0]);
   }
 
+  /** Coordinates that lie on one of a text's tracts say nothing against the others. */
+  function* leavePointToItsTract(entries) {
+    const offered = entries.filter(({ results, readings }) => results && readings[0].point?.lat);
+    const keptIt = ({ results }) => results.some(({ tract }) => tract.point);
+    const kept = offered.filter(keptIt).map(({ readings }) => readings[0].point);
+    for (const entry of offered.filter((each) => !keptIt(each))) {
+      const { lat, lon } = entry.readings[0].point;
+      if (!kept.some((point) => point.lat === lat && point.lon === lon)) continue;
+      delete entry.matches[0].asked.point;
+      entry.results = resultsOf(entry);
+      yield;
+    }
+  }
+
   function* locateTracts(read, state, choice) {
     const entries = read.tracts.map((readings) => ({ readings, matches: [] }));
     for (const entry of entries) {
@@ -97,6 +111,7 @@ export function createTextLookup({ tracts: lookup, locatePoint }) {
       attempt(entry, () => (entry.results = resultsOf(entry)));
       yield;
     }
+    yield* leavePointToItsTract(entries);
     if (entries.every(({ error }) => error)) throw entries[0].error;
 
     const tracts = entries.flatMap(replyOf);

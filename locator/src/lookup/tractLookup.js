@@ -4,6 +4,7 @@ import {
   distanceMetres,
   formatMtrs,
   joinWithAnd,
+  legalWording,
   LocatorError,
   missingFields,
   padBounds,
@@ -157,10 +158,17 @@ export function createTractLookup({ survey, finder, countyIndex, allowsEstimates
     return { mtrs: formatMtrs(tract), description: describeTract(tract), ...whereabouts, tract };
   }
 
+  /** A candidate that is opened by sending its `mtrs`, which must then be words if the address says too little. */
+  function queryCandidateOf(match) {
+    const candidate = candidateOf(match);
+    const { tract } = candidate;
+    return tract.land || tract.point ? { ...candidate, mtrs: legalWording(tract) } : candidate;
+  }
+
   /** One of several tracts as a choice. If no single section fits, its `mtrs` is words that lead to the reason. */
   function tractCandidate(tract) {
     const matches = missingFields(tract).length > 0 ? [] : matchesOf([tract]);
-    if (matches.length === 1) return candidateOf(matches[0]);
+    if (matches.length === 1) return queryCandidateOf(matches[0]);
     const description = describeTract(tract);
     const counties = (tract.counties ?? []).map((name) => `${name} County`);
     const mtrs = [description, ...counties, STATES[tract.state]?.name].filter(Boolean).join(', ');
@@ -179,7 +187,7 @@ export function createTractLookup({ survey, finder, countyIndex, allowsEstimates
   function locate(readings) {
     const matches = matchesOf(readings);
     if (matches.length === 0) throw notFound(readings);
-    if (matches.length > 1) throw ambiguous(matches.map(candidateOf), readings[0].notices);
+    if (matches.length > 1) throw ambiguous(matches.map(queryCandidateOf), readings[0].notices);
     return resultOf(matches[0]);
   }
 

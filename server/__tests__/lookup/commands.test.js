@@ -45,6 +45,22 @@ test('--json prints one line for each input, in order, whatever the line ends', 
   expect(output.status).toBe(1);
 });
 
+test('--all lists every tract with the total, and fails if one of them does', () => {
+  const listed = run(['locate', '--all', 'NE/4 of Sections 14 and 15, T12S R5W, Kansas']);
+  expect(listed.stdout).toMatch(
+    /^1\. NE¼ of Section 14[^]*\n2\. NE¼ of Section 15[^]*Total acres: 3[12]\d/,
+  );
+  expect(listed.status).toBe(0);
+
+  const input = 'Sec 14 T12S R5W and Sec 1 T199S R5W, Kansas\n39.0091, -97.8448';
+  const output = run(['locate', '--all', '--json'], input);
+  expect(jsonLines(output)).toMatchObject([
+    { tracts: [{ mtrs: '6 12S 5W 14' }, { error: { code: 'section_not_found' } }] },
+    { tracts: [{ point: { lat: 39.0091 } }] },
+  ]);
+  expect(output.status).toBe(1);
+});
+
 test('a refusal goes to standard error, with the choices', () => {
   const { stdout, stderr, status } = run(['locate', '14-12N-5W']);
   expect(stderr).toContain('17 12N 5W 14  (Canadian County, OK)');
