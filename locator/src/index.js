@@ -7,3 +7,4 @@ export { createLocator } from './locator.js';
 export * from './survey/keys.js';
 export * from './survey/readSurvey.js';
 export * from './survey/shapes.js';
+export * from './pack/index.js';
