@@ -21,6 +21,9 @@ function statOf(file) {
 
 const versionOf = (stat) => stat && `${stat.ino} ${stat.size} ${stat.ctimeMs}`;
 
+/** Changes whenever a file is replaced. Undefined if there is none. */
+export const fileVersionOf = (file) => versionOf(statOf(file));
+
 /** One version of the survey file, or no data for null. */
 function openSnapshot(file) {
   const tables = file ? openSurveyFile(file, { cacheKib: LOOKUP_CACHE_KIB }) : NO_TABLES;

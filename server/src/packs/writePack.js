@@ -1,0 +1,59 @@
+// Writes what the locator's pack/packFile.js reads.
+import { deflateSync } from 'fflate';
+import { PbfWriter } from 'pbf';
+import {
+  BLOCK_ENTRY_BYTES,
+  PACK_FORMAT,
+  PACK_HEADER_BYTES,
+  PACK_MARKER,
+  PACK_TABLES,
+  packChecksum,
+} from '#locator';
+
+// A phone unpacks a whole block to read one record.
+const BLOCK_BYTES = 8192;
+// fflate is plain JavaScript. Node's zlib gives other bytes on other processors and releases.
+const DEFLATE = { level: 6, mem: 2 };
+
+/** Packs `[key, bytes]` records, given in key order, into blocks. */
+export function blocksOf(records) {
+  const blocks = [];
+  let open;
+  function close() {
+    const bytes = deflateSync(open.writer.finish(), DEFLATE);
+    blocks.push({ firstKey: open.firstKey, bytes: bytes.slice() });
+    open = undefined;
+  }
+  for (const [key, bytes] of records) {
+    open ??= { firstKey: key, lastKey: 0, writer: new PbfWriter() };
+    open.writer.writeVarint(key - open.lastKey);
+    open.writer.writeBytes(bytes);
+    open.lastKey = key;
+    if (open.writer.pos >= BLOCK_BYTES) close();
+  }
+  if (open) close();
+  return blocks;
+}
+
+function entryOf({ table, firstKey, bytes }) {
+  const entry = Buffer.alloc(BLOCK_ENTRY_BYTES);
+  entry.writeUInt8(table);
+  entry.writeDoubleLE(firstKey, 1);
+  entry.writeUInt32LE(bytes.length, 9);
+  entry.writeInt32LE(packChecksum(bytes), 13);
+  return entry;
+}
+
+/** The bytes of a pack, from each table's blocks. */
+export function joinPack(blocksByTable) {
+  const blocks = PACK_TABLES.flatMap((name, table) =>
+    blocksByTable[name].map((block) => ({ table, ...block })),
+  );
+  const entries = Buffer.concat(blocks.map(entryOf));
+  const header = Buffer.alloc(PACK_HEADER_BYTES);
+  header.write(PACK_MARKER);
+  header.writeUInt32LE(PACK_FORMAT, 8);
+  header.writeUInt32LE(entries.length, 12);
+  header.writeInt32LE(packChecksum(entries), 16);
+  return Buffer.concat([header, entries, ...blocks.map(({ bytes }) => bytes)]);
+}
