@@ -24,7 +24,7 @@ export function useSearchForm({ onSubmit, onEdit }) {
 
   function change(fields) {
     for (const [name, value] of Object.entries(fields)) form.setFieldValue(name, value);
-    useSearchStore.setState({ draft: form.state.values });
+    useSearchStore.setState({ draft: form.state.values, lastFoundIn: null });
     const { update } = useSettingsStore.getState();
     if (fields.state) update({ lastState: fields.state });
     if (fields.mode) update({ searchMode: fields.mode });

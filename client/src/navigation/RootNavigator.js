@@ -8,6 +8,7 @@ import FavoritesScreen from '../screens/FavoritesScreen';
 import LaunchScreen from '../screens/LaunchScreen';
 import MapPickScreen from '../screens/MapPickScreen';
 import NoteEditorScreen from '../screens/NoteEditorScreen';
+import OfflineScreen from '../screens/OfflineScreen';
 import ResultScreen from '../screens/ResultScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import SignInScreen from '../screens/SignInScreen';
@@ -58,6 +59,7 @@ export default function RootNavigator() {
         <Stack.Screen name="Deed" component={DeedScreen} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="FavoritesMap" component={FavoritesMapScreen} />
+        <Stack.Screen name="Offline" component={OfflineScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import ActionButton from '../components/common/ActionButton';
 import Banner from '../components/common/Banner';
 import Screen from '../components/common/Screen';
+import DownloadOffer from '../components/offline/DownloadOffer';
 import ChoiceList from '../components/search/ChoiceList';
 import CoordinateFields from '../components/search/CoordinateFields';
 import CurrentLocationPanel from '../components/search/CurrentLocationPanel';
@@ -16,7 +17,9 @@ import { useLookup } from '../hooks/useLookup';
 import { useSearchForm } from '../hooks/useSearchForm';
 import { checkAccessQuietly } from '../services/accessService';
 import { searchRequest } from '../services/searchRequests';
+import { isUnanswered } from '../services/apiError';
 import { useSearchAccess } from '../stores/accessStore';
+import { useSearchStore } from '../stores/searchStore';
 import { useSettingsStore } from '../stores/settingsStore';
 import { meridianChange } from '../utils/searchForm';
 
@@ -50,12 +53,19 @@ export default function SearchScreen() {
   // The form is sent afresh, since the phone may have moved since the search failed.
   const retry = ready ? form.submit : lookup.reset;
 
+  const { failure, candidates } = lookup;
+  const lastFoundIn = useSearchStore((search) => search.lastFoundIn);
+  const focused = useIsFocused();
+
   const footer = (
     <>
       {!canSearch && (
         <Banner action={{ label: 'Check now', onPress: checkAccessQuietly }}>{reason}</Banner>
       )}
-      <LookupFailure lookup={{ ...lookup, retry }} hidden={Boolean(lookup.candidates)} />
+      <LookupFailure lookup={{ ...lookup, retry }} hidden={Boolean(candidates)} />
+      {failure && isUnanswered(failure) && <DownloadOffer offline state={failure.state} />}
+      {/* Made only once, so it waits until the user is back here to see it. */}
+      {!failure && focused && lastFoundIn && <DownloadOffer state={lastFoundIn} />}
       <ActionButton
         label={isCurrent ? 'Use my location' : 'Search'}
         icon={isCurrent ? 'locate' : 'search'}
