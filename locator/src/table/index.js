@@ -1,5 +1,5 @@
 // The table reader's own entry, so that a plain lookup never loads its libraries.
-export { locateRows } from './locateRows.js';
+export { locateRows, withRowNotices } from './locateRows.js';
 export { resultsOf } from './lookUpRows.js';
 export { guessRoles } from './guessRoles.js';
 export { openTable } from './openTable.js';

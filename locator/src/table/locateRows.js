@@ -3,6 +3,9 @@ import { answerBatch, inBatches, resultsOf } from './lookUpRows.js';
 import { createOwnRowReader } from './ownExport.js';
 import { createRowReader } from './rowReader.js';
 
+// Enough to hide a phone's round trips.
+const BATCHES_AT_ONCE = 3;
+
 /** The first release joined a result's notices into one cell, so known ones are taken out of it. */
 function addNotices(result, notices) {
   const added = notices
@@ -11,13 +14,14 @@ function addNotices(result, notices) {
   if (added.length > 0) result.notices = [...added, ...result.notices];
 }
 
-function finish({ number, cells, query, words, answer, notices, isWithin, statedAcres }) {
-  for (const result of resultsOf(answer)) {
-    addNotices(result, notices);
-    if (isWithin) result.extent = 'within';
-    if (statedAcres) result.statedAcres ??= statedAcres;
+/** The row, after giving its results what the table says of them. */
+export function withRowNotices(row) {
+  for (const result of resultsOf(row.answer)) {
+    addNotices(result, row.notices);
+    if (row.isWithin) result.extent = 'within';
+    if (row.statedAcres) result.statedAcres ??= row.statedAcres;
   }
-  return { number, cells, query, words, answer };
+  return row;
 }
 
 /** Asks again, in the table's state, for rows that fit several states. */
@@ -40,9 +44,18 @@ async function breakTies(entries, { likelyState, isConfirmed }, lookUp) {
  */
 export async function* locateRows(table, plan, lookUp) {
   const read = plan.isOwnExport ? createOwnRowReader(table) : createRowReader(table, plan);
-  for (const batch of inBatches(table.rows, read)) {
+  async function locate(batch) {
     await answerBatch(batch, lookUp);
     if (plan.likelyState) await breakTies(batch, plan, lookUp);
-    yield batch.map(finish);
+    return batch.map(withRowNotices);
   }
+
+  const pending = [];
+  for (const batch of inBatches(table.rows, read)) {
+    pending.push(locate(batch));
+    // A failure is thrown in its turn, and those behind it are dropped.
+    pending.at(-1).catch(() => {});
+    if (pending.length === BATCHES_AT_ONCE) yield await pending.shift();
+  }
+  while (pending.length > 0) yield await pending.shift();
 }

@@ -4,6 +4,7 @@ import { decodeText } from './decode.js';
 import { findHeader, HEADER_WITHIN } from './header.js';
 import { TABLE_LIMITS, tooLarge } from './limits.js';
 import { isComplete, readText } from './readText.js';
+import { readSheets } from './workbook.js';
 
 const SEPARATORS = ['\t', ',', ';', '|'];
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -72,7 +73,6 @@ async function sheetsOf(input) {
     );
   }
   if (!startsWith(input, ZIP)) return [{ name: null, lines: linesOfText(decodeText(input)) }];
-  const { readSheets } = await import('./workbook.js');
   return (await readSheets(input)).filter(({ lines }) => lines.some(isFilled));
 }
 

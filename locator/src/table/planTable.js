@@ -80,7 +80,9 @@ async function settleState(table, plan, lookUp) {
  * `codes`; the rest is worked out by trying some rows. What cannot be settled is left null.
  */
 export async function planTable(table, choices, lookUp) {
-  if (!choices.roles && isOwnExport(table)) return { isOwnExport: true, roles: [], codes: {} };
+  if (!choices.roles && isOwnExport(table)) {
+    return { isOwnExport: true, namesLists: table.header.includes('list'), roles: [], codes: {} };
+  }
   const plan = { codes: {}, ...choices, roles: choices.roles ?? guessRoles(table) };
   if (!namesLand(plan.roles)) return plan;
 

@@ -1,10 +1,11 @@
-import { useFavoritesStore } from '../../stores/favoritesStore';
-import { EXPORT_FORMATS } from '../../utils/exportFormats';
-import { listFavorites } from '../../utils/favoriteList';
+import { EXPORT_FORMATS } from '../../utils/export/exportFormats';
 import { shareFile } from '../sharedFiles';
 
-export function exportFavorites(format) {
+// A list's name is the user's text, and must not become a path.
+const fileNameOf = (list) =>
+  list?.replace(/[^A-Za-z0-9À-ɏ]+/g, '-').replace(/^-|-$/g, '') || 'favourites';
+
+export function exportFavorites(favorites, { format, list }) {
   const { render, ...type } = EXPORT_FORMATS[format];
-  const text = render(listFavorites(useFavoritesStore.getState()));
-  return shareFile({ name: `favourites.${format}`, text, ...type });
+  return shareFile({ name: `${fileNameOf(list)}.${format}`, text: render(favorites), ...type });
 }
