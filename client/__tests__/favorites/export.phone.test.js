@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import Papa from 'papaparse';
-import { EXPORT_FORMATS } from '../../src/utils/exportFormats';
+import { EXPORT_FORMATS } from '../../src/utils/export/exportFormats';
 import { openFavorites } from '../support/favoriteScreens';
 import { phone } from '../support/phone';
 import { press } from '../support/renderApp';

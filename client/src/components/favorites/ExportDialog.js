@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useFavoriteList } from '../../hooks/useFavoriteList';
 import { useTask } from '../../hooks/useTask';
 import { exportFavorites } from '../../services/favorites/export';
 import { countOf } from '../../utils/importWording';
@@ -14,7 +15,9 @@ const FORMATS = [
 ];
 
 /** Exports the favorites that are showing. `list` names the file. */
-export default function ExportDialog({ favorites, list, onClose }) {
+export default function ExportDialog({ favorites: shown, list, onClose }) {
+  const all = useFavoriteList();
+  const favorites = shown ?? all;
   const exporting = useTask(async (format) => {
     await exportFavorites(favorites, { format, list });
     onClose();
@@ -40,7 +43,7 @@ export default function ExportDialog({ favorites, list, onClose }) {
 }
 
 ExportDialog.propTypes = {
-  favorites: PropTypes.array.isRequired,
+  favorites: PropTypes.array,
   list: PropTypes.string,
   onClose: PropTypes.func.isRequired,
 };

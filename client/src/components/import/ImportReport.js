@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { Text } from 'react-native';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { importStyles as styles } from '../../styles/import.styles';
 import { countOf, errorOf, noticesOf } from '../../utils/importWording';
 import ActionButton from '../common/ActionButton';
@@ -11,6 +12,8 @@ import FailedRow from './FailedRow';
 import ImportedRow from './ImportedRow';
 
 const PAGE = 10;
+// Done appears where Import was, and must not take the second half of a double tap.
+const DEAF_MS = 400;
 
 function RowGroup({ title, rows, renderRow }) {
   const [shown, setShown] = useState(PAGE);
@@ -37,12 +40,23 @@ RowGroup.propTypes = {
 };
 
 export default function ImportReport({ rows, added, skipped, onFix, onUndo, onDone }) {
+  const [shownAt] = useState(() => performance.now());
+  const done = useSingleTap(onDone);
   const [failed, flagged] = useMemo(
     () => [rows.filter(errorOf), rows.filter((row) => !errorOf(row) && noticesOf(row).length > 0)],
     [rows],
   );
   return (
-    <Page title="Imported" footer={<ActionButton label="Done" icon="checkmark" onPress={onDone} />}>
+    <Page
+      title="Imported"
+      footer={
+        <ActionButton
+          label="Done"
+          icon="checkmark"
+          onPress={() => performance.now() - shownAt > DEAF_MS && done()}
+        />
+      }
+    >
       <StorageBanner />
       <Card>
         <Text aria-live="polite" style={styles.heading}>
