@@ -55,6 +55,13 @@ test('where surveys overlap, the card names the section with the nearer centre',
   expect(screen.getByText('6 12S 5W 13, Kansas')).toBeOnTheScreen();
 });
 
+test('in a gap between the lines, the card names the section that the locator would open', async () => {
+  const server = await openMapPick();
+  sendNext(server, 'sections', [sectionFeature(movedEast(KANSAS_SECTION, 0.0187, 13))]);
+  await lookAt(HERE, 0.05);
+  expect(await screen.findByText('6 12S 5W 14, Kansas')).toBeOnTheScreen();
+});
+
 test('the point used is the one under the crosshair at the press', async () => {
   const server = await openMapPick();
   await lookAt(HERE, 0.05);

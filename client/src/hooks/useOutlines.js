@@ -38,7 +38,7 @@ function keepAsking(layer, bbox, onOutlines, onFailure) {
 
 /**
  * The 'sections', 'townships' or 'counties' in a box, or none without one. The last stay until
- * more arrive.
+ * more arrive, and are `current` when they are this box's.
  */
 export function useOutlines(layer, bounds) {
   const [loaded, setLoaded] = useState({ outlines: NONE });
@@ -59,8 +59,8 @@ export function useOutlines(layer, bounds) {
     }, [layer, bbox, alreadyLoaded]),
   );
 
-  if (!bbox) return { outlines: NONE, failed: false };
-  return { outlines: loaded.outlines, failed: loaded.failedBbox === bbox };
+  if (!bbox) return { outlines: NONE, current: false, failed: false };
+  return { outlines: loaded.outlines, current: alreadyLoaded, failed: loaded.failedBbox === bbox };
 }
 
 export const useSectionsInView = (view) =>

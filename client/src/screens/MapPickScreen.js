@@ -14,6 +14,7 @@ import MapDock from '../components/map/MapDock';
 import { MapShape } from '../components/map/mapKit';
 import PositionLayer from '../components/map/PositionLayer';
 import LookupFailure from '../components/search/LookupFailure';
+import { useAimedSection } from '../hooks/useAimedSection';
 import { useLookup } from '../hooks/useLookup';
 import { useSectionsInView } from '../hooks/useOutlines';
 import { usePickFrame } from '../hooks/usePickFrame';
@@ -24,7 +25,7 @@ import { mapScreenStyles as styles } from '../styles/map.styles';
 import { looks } from '../theme';
 import { isEstimate } from '../utils/destination';
 import { formatCoordinates } from '../utils/format';
-import { sectionAt, showsSections } from '../utils/mapBounds';
+import { showsSections } from '../utils/mapBounds';
 
 // Google's logo must stay in view above the card.
 const CARD_CLEARANCE = 170;
@@ -32,7 +33,7 @@ const CARD_CLEARANCE = 170;
 const NO_FIX = { denied: 'Location is off for this app', lost: 'No position yet' };
 const OPEN_SETTINGS = { label: 'Open settings', onPress: openLocationSettings };
 
-const nameOf = ({ mtrs, state }) => [mtrs, STATES[state]?.name].filter(Boolean).join(', ');
+const nameOf = ({ mtrs, state }) => `${mtrs}, ${STATES[state].name}`;
 
 function hintFor(view, failed) {
   if (!view || !showsSections(view)) return 'Zoom in to see sections';
@@ -48,8 +49,8 @@ export default function MapPickScreen() {
   const [satellite, setSatellite] = useState(false);
   const [{ view, center }, setCamera] = useState({});
   const lookup = useLookup((params) => navigation.navigate('Result', params));
-  const { outlines: sections, failed } = useSectionsInView(view);
-  const aimedAt = sectionAt(sections, center);
+  const sections = useSectionsInView(view);
+  const aimedAt = useAimedSection(sections, center);
 
   function followCamera(bounds, point) {
     setCamera({ view: bounds, center: point });
@@ -65,7 +66,7 @@ export default function MapPickScreen() {
   // Equal above and below, so that the map's centre stays under the crosshair.
   const insets = { top: CARD_CLEARANCE + bottom, bottom: CARD_CLEARANCE + bottom };
 
-  let heading = aimedAt ? nameOf(aimedAt) : hintFor(view, failed);
+  let heading = aimedAt ? nameOf(aimedAt) : hintFor(view, sections.failed);
   if (seeking === 'waiting') heading = 'Finding your position…';
 
   return (
@@ -75,12 +76,12 @@ export default function MapPickScreen() {
         frame={frame}
         insets={insets}
         satellite={satellite}
-        sections={sections}
+        sections={sections.outlines}
         keepClear={center}
         onViewChange={followCamera}
         onUserMove={stay}
       >
-        {aimedAt && (
+        {aimedAt?.polygons && (
           <MapShape
             polygons={aimedAt.polygons}
             look={looks.land[satellite ? 'satellite' : 'road']}

@@ -15,7 +15,10 @@ export const looks = {
   bareCounties: look('county-lines', -4, colors.countyLine, 0.6, { fill: colors.surface }),
   counties: byGround((color) => look('county-lines', -4, color, 1), colors.countyLine),
   sections: byGround((color) => look('section-lines', -3, color, 1.25), colors.sectionLine),
-  quarters: byGround((color) => look('quarter-lines', -2, color, 0.75), colors.primary),
+  quarters: byGround(
+    (color) => look('quarter-lines', -2, color, 0.75, { dashed: true }),
+    colors.primary,
+  ),
   estimate: look('estimate-radius', -1, colors.notice, 1.5, { fill: colors.estimateFill }),
   land: byGround((color) => land('land-outline', color), colors.primary),
   within: byGround((color) => land('within-outline', color, { dashed: true }), colors.primary),

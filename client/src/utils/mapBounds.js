@@ -63,8 +63,10 @@ export function squareMiles(bounds) {
 /** Further out, section lines would be a haze, and more than the backend sends at once. */
 export const showsSections = (view) => squareMiles(view) <= 250;
 
+export const showsSectionNumbers = (view) => squareMiles(view) <= 160;
+
 /** Further out, a township is narrower than its label. */
-export const showsTownships = (view) => !showsSections(view) && squareMiles(view) <= 2200;
+export const showsTownships = (view) => !showsSectionNumbers(view) && squareMiles(view) <= 3000;
 
 /** Out to whole steps, so that a small pan asks for the same box, which gives no exact place away. */
 export function snapOutward(bounds, stepDegrees = 0.05) {
@@ -98,7 +100,7 @@ export function frameResults(results) {
 
 export function framePoints(points, leastMarginM = METRES_PER_MILE) {
   const bounds = boundsOfPoints(points);
-  return padBounds(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.3, leastMarginM));
+  return padBounds(bounds, Math.max(Math.max(...sizeInMetres(bounds)) * 0.2, leastMarginM));
 }
 
 /** The sections around a point, which is in the middle. */

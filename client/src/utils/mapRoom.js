@@ -1,4 +1,4 @@
-import { boundsOverlap } from '@land-locator/plss';
+import { boundsOverlap, metresPerDegree } from '@land-locator/plss';
 import { holds } from './mapBounds';
 
 // A scene is `{view, width}`: the bounds that a map shows, and its width in dp.
@@ -8,6 +8,9 @@ const TILE_DP = 256;
 /** The zoom level of web maps, at which 0 shows the world on one tile. */
 export const zoomOf = ({ view: [west, , east], width }) =>
   Math.log2((360 * width) / (TILE_DP * (east - west)));
+
+export const metresPerDp = ({ view: [west, south, east], width }) =>
+  ((east - west) * metresPerDegree(south).lon) / width;
 
 /** A mark just off the map may still reach into it, and is there when a pan begins. */
 export function aroundView([west, south, east, north]) {

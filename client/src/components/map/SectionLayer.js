@@ -5,26 +5,28 @@ import { Text } from 'react-native';
 import { markStyles as styles } from '../../styles/map.styles';
 import { looks } from '../../theme';
 import { centerOf } from '../../utils/destination';
-import { holds, squareMiles } from '../../utils/mapBounds';
+import { holds, showsSectionNumbers } from '../../utils/mapBounds';
+import { metresPerDp } from '../../utils/mapRoom';
 import { pointType } from '../../utils/propTypes';
 import { MapLines, MapMark } from './mapKit';
 import { useMapScene } from './mapScene';
 
-const MOST_NUMBERED = 160;
-const CLEARANCE_M = 200;
+const CLEARANCE_DP = 30;
 
 /** Section lines, numbered when there is room. No number is drawn under a point of `keepClear`. */
 export default function SectionLayer({ sections, quarterLines, keepClear }) {
-  const { view, ground } = useMapScene();
+  const scene = useMapScene();
+  const { view, ground } = scene;
+  const clearanceM = CLEARANCE_DP * metresPerDp(scene);
   const lines = useMemo(() => sections.flatMap(({ polygons }) => polygons.flat()), [sections]);
   const points = [keepClear ?? []].flat().filter((point) => holds(view, point));
   const isNumbered = (section) =>
     boundsOverlap(section.bounds, view) &&
     !points.some(
       (point) =>
-        holds(section.bounds, point) && distanceMetres(point, centerOf(section)) < CLEARANCE_M,
+        holds(section.bounds, point) && distanceMetres(point, centerOf(section)) < clearanceM,
     );
-  const numbered = squareMiles(view) <= MOST_NUMBERED ? sections.filter(isNumbered) : [];
+  const numbered = showsSectionNumbers(view) ? sections.filter(isNumbered) : [];
   return (
     <>
       <MapLines lines={lines} look={looks.sections[ground]} />

@@ -7,9 +7,9 @@ import { thoseWithRoom } from '../../utils/mapRoom';
 import { MapMark } from './mapKit';
 import { useMapScene } from './mapScene';
 
-const boxOfLabel = () => [-27, -10, 27, 10];
+const boxOfLabel = ({ township: { length } }) => [-3.6 * length, -9, 3.6 * length, 9];
 
-/** Each township's numbers, once the view is too wide for sections. */
+/** Each township's numbers, once the view is too wide for those of sections. */
 export default function TownshipLayer() {
   const scene = useMapScene();
   const bounds = showsTownships(scene.view) ? snapOutward(scene.view, 0.25) : null;
