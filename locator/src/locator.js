@@ -1,18 +1,11 @@
-import { invalidQuery, LIMITS, LocatorError } from '#plss';
 import { createCountyIndex } from './counties/countyIndex.js';
 import { batchSteps } from './lookup/batch.js';
+import { createMatcher } from './lookup/matches.js';
+import { createMatchResults } from './lookup/matchResults.js';
 import { createNeighborLookup } from './lookup/neighbors.js';
 import { createOutlines } from './lookup/outlines.js';
 import { createPointLookup } from './lookup/pointLookup.js';
-import {
-  inState,
-  readBounds,
-  readFlag,
-  readPoint,
-  readState,
-  readTractFields,
-} from './lookup/queries.js';
-import { readText, readyToFind } from './lookup/readText.js';
+import { readBounds, readFlag, readPoint, readTractFields } from './lookup/queries.js';
 import { createSectionFinder } from './lookup/sectionFinder.js';
 import { createTextLookup } from './lookup/textLookup.js';
 import { createTownshipLookup } from './lookup/townships.js';
@@ -61,32 +54,14 @@ export function createLocator({ survey, grid, counties, allowsEstimates }) {
   const coarseIndex = createCountyIndex(counties, { isFine: false });
   const countyIndex = followCounties(survey, coarseIndex);
   const sources = { survey, grid, finder, coarseIndex, countyIndex, allowsEstimates };
-  const tracts = createTractLookup(sources);
+  const matcher = createMatcher(sources);
+  const results = createMatchResults(sources);
+  const tracts = createTractLookup({ matcher, results });
   const points = createPointLookup(sources);
   const outlines = createOutlines(sources);
-  const textSteps = createTextLookup({ tracts, locatePoint: points.locate });
+  const textSteps = createTextLookup({ matcher, results, points });
   const neighborsAt = createNeighborLookup({ survey, points });
   const townshipsIn = createTownshipLookup({ points });
-
-  /** The one tract of a text. */
-  function locateText(text, { state } = {}) {
-    if (typeof text !== 'string') throw invalidQuery('q must be one land description');
-    if (text.length > LIMITS.descriptionLength) {
-      throw invalidQuery(
-        `The description is over ${LIMITS.descriptionLength} characters long. Keep only the part that names the land.`,
-      );
-    }
-    const chosenState = readState(state);
-    const read = readText(text);
-    if (read.tracts.length === 1) {
-      return tracts.locate(read.tracts[0].map((reading) => readyToFind(reading, chosenState)));
-    }
-    const several = read.tracts.map(([tract]) => inState(tract, chosenState));
-    throw new LocatorError('several_tracts', `This text describes ${several.length} tracts`, {
-      candidates: several.map(tracts.tractCandidate),
-      notices: [...new Set([...read.notices, ...several.flatMap(({ notices }) => notices ?? [])])],
-    });
-  }
 
   const locator = {
     answer: (route, params) => ROUTES[route](locator, params),
@@ -94,7 +69,7 @@ export function createLocator({ survey, grid, counties, allowsEstimates }) {
     answerInSteps: (route, params) =>
       route === 'batch' ? batchSteps(params.queries, textSteps) : textSteps(params),
     locateAll: (text, options) => finish(textSteps({ ...options, text })),
-    locateText,
+    locateText: tracts.locateText,
     locateFields: (query) => tracts.locate([readTractFields(query)]),
     locatePoint: (query) => points.locate(readPoint(query), readFlag(query.divisions)),
     neighbors: (query) => neighborsAt(readPoint(query)),

@@ -11,10 +11,10 @@ import {
 import { weld } from '../geometry/clip.js';
 import { acresOf, roundTo } from '../geometry/measure.js';
 import { acreageNotices, contradicts } from '../land/acreage.js';
+import { ambiguous, candidateOf } from './candidates.js';
 import { bestPlaces, choiceOf, matchesIn } from './places.js';
 import { readPoint, readState } from './queries.js';
 import { readText, readyToFind } from './readText.js';
-import { ambiguous } from './tractLookup.js';
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
@@ -57,7 +57,9 @@ function replyOf({ readings, results, error }) {
 }
 
 /** Locates every tract of a text. */
-export function createTextLookup({ tracts: lookup, locatePoint }) {
+export function createTextLookup({ matcher, results: matchResults, points }) {
+  const offer = (match) => candidateOf(match, matchResults);
+
   /** Leaves each entry with its matches in one place, or asks which. */
   function settlePlace(entries, choice, notices) {
     const open = entries.find(({ matches }) => matches.length > 1);
@@ -70,7 +72,7 @@ export function createTextLookup({ tracts: lookup, locatePoint }) {
       places.length === 1 ? places[0] : places.find((each) => choiceOf(each) === choice);
     if (!place) {
       throw ambiguous(
-        places.map((each) => ({ ...lookup.candidateOf(each), choice: choiceOf(each) })),
+        places.map((each) => ({ ...offer(each), choice: choiceOf(each) })),
         [...notices, ...(open.readings[0].notices ?? [])],
       );
     }
@@ -78,9 +80,9 @@ export function createTextLookup({ tracts: lookup, locatePoint }) {
   }
 
   function resultsOf({ readings, matches }) {
-    if (matches.length === 0) throw lookup.notFound(readings);
-    if (matches.length > 1) throw ambiguous(matches.map(lookup.candidateOf));
-    return lookup.resultsOf(matches[0]);
+    if (matches.length === 0) throw matcher.notFound(readings);
+    if (matches.length > 1) throw ambiguous(matches.map(offer));
+    return matchResults.resultsOf(matches[0]);
   }
 
   /** Coordinates that lie on one of a text's tracts say nothing against the others. */
@@ -102,7 +104,7 @@ export function createTextLookup({ tracts: lookup, locatePoint }) {
     for (const entry of entries) {
       attempt(entry, () => {
         entry.readings = entry.readings.map((reading) => readyToFind(reading, state));
-        entry.matches = lookup.matchesOf(entry.readings);
+        entry.matches = matcher.matchesOf(entry.readings);
       });
       yield;
     }
@@ -134,7 +136,7 @@ export function createTextLookup({ tracts: lookup, locatePoint }) {
     const chosenState = readState(state);
     const coordinates = text.length <= LIMITS.descriptionLength && parseCoordinates(text);
     if (coordinates) {
-      const result = locatePoint(coordinates);
+      const result = points.locate(coordinates);
       return { tracts: [result], areaAcres: result.areaAcres, statedAcres: null, notices: [] };
     }
     const read = readText(text);
