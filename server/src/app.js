@@ -3,11 +3,11 @@ import express from 'express';
 import { requireUser } from './middleware/access.js';
 import { answerErrors, notFound } from './middleware/errors.js';
 import { commonHeaders, documentHeaders } from './middleware/headers.js';
-import { createRateLimits } from './middleware/rateLimits.js';
+import { addressKey } from './middleware/rateLimits.js';
 import { requestLog } from './middleware/requestLog.js';
 import { createTurns } from './middleware/turns.js';
-import { accountFormRoutes } from './routes/accountForms.js';
 import { favoriteRoutes } from './routes/favorites.js';
+import { formRoutes } from './routes/forms.js';
 import { healthRoutes } from './routes/health.js';
 import { lookupRoutes } from './routes/lookup.js';
 import { meRoutes } from './routes/me.js';
@@ -17,13 +17,15 @@ import { subscriptionRoutes } from './routes/subscriptions.js';
 import { webAppRoutes } from './routes/webApp.js';
 
 const accountOf = (_req, res) => res.locals.userId;
+const addressOf = (req) => addressKey(req.ip);
 
 /** Builds the Express app. It does not listen. */
-export function createApp({ settings, origins, services, lookup, auth, log }) {
+export function createApp({ settings, origins, services, lookup, auth, limits, mail, log }) {
   const { accounts, favorites, signIns } = services;
-  const limits = createRateLimits(settings.rateLimits);
+  const { supportEmail } = settings;
   const signedIn = requireUser(signIns, limits.sync);
   const turnsBy = createTurns();
+  const accountTurns = () => turnsBy(accountOf);
   const compress = compression();
 
   const app = express();
@@ -43,19 +45,20 @@ export function createApp({ settings, origins, services, lookup, auth, log }) {
       lookup,
       signedIn: requireUser(signIns, limits.lookups),
       subscribed: requireUser(signIns, limits.lookups, { subscribed: true }),
-      inTurn: turnsBy(accountOf),
+      inTurn: accountTurns(),
     }),
   );
 
   app.use(documentHeaders());
   app.use(healthRoutes(services));
-  app.use(oauthRoutes({ auth, limits }), accountFormRoutes({ auth, limits }));
-  app.use(meRoutes({ accounts, signedIn, supportEmail: settings.supportEmail }));
+  app.use(oauthRoutes({ auth, limits, inTurn: turnsBy(addressOf) }));
+  app.use(formRoutes({ auth, limits, mail, services }));
+  app.use(meRoutes({ accounts, mail, signedIn, accountTurns, supportEmail }));
   if (settings.subscriptionSecret) {
-    app.use(subscriptionRoutes({ accounts, secret: settings.subscriptionSecret }));
+    app.use(subscriptionRoutes({ services, mail, secret: settings.subscriptionSecret }));
   }
   app.use(pageRoutes(settings));
-  app.use(compress, favoriteRoutes({ favorites, signedIn, inTurn: turnsBy(accountOf) }));
+  app.use(compress, favoriteRoutes({ favorites, signedIn, inTurn: accountTurns() }));
   app.use(webAppRoutes(settings));
 
   app.use(notFound, answerErrors(log));

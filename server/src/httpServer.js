@@ -1,8 +1,27 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { invalidQuery } from '#plss';
 import { OperatorError } from './operatorError.js';
 
 const DRAIN_LIMIT_MS = 10_000;
+// Room for the longest description in any script, so that it gets the lookup's own answer.
+const MAX_HEAD_KB = 64;
+const LINGER_MS = 2000;
+
+/** Answers what Node could not read as a request, which Express therefore never sees. */
+function refuseUnreadable({ code }, socket) {
+  if (socket.writableEnded) return;
+  if (!code?.startsWith('HPE_') || !socket.writable) return socket.destroy();
+  const message =
+    code === 'HPE_HEADER_OVERFLOW'
+      ? `The address and headers are longer than ${MAX_HEAD_KB} kB`
+      : 'The request is malformed';
+  const body = JSON.stringify(invalidQuery(message));
+  const head = ['HTTP/1.1 400 Bad Request', 'Connection: close', 'Content-Type: application/json'];
+  socket.end([...head, `Content-Length: ${body.length}`, '', body].join('\r\n'));
+  // Closing while the rest is still arriving would reset the connection, and lose the reply.
+  setTimeout(() => socket.destroy(), LINGER_MS).unref();
+}
 
 async function drain(server) {
   server.prependListener('request', (_req, res) => res.setHeader('Connection', 'close'));
@@ -25,10 +44,12 @@ export async function listen({ host, port }, buildApp) {
   const server = http.createServer({
     IncomingMessage: AppRequest,
     ServerResponse: AppResponse,
+    maxHeaderSize: MAX_HEAD_KB * 1024,
     requestTimeout: 60_000,
     // Longer than a proxy's usual 60 s, so that it never reuses a connection as we close it.
     keepAliveTimeout: 65_000,
   });
+  server.on('clientError', refuseUnreadable);
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {

@@ -4,6 +4,8 @@ import { createAuth } from './auth/createAuth.js';
 import { loadSecret } from './auth/secret.js';
 import { listen } from './httpServer.js';
 import { createLog } from './log.js';
+import { createLinkMail } from './mail/linkMail.js';
+import { createRateLimits } from './middleware/rateLimits.js';
 import { ownOrigins } from './origins.js';
 import { startCleanUp } from './services/cleanUp.js';
 import { openAccountServices } from './services/accountServices.js';
@@ -28,14 +30,23 @@ export async function startServer(settings, log = createLog(settings.logLevel)) 
     const { port, stop } = await listen(settings, (boundPort) => {
       const origins = ownOrigins(settings, boundPort);
       const auth = createAuth({ services, origins, secret, log });
-      return createApp({ settings, origins, services, lookup, auth, log });
+      const limits = createRateLimits(settings.rateLimits, services.attempts);
+      const mail = createLinkMail({ settings, services, limits, origin: origins[0], log });
+      closers.push(mail.finish);
+      return createApp({ settings, origins, services, lookup, auth, limits, mail, log });
     });
     closers.push(stop);
 
     if (settings.production && settings.trustProxy === undefined) {
       log.warn('TRUST_PROXY is not set, so everyone behind your proxy shares one sign-in limit');
     }
-    return { url: ownOrigins(settings, port)[0], port, coverage: lookup.coverageLine(), close };
+    return {
+      url: ownOrigins(settings, port)[0],
+      port,
+      coverage: lookup.coverageLine(),
+      outbox: settings.smtpUrl ? null : services.outbox.folder,
+      close,
+    };
   } catch (error) {
     await close();
     throw error;

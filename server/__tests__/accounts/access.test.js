@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
 import { SECTION_LOOKUP } from '../support/apiClient.js';
 import { DAY_MS, daysLater } from '../support/clock.js';
 import { runAccountCommand } from '../support/serverProcess.js';
+import { freshStorage } from '../support/storage.js';
 import { serverForAllTests } from '../support/testServer.js';
 
 const server = serverForAllTests({ SUPPORT_EMAIL: 'help@example.com' });
@@ -57,6 +59,15 @@ describe('the account commands', () => {
       canSearch: true,
       favorites: 1,
     });
+  });
+
+  test('where there is no database, they say so and create none', async () => {
+    const { env, remove } = await freshStorage();
+    const replies = [await runAccountCommand(env, 'purge'), await runAccountCommand(env, 'purge')];
+    const files = fs.readdirSync(env.DATA_DIR);
+    await remove();
+    for (const { stderr } of replies) expect(stderr).toMatch('no accounts database');
+    expect(files).toEqual([]);
   });
 
   test.each([

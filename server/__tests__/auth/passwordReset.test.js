@@ -1,4 +1,3 @@
-import { createResetLink } from '../../src/auth/resetLink.js';
 import { PASSWORD } from '../support/apiClient.js';
 import { daysLater } from '../support/clock.js';
 import { runAccountCommand } from '../support/serverProcess.js';
@@ -11,7 +10,7 @@ const server = serverForAllTests();
 const reset = (link, newPassword = NEW_PASSWORD) =>
   server.form('reset-password', { token: new URL(link).hash.split('=')[1], newPassword });
 const linkFor = async ({ email }) =>
-  (await createResetLink(server.services, server.settings, email)).url;
+  (await runAccountCommand(server.env, 'reset-link', email)).stdout.trim();
 
 test("the operator's link changes the password once and ends every sign-in", async () => {
   const user = await server.newUser();

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { getMigrations } from 'better-auth/db/migration';
 import { createAuth } from '../../src/auth/createAuth.js';
 import { newEmail, PASSWORD } from '../support/apiClient.js';
@@ -134,10 +135,18 @@ describe('better-auth', () => {
       '/oauth2/authorize',
       '/oauth2/revoke',
       '/oauth2/token',
+      '/request-password-reset',
       '/reset-password',
       '/sign-in/email',
       '/sign-up/email',
     ]);
+  });
+
+  test('is pinned, since a tarball install ignores the lockfile', () => {
+    const { dependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
+    for (const name of ['better-auth', '@better-auth/oauth-provider']) {
+      expect(dependencies[name]).toMatch(/^\d+\.\d+\.\d+$/);
+    }
   });
 
   test('our migrations have every column that it expects of the tables in use', async () => {

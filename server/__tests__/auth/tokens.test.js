@@ -1,4 +1,5 @@
 import { createAuth } from '../../src/auth/createAuth.js';
+import { deleteExpired } from '../../src/services/cleanUp.js';
 import { daysLater } from '../support/clock.js';
 import { APP_CLIENT } from '../support/signUp.js';
 import { serverForAllTests } from '../support/testServer.js';
@@ -47,7 +48,7 @@ describe('refresh', () => {
   test('a lost reply can be asked for again weeks later, and the new tokens work', async () => {
     await server.refresh(user.refreshToken);
     await daysLater(20, async () => {
-      await server.services.signIns.deleteExpired();
+      await deleteExpired(server.services);
       const repeat = await refreshed(user.refreshToken);
       expect(await statusWith(repeat.access_token)).toBe(200);
       expect((await server.refresh(repeat.refresh_token)).status).toBe(200);
@@ -105,6 +106,23 @@ describe('revocation', () => {
       expect((await refreshed(lost.refresh_token)).error).toBe('invalid_grant');
       expect(await statusWith(tablet.accessToken)).toBe(200);
       expect((await server.refresh(tablet.refreshToken)).status).toBe(200);
+    },
+  );
+
+  // A refresh ties its tokens to the sign-in through an argument that better-auth does not document.
+  test.each(['refresh_token', 'access_token'])(
+    'of a %s from a later refresh ends the whole sign-in, and no other',
+    async (kind) => {
+      const tablet = await refreshed((await server.signIn(user.email)).refreshToken);
+      const second = await refreshed(user.refreshToken);
+      const third = await refreshed(second.refresh_token);
+      await server.revoke(third[kind]);
+
+      for (const tokens of [second, third]) {
+        expect(await statusWith(tokens.access_token)).toBe(401);
+        expect((await refreshed(tokens.refresh_token)).error).toBe('invalid_grant');
+      }
+      expect(await statusWith(tablet.access_token)).toBe(200);
     },
   );
 

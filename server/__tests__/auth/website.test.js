@@ -49,12 +49,12 @@ describe('with a website', () => {
 
   test('a change of subscription holds from the next request', async () => {
     const user = await server.newUser();
-    const { trialEndsAt } = (await user.get('/me')).body;
+    const { id, trialEndsAt } = (await user.get('/me')).body;
     const answers = { expired: 402, active: 200, none: 402, past_due: 200, trialing: 200 };
     for (const [status, expected] of Object.entries(answers)) {
       const currentPeriodEnd = '2030-05-01T09:00:00-05:00';
       await subscribe({
-        email: user.email.toUpperCase(),
+        id,
         status,
         currentPeriodEnd,
         trialEndsAt: 0,
@@ -75,6 +75,8 @@ describe('with a website', () => {
     expect((await errorOf(valid, user.accessToken)).code).toBe('unauthenticated');
     expect((await errorOf(valid, '')).code).toBe('unauthenticated');
     expect((await errorOf({ ...valid, email: 'no@example.com' })).code).toBe('account_not_found');
+    expect((await errorOf({ id: 'nobody', status: 'active' })).code).toBe('account_not_found');
+    expect((await errorOf({ status: 'active' })).field).toBe('id');
     expect((await errorOf({ ...valid, status: 'gold' })).field).toBe('status');
     const badDate = { ...valid, currentPeriodEnd: '2030-02-30' };
     expect((await errorOf(badDate)).field).toBe('currentPeriodEnd');

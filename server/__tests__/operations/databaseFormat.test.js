@@ -18,7 +18,7 @@ async function withDatabase(settings, task) {
   }
 }
 
-const readVersions = (db) => db.selectFrom('landLocatorFormat').selectAll().execute();
+const readVersions = (db) => db.selectFrom('landLocatorFormat').select('version').execute();
 
 // released/accounts.test.js brings an older format up to date.
 test('a database notes its format, and a newer one is refused', async () => {

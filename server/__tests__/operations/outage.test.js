@@ -4,6 +4,8 @@ import net from 'node:net';
 import path from 'node:path';
 import { pipeline } from 'node:stream';
 import Sqlite from 'better-sqlite3';
+import pRetry from 'p-retry';
+import pg from 'pg';
 import { PASSWORD, SECTION_LOOKUP } from '../support/apiClient.js';
 import { onPostgres, storageForEachTest } from '../support/storage.js';
 import { startTestServer } from '../support/testServer.js';
@@ -63,6 +65,21 @@ if (onPostgres) {
     await relay.mend();
     expect(await statuses()).toEqual(Array(5).fill(200));
   });
+
+  test('a read-only database is unhealthy', async () => {
+    const relay = await startRelay(storage.env.DATABASE_URL);
+    cleanUps.push(relay.cut);
+    const { user } = await serve({ DATABASE_URL: relay.url });
+    const owner = new pg.Client(storage.env.DATABASE_URL);
+    await owner.connect();
+    await owner
+      .query(`alter database ${owner.database} set default_transaction_read_only = on`)
+      .finally(() => owner.end());
+    relay.cut();
+    await relay.mend();
+    await pRetry(async () => expect((await user.get('/me')).status).toBe(200), { minTimeout: 20 });
+    expect((await user.get('/health')).status).toBe(503);
+  });
 } else {
   test('a file that another program has locked gives 503 on writes, and recovers', async () => {
     const { user } = await serve();
@@ -70,7 +87,9 @@ if (onPostgres) {
     other.exec('begin immediate');
     expect((await user.get(SECTION_LOOKUP)).status).toBe(200);
     expect((await user.save(randomUUID())).body.error.code).toBe('unavailable');
+    expect((await user.get('/health')).status).toBe(503);
     other.close();
+    expect((await user.get('/health')).status).toBe(200);
     expect((await user.save(randomUUID())).status).toBe(200);
   });
 }

@@ -45,6 +45,17 @@ describe('by default', () => {
     expect((await server.oauth('token', { padding })).status).toBe(413);
   });
 
+  test.each([
+    [20_000, 401, 'Sign in'],
+    [300_000, 400, 'longer than 64 kB'],
+  ])('a query of %i characters gets the JSON error', async (length, status, words) => {
+    const reply = await server.call('GET', `/lookup/mtrs?q=${'x'.repeat(length)}`);
+    expect(reply).toMatchObject({
+      status,
+      body: { error: { message: expect.stringContaining(words) } },
+    });
+  });
+
   test('the log is JSON and holds no token, email, search, coordinate or note', async () => {
     const user = await server.newUser();
     await user.get('/lookup/mtrs?q=Miller+homestead');
@@ -79,6 +90,8 @@ describe('in production', () => {
   const server = serverForAllTests({
     PUBLIC_URL,
     AUTH_SECRET: 'Production-Secret-0123456789-abcd',
+    SMTP_URL: 'smtp://127.0.0.1:1',
+    SUPPORT_EMAIL: 'help@example.com',
   });
 
   test('HTTPS is demanded and only the public origin may post the forms', async () => {

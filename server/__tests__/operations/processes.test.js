@@ -42,6 +42,20 @@ test('two servers that start together on an empty database act as one', async ()
   expect(await statuses('/me')).toEqual([401, 401]);
 });
 
+test('two servers share the limits on wrong passwords and sign-ups', async () => {
+  const env = { RATE_LIMIT_WRONG_PASSWORD: '3', RATE_LIMIT_SIGN_UP: '3' };
+  const servers = await Promise.all([serve(env), serve(env)]);
+  const refusedOf = async (endpoint, fields) => {
+    const sent = Array.from({ length: 8 }, (_, turn) => servers[turn % 2].form(endpoint, fields()));
+    return (await Promise.all(sent)).filter(({ status }) => status === 429).length;
+  };
+  const email = newEmail();
+  expect(await refusedOf('sign-in/email', () => ({ email, password: PASSWORD }))).toBe(5);
+  expect(await refusedOf('sign-up/email', () => ({ email: newEmail(), password: PASSWORD }))).toBe(
+    5,
+  );
+});
+
 test('killing the server during writes loses no acknowledged favourite', async () => {
   const server = await serve();
   const user = await server.newUser();

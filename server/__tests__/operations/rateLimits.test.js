@@ -54,6 +54,7 @@ describe('behind one proxy', () => {
     expect(await statusesOf(tries, (typed) => guess(typed, PASSWORD, '192.0.2.4'))).toEqual([
       200, 200,
     ]);
+    expect((await daysLater(0.011, () => guess(email, PASSWORD, '192.0.2.3'))).status).toBe(200);
   });
 
   test('guesses spread over many addresses are limited too', async () => {

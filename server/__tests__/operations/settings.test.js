@@ -1,12 +1,19 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import iconv from 'iconv-lite';
 import { loadSecret } from '../../src/auth/secret.js';
 import { ownOrigins } from '../../src/origins.js';
 import { serverSettings } from '../../src/settings/server.js';
+import { runAccountCommand } from '../support/serverProcess.js';
 import { storageForEachTest } from '../support/storage.js';
 
 const AUTH_SECRET = 'a-secret-'.repeat(4);
-const PRODUCTION = { PUBLIC_URL: 'https://locator.example.com/', AUTH_SECRET };
+const PRODUCTION = {
+  PUBLIC_URL: 'https://locator.example.com/',
+  AUTH_SECRET,
+  SMTP_URL: 'smtp://127.0.0.1:1',
+  SUPPORT_EMAIL: 'help@example.com',
+};
 
 test('with no settings, or blank ones, the server stays on loopback and trusts no proxy', () => {
   const settings = serverSettings({ PORT: '', HOST: ' ', DATABASE_URL: '', AUTH_SECRET: '' });
@@ -33,6 +40,9 @@ test.each([
     'must start with https',
   ],
   [{ ...PRODUCTION, WEBSITE_URL: 'http://example.com' }, 'WEBSITE_URL must start with https'],
+  [{ ...PRODUCTION, SMTP_URL: '' }, 'SMTP_URL is required in production'],
+  [{ ...PRODUCTION, SUPPORT_EMAIL: '' }, 'SUPPORT_EMAIL is required in production'],
+  [{ SMTP_URL: 'mail.example.com:587' }, 'SMTP_URL must start with smtp://'],
   [{ AUTH_SECRET: 'short' }, 'AUTH_SECRET must be at least 32 characters'],
   [{ PUBLIC_URL: 'example.com' }, 'PUBLIC_URL must be an address'],
   [{ PUBLIC_URL: 'http://example.com/app' }, 'PUBLIC_URL must have no path'],
@@ -43,6 +53,23 @@ test.each([
   [{ WEBSITE_CLIENT_SECRET: AUTH_SECRET }, 'must be set together'],
 ])('%j is refused', (env, message) => {
   expect(() => serverSettings(env)).toThrow(message);
+});
+
+describe('.env', () => {
+  const storage = storageForEachTest();
+
+  test.each([
+    ['utf8', false],
+    ['utf8', true],
+    ['utf-16le', true],
+    ['utf-16le', false],
+    ['utf-16be', true],
+  ])('is read in %s (with a byte order mark: %s)', async (encoding, addBOM) => {
+    const bytes = iconv.encode('NODE_ENV=production\r\n', encoding, { addBOM });
+    fs.writeFileSync(path.join(storage.env.DATA_DIR, '.env'), bytes);
+    const { stderr } = await runAccountCommand(storage.env, 'purge');
+    expect(stderr).toContain('AUTH_SECRET is required in production');
+  });
 });
 
 describe('the generated secret', () => {

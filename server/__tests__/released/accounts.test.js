@@ -30,9 +30,9 @@ beforeEach(async () => {
 });
 
 /** Runs a task against today's server, this many days after the database was written. */
-const withServer = (days, task) =>
+const withServer = (days, task, env) =>
   daysLater(days + (Date.parse(writtenAt) - Date.now()) / DAY_MS, async () => {
-    const server = await startTestServer(storage.env);
+    const server = await startTestServer({ ...storage.env, ...env });
     await task(server).finally(() => server.close());
   });
 
@@ -74,6 +74,24 @@ describe.each(['trial', 'paying'])('the %s account', (name) => {
       await device.save(id, { label, result, note: 'New lock', updatedAt: writtenAt });
       expect((await device.pull(cursor)).favorites).toMatchObject([{ id, note: 'New lock' }]);
     }));
+});
+
+test('changes to an existing subscription apply at once, and a new one waits', () => {
+  const token = 'subscription-secret-'.repeat(2);
+  return withServer(
+    1,
+    async (server) => {
+      const statusAfter = async (name, status) => {
+        const body = { email: accounts[name].profile.email, status };
+        return (await server.call('PUT', '/subscriptions', { token, body })).body
+          .subscriptionStatus;
+      };
+      expect(await statusAfter('paying', 'expired')).toBe('expired');
+      expect(await statusAfter('paying', 'active')).toBe('active');
+      expect(await statusAfter('trial', 'active')).toBe('trialing');
+    },
+    { SUBSCRIPTION_SECRET: token },
+  );
 });
 
 test('the account that asked to be deleted stays signed out, with its data not yet purged', async () => {

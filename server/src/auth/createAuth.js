@@ -2,16 +2,14 @@ import { oauthProvider } from '@better-auth/oauth-provider';
 import { betterAuth } from 'better-auth';
 import { APIError } from 'better-auth/api';
 import { PAGES } from '../pages/paths.js';
-import { hashToken } from '../services/signIns.js';
+import { digest } from '../services/digest.js';
+import { SIGN_IN_DAYS } from '../services/signIns.js';
 import { GRANT_TYPES, redirectChecker, SCOPES } from './clients.js';
-import { PASSWORD_LENGTH } from './passwords.js';
 import { tokenHook } from './tokenHook.js';
 
 const HOUR_S = 3600;
 const DAY_S = 24 * HOUR_S;
 const TRIAL_MS = 7 * DAY_S * 1000;
-
-export const RESET_LINK_HOURS = 24;
 
 const createProvider = (origins) =>
   oauthProvider({
@@ -21,10 +19,9 @@ const createProvider = (origins) =>
     grantTypes: GRANT_TYPES,
     // Opaque tokens, looked up on every request, can be revoked at once.
     disableJwtPlugin: true,
-    storeTokens: { hash: hashToken },
+    storeTokens: { hash: digest },
     accessTokenExpiresIn: HOUR_S,
-    // Some people open the app for one season a year.
-    refreshTokenExpiresIn: 400 * DAY_S,
+    refreshTokenExpiresIn: SIGN_IN_DAYS * DAY_S,
     signedQueryExpiresIn: HOUR_S,
     validateRedirectUri: redirectChecker(origins),
     // Only our own addresses pass the check above, and production refuses plain-HTTP ones.
@@ -35,9 +32,8 @@ const startTrial = (user) => ({
   data: { ...user, trialEndsAt: new Date(user.createdAt.getTime() + TRIAL_MS) },
 });
 
-/** `onResetToken` receives the token of a password reset; there is no mail service to send it. */
-export function createAuth({ services, origins, secret, log, onResetToken }) {
-  const { database, accounts, signIns } = services;
+export function createAuth({ services, origins, secret, log }) {
+  const { database, accounts, passwords } = services;
   const provider = createProvider(origins);
 
   // This runs once the password is accepted, so a stranger learns nothing from it.
@@ -53,15 +49,8 @@ export function createAuth({ services, origins, secret, log, onResetToken }) {
     secret,
     database: { db: database.db, type: database.type, transaction: true },
     plugins: [provider],
-    hooks: { before: tokenHook(provider, signIns) },
-    emailAndPassword: {
-      enabled: true,
-      minPasswordLength: PASSWORD_LENGTH.min,
-      maxPasswordLength: PASSWORD_LENGTH.max,
-      resetPasswordTokenExpiresIn: RESET_LINK_HOURS * HOUR_S,
-      sendResetPassword: async ({ token }) => onResetToken(token),
-      onPasswordReset: ({ user }) => signIns.endAll(user.id),
-    },
+    hooks: { before: tokenHook(provider, services) },
+    emailAndPassword: { enabled: true, password: passwords.forAuth },
     user: { additionalFields: { trialEndsAt: { type: 'date', input: false, required: false } } },
     // A session only has to outlast the exchange of its code.
     session: { expiresIn: HOUR_S },

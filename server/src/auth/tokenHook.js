@@ -2,9 +2,8 @@ import { getOAuthProviderApi } from '@better-auth/oauth-provider';
 import { APIError, createAuthMiddleware } from 'better-auth/api';
 import { SCOPES } from './clients.js';
 
-const refusal = (error, description) =>
-  new APIError('BAD_REQUEST', { error, error_description: description });
-const signedOut = () => refusal('invalid_grant', 'This sign-in has ended');
+const refusal = (error, description, extra) =>
+  new APIError('BAD_REQUEST', { error, error_description: description, ...extra });
 
 function requiredField(ctx, name) {
   const value = ctx.body?.[name];
@@ -18,7 +17,17 @@ function requiredField(ctx, name) {
  * the account. On a weak signal repeats are normal, so here a token lasts until its successor is
  * used.
  */
-export function tokenHook(provider, signIns) {
+export function tokenHook(provider, { accounts, signIns }) {
+  // An app that names its account learns whether to clear its copy of the data.
+  async function signedOut({ body: { account_id: id } }) {
+    const isDeleted = typeof id === 'string' && (await accounts.wasDeleted(id));
+    return refusal(
+      'invalid_grant',
+      'This sign-in has ended',
+      isDeleted && { account_deleted: true },
+    );
+  }
+
   async function identifyClient(ctx) {
     const api = getOAuthProviderApi(ctx, provider.options, 'refresh_token');
     const { client } = await api.authenticateClient({ requireCredentials: false });
@@ -29,7 +38,7 @@ export function tokenHook(provider, signIns) {
     const token = requiredField(ctx, 'refresh_token');
     const { api, client } = await identifyClient(ctx);
     const presented = await signIns.findRefreshToken(token, client.clientId);
-    if (!presented) throw signedOut();
+    if (!presented) throw await signedOut(ctx);
 
     await signIns.markUsed(presented);
     const tokens = await api.issueTokens({
@@ -39,7 +48,7 @@ export function tokenHook(provider, signIns) {
       authorizationCodeId: presented.authorizationCodeId,
     });
     // If the sign-in was ended while these were being made, nobody must learn them.
-    if (!(await signIns.findRefreshToken(token, client.clientId))) throw signedOut();
+    if (!(await signIns.findRefreshToken(token, client.clientId))) throw await signedOut(ctx);
     return tokens;
   }
 

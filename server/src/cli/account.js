@@ -1,6 +1,9 @@
 import { Option } from 'commander';
 import { hasActiveAccess, LocatorError, SUBSCRIPTION_STATUSES } from '#plss';
 import { OperatorError } from '../operatorError.js';
+import { ownOrigins } from '../origins.js';
+
+const accountCount = (count) => `${count} ${count === 1 ? 'account' : 'accounts'}`;
 
 /** Wraps a task so that it runs with the accounts database open. */
 const withAccounts =
@@ -9,7 +12,7 @@ const withAccounts =
     const { serverSettings } = await import('../settings/server.js');
     const { openAccountServices } = await import('../services/accountServices.js');
     const settings = serverSettings();
-    const services = await openAccountServices(settings);
+    const services = await openAccountServices(settings, { mayCreate: false });
     try {
       await task({ services, settings }, ...input);
     } catch (error) {
@@ -35,26 +38,47 @@ async function subscribe(context, email, { status, until, json }) {
   const { data: end, error } = periodEnd.optional().safeParse(until);
   if (error) throw new OperatorError(`--until ${error.issues[0].message}.`);
   const dateField = status === 'trialing' ? 'trialEndsAt' : 'currentPeriodEnd';
-  await context.services.accounts.setSubscription({ email, status, [dateField]: end });
+  const { accounts, subscriptions } = context.services;
+  await subscriptions.apply((await accounts.byEmail(email)).id, { status, [dateField]: end });
   await show(context, email, { json });
 }
 
-async function resetLink({ services, settings }, email) {
-  const { createResetLink } = await import('../auth/resetLink.js');
-  const { url, hours } = await createResetLink(services, settings, email);
-  console.log(url);
+async function resetLink({ services: { accounts, links }, settings }, email) {
+  const { LINKS } = await import('../services/links.js');
+  const account = await accounts.byEmail(email);
+  if (account.deletionRequestedAt) throw new OperatorError('That account is being deleted.');
+  await links.forgetAll(account.id);
+  console.log(await links.create(account.id, LINKS.reset, ownOrigins(settings, settings.port)[0]));
   console.error(
-    `The link works once, for ${hours} hours. Send it only to the account's own email.`,
+    `The link works once, for ${LINKS.reset.days * 24} hours. Send it only to the account's own email.`,
   );
 }
 
-async function purge({ services: { accounts } }, email) {
-  const account = email === undefined ? undefined : await accounts.byEmail(email);
+async function purgeMarked({ services }, email) {
+  const { purge } = await import('../services/cleanUp.js');
+  const account = email === undefined ? undefined : await services.accounts.byEmail(email);
   if (account && !account.deletionRequestedAt) {
     throw new OperatorError('That account has not asked to be deleted, so it was left alone.');
   }
-  const count = await accounts.purge({ id: account?.id });
-  console.log(`Purged ${count} ${count === 1 ? 'account' : 'accounts'}.`);
+  const count = await purge(services, { id: account?.id });
+  console.log(`Purged ${accountCount(count)}.`);
+}
+
+async function copyToPostgres() {
+  const { serverSettings } = await import('../settings/server.js');
+  const { openDatabase } = await import('../database/openDatabase.js');
+  const { copyAccounts } = await import('../database/copyAccounts.js');
+  const { dataDir, databaseUrl } = serverSettings();
+  if (!databaseUrl) throw new OperatorError('Set DATABASE_URL to the database to copy to.');
+  const sqlite = await openDatabase({ dataDir }, { mayCreate: false });
+  let postgres;
+  try {
+    postgres = await openDatabase({ databaseUrl });
+    const { user } = await copyAccounts(sqlite, postgres);
+    console.log(`Copied ${accountCount(user)}. ${sqlite.name} is no longer used; delete it.`);
+  } finally {
+    await Promise.all([sqlite.close(), postgres?.close()]);
+  }
 }
 
 export function addAccountCommands(program) {
@@ -87,5 +111,10 @@ export function addAccountCommands(program) {
   account
     .command('purge [email]')
     .description('erase now the accounts that asked to be deleted, or one of them')
-    .action(withAccounts(purge));
+    .action(withAccounts(purgeMarked));
+
+  account
+    .command('copy-to-postgres')
+    .description("copy DATA_DIR's accounts, sign-ins and favourites to the empty DATABASE_URL")
+    .action(copyToPostgres);
 }

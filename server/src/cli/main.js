@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { createRequire } from 'node:module';
 import { Command } from 'commander';
-import dotenv from 'dotenv';
 import { OperatorError } from '../operatorError.js';
+import { loadEnvFile } from '../settings/envFile.js';
 import { addAccountCommands } from './account.js';
 import { addLocateCommand } from './locate.js';
 import { addParseCommand } from './parse.js';
@@ -11,7 +11,7 @@ import { addSurveyCommands } from './survey.js';
 
 const { description, version } = createRequire(import.meta.url)('../../../package.json');
 
-dotenv.config({ quiet: true });
+await loadEnvFile();
 
 const program = new Command('land-locator').description(description).version(version);
 addServeCommand(program);

@@ -18,7 +18,9 @@ async function serve() {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => (closing ??= shutDown(server, signal)));
   }
-  console.log(`${server.coverage}\nLand Description Locator is running at ${server.url}`);
+  console.log(server.coverage);
+  if (server.outbox) console.log(`SMTP_URL is not set, so mail is written to ${server.outbox}`);
+  console.log(`Land Description Locator is running at ${server.url}`);
 }
 
 export function addServeCommand(program) {

@@ -6,14 +6,15 @@ import { migrate } from './migrate.js';
  * - `db`, a Kysely instance, and `type`, its dialect's name;
  * - `prepareSearch(query, column)`, which compiles a Kysely query without parameters once, into a
  *   function from a list of keys to the rows whose column is one of them;
+ * - `dropOldPages()`, where deleted rows would otherwise stay readable in a file of ours;
  * - `close()`.
  */
-export async function openDatabase({ databaseUrl, dataDir }) {
+export async function openDatabase({ databaseUrl, dataDir }, { mayCreate = true } = {}) {
   const { connect } = await (databaseUrl ? import('./postgres.js') : import('./sqlite.js'));
-  const connection = connect({ databaseUrl, dataDir });
+  const connection = connect({ databaseUrl, dataDir, mayCreate });
   try {
     await connection.check();
-    await migrate(connection);
+    await migrate(connection, mayCreate);
     await connection.tune?.();
   } catch (error) {
     await connection.close();

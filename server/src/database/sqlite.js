@@ -23,8 +23,13 @@ function openPrivateFile(file) {
   }
 }
 
-export function connect({ dataDir }) {
+export function connect({ dataDir, mayCreate }) {
   const file = path.join(dataDir, 'accounts.sqlite');
+  if (!mayCreate && !fs.existsSync(file)) {
+    throw new OperatorError(
+      `There is no accounts database at ${file}. Run this with the server's DATA_DIR or DATABASE_URL.`,
+    );
+  }
   const database = openPrivateFile(file);
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new WriteLockingDriver({ database });
@@ -54,6 +59,9 @@ export function connect({ dataDir }) {
       database.pragma('synchronous = FULL');
       database.pragma('secure_delete = ON');
     },
+
+    // Through Kysely, so that it waits for a transaction under way on this connection.
+    dropOldPages: () => sql`pragma wal_checkpoint(truncate)`.execute(db),
 
     prepareSearch(query, column) {
       const matching = query.where(column, 'in', sql`(select value from json_each(?))`);

@@ -2,3 +2,6 @@
 export const isoTime = (time) => (time === null ? null : new Date(time).toISOString());
 
 export const isoNow = () => isoTime(Date.now());
+
+export const isoIn = ({ days = 0, seconds = 0 }) =>
+  isoTime(Date.now() + (days * 86_400 + seconds) * 1000);

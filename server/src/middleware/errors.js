@@ -20,6 +20,7 @@ const STATUS_OF = {
   too_large: 413,
   rate_limited: 429,
   server_error: 500,
+  mail_unavailable: 503,
   survey_not_installed: 503,
   unavailable: 503,
 };

@@ -3,14 +3,9 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { LocatorError } from '#plss';
 
 const MINUTE_S = 60;
-const WINDOW_S = {
-  signUp: 60 * MINUTE_S,
-  signIn: 15 * MINUTE_S,
-  wrongPassword: 15 * MINUTE_S,
-  tokens: MINUTE_S,
-  lookups: MINUTE_S,
-  sync: MINUTE_S,
-};
+const QUARTER_HOUR_S = 15 * MINUTE_S;
+const HOUR_S = 60 * MINUTE_S;
+const MAILS_AN_HOUR = 5;
 // Guesses from many addresses get this many times one address's share. It is higher so that one
 // stranger cannot lock an owner out.
 const ADDRESSES_PER_ACCOUNT = 10;
@@ -24,28 +19,55 @@ export function tooMany({ msBeforeNext }) {
   });
 }
 
-function createLimit(points, duration) {
+/** Counted by each server for itself, since these are checked on every request. */
+function localLimit(points, duration) {
   const limiter = new RateLimiterMemory({ points, duration, keyPrefix: '' });
+  return { take: (key) => limiter.consume(key).catch(tooMany) };
+}
+
+/** Counted in the database, so that more servers give a caller no more tries. */
+const sharedLimit = (attempts, points, seconds) => ({
+  async take(counter) {
+    const msBeforeNext = await attempts.take(counter, { points, seconds });
+    if (msBeforeNext !== null) tooMany({ msBeforeNext });
+  },
+  giveBack: attempts.giveBack,
+});
+
+function guessLimit(attempts, points) {
+  const fromOne = sharedLimit(attempts, points, QUARTER_HOUR_S);
+  const fromAll = sharedLimit(attempts, points * ADDRESSES_PER_ACCOUNT, QUARTER_HOUR_S);
+  const subjectOf = (email) => `password ${email}`;
   return {
-    take: (key) => limiter.consume(key).catch(tooMany),
-    giveBack: (key) => limiter.reward(key),
+    /** Runs a check of a password, which counts if it rejects with `wrong_credentials`. */
+    async count(email, address, check) {
+      const subject = subjectOf(email);
+      const counters = [{ subject, source: address }, { subject }];
+      const giveBack = () => Promise.all(counters.map(attempts.giveBack));
+      // Counted first and given back after, so that parallel guesses cannot outrun the count.
+      await fromOne.take(counters[0]);
+      await fromAll.take(counters[1]);
+      const outcome = await check().catch(async (error) => {
+        if (error.code !== 'wrong_credentials') await giveBack();
+        throw error;
+      });
+      await giveBack();
+      return outcome;
+    },
+    clear: (email) => attempts.clear(subjectOf(email)),
   };
 }
 
-/** The counters of one server. `take(key)` rejects with `rate_limited` past the limit. */
-export function createRateLimits(points) {
-  const limits = Object.entries(WINDOW_S).map(([name, duration]) => [
-    name,
-    createLimit(points[name], duration),
-  ]);
-  return {
-    ...Object.fromEntries(limits),
-    wrongPasswordAnywhere: createLimit(
-      points.wrongPassword * ADDRESSES_PER_ACCOUNT,
-      WINDOW_S.wrongPassword,
-    ),
-  };
-}
+/** Each `take` rejects with `rate_limited` past its limit. */
+export const createRateLimits = (points, attempts) => ({
+  signIn: localLimit(points.signIn, QUARTER_HOUR_S),
+  tokens: localLimit(points.tokens, MINUTE_S),
+  lookups: localLimit(points.lookups, MINUTE_S),
+  sync: localLimit(points.sync, MINUTE_S),
+  signUp: sharedLimit(attempts, points.signUp, HOUR_S),
+  mail: sharedLimit(attempts, MAILS_AN_HOUR, HOUR_S),
+  guesses: guessLimit(attempts, points.wrongPassword),
+});
 
 /** One key for each caller. An IPv6 caller owns a whole /64, and some proxies append a port. */
 export function addressKey(ip = '') {

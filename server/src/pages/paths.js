@@ -4,6 +4,10 @@ export const PAGES = {
   create: '/account/create',
   forgot: '/account/forgot-password',
   reset: '/account/reset-password',
+  confirm: '/account/confirm-email',
+  deletion: '/account/delete',
+  privacy: '/privacy',
+  support: '/support',
   problem: '/account/problem',
   assets: '/account/assets',
 };

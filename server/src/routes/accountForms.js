@@ -1,53 +1,52 @@
-import express from 'express';
 import { forward } from '../auth/forward.js';
-import { formRefusal } from '../auth/refusals.js';
-import { addressKey, limitByAddress } from '../middleware/rateLimits.js';
-import { email, jsonObject, readInput, smallJsonBody, text } from './inputs.js';
+import { formRefusal, refusal } from '../auth/refusals.js';
+import { email, jsonObject, newPassword, password, readInput, text } from './inputs.js';
 
-const password = text.min(1, 'is required');
 const credentials = jsonObject({ email, password, oauth_query: text.optional() });
-const passwordReset = jsonObject({ token: text, newPassword: password });
+const newCredentials = credentials.extend({ password: newPassword });
 
-/** What the hosted pages post to. Each answers `{url}`: where the browser goes next, if anywhere. */
-export function accountFormRoutes({ auth, limits }) {
-  const router = express.Router();
-  const post = (endpoint, limit, handle) =>
-    router.post(`/api/auth/${endpoint}`, limitByAddress(limit), smallJsonBody, async (req, res) => {
-      res.json(await handle(req));
-    });
-
+/** The forms that take an email and a password, by endpoint. */
+export function accountForms({ auth, limits, mail, services: { accounts, passwords } }) {
   async function submit(req, fields) {
     const reply = await forward(auth, req, { body: JSON.stringify(fields) });
-    if (reply.headers.has('location')) return { url: reply.headers.get('location') };
+    if (reply.headers.has('location')) return reply.headers.get('location');
     const body = await reply.json();
     if (!reply.ok) throw formRefusal(body);
-    return { url: body.url ?? null };
+    return body.url;
   }
 
-  post('sign-up/email', limits.signUp, (req) =>
-    submit(req, { ...readInput(credentials, req.body), name: '' }),
-  );
+  return {
+    async 'sign-up/email'(req, address) {
+      await limits.signUp.take({ subject: `sign-up ${address}` });
+      const fields = readInput(newCredentials, req.body);
+      const holder = await accounts.findByEmail(fields.email);
+      if (holder?.deletionRequestedAt) throw refusal('EMAIL_BEING_ERASED');
+      const url = await passwords.hashAhead(fields.password, (standIn) =>
+        submit(req, { ...fields, password: standIn, name: '' }),
+      );
+      mail.sendLater('confirm', fields.email);
+      return url;
+    },
 
-  post('sign-in/email', limits.signIn, async (req) => {
-    const fields = readInput(credentials, req.body);
-    const guesses = [
-      [limits.wrongPassword, `${addressKey(req.ip)} ${fields.email}`],
-      [limits.wrongPasswordAnywhere, fields.email],
-    ];
-    const giveBack = () => Promise.all(guesses.map(([limit, key]) => limit.giveBack(key)));
-    // Counted first and given back after, so that parallel guesses cannot outrun the count.
-    for (const [limit, key] of guesses) await limit.take(key);
-    try {
-      const next = await submit(req, fields);
-      await giveBack();
-      return next;
-    } catch (error) {
-      if (error.code !== 'wrong_credentials') await giveBack();
-      throw error;
-    }
-  });
+    'sign-in/email'(req, address) {
+      const fields = readInput(credentials, req.body);
+      return limits.guesses.count(fields.email, address, async () => {
+        const hashBefore = await passwords.storedHash(fields.email);
+        const url = await submit(req, fields);
+        // A reset that landed while the old password was being checked could not end this sign-in.
+        const wasReset = (await passwords.storedHash(fields.email)) !== hashBefore;
+        if (wasReset) throw refusal('INVALID_EMAIL_OR_PASSWORD');
+        return url;
+      });
+    },
 
-  post('reset-password', limits.signIn, (req) => submit(req, readInput(passwordReset, req.body)));
-
-  return router;
+    async 'delete-account'(req, address) {
+      const fields = readInput(credentials, req.body);
+      await limits.guesses.count(fields.email, address, async () => {
+        const isOwner = await passwords.matches(fields.email, fields.password);
+        if (!isOwner) throw refusal('INVALID_EMAIL_OR_PASSWORD');
+      });
+      await accounts.requestDeletion((await accounts.byEmail(fields.email)).id);
+    },
+  };
 }

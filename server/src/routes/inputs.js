@@ -1,6 +1,7 @@
 import express from 'express';
 import { z } from 'zod';
 import { LocatorError } from '#plss';
+import { PASSWORD_LENGTH } from '../auth/passwords.js';
 
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_ERROR = 'must be an address such as name@example.com';
@@ -16,6 +17,15 @@ export const email = text
   .toLowerCase()
   .pipe(z.email(EMAIL_ERROR).max(MAX_EMAIL_LENGTH, EMAIL_ERROR));
 
+export const password = text
+  .min(1, 'is required')
+  .max(PASSWORD_LENGTH.max, `must be at most ${PASSWORD_LENGTH.max} characters`);
+
+export const newPassword = password.min(
+  PASSWORD_LENGTH.min,
+  `must be at least ${PASSWORD_LENGTH.min} characters`,
+);
+
 /** An ISO time, as milliseconds. A clock set before 1970 counts as 1970. */
 export const time = z.iso
   .datetime({ offset: true, error: 'must be an ISO time such as 2030-05-01T14:00:00Z' })
@@ -27,5 +37,9 @@ export function readInput(schema, value) {
   if (!error) return data;
   const [{ path, message }] = error.issues;
   const field = path.join('.') || 'body';
-  throw new LocatorError('invalid_query', `The ${field} ${message}`, { field });
+  throw new LocatorError(
+    'invalid_query',
+    `The ${field.replace('newPassword', 'new password')} ${message}`,
+    { field },
+  );
 }

@@ -16,18 +16,27 @@ function authorizeQuery(req) {
 }
 
 /** With the form routes, these are the only endpoints of better-auth that can be reached. */
-export function oauthRoutes({ auth, limits }) {
+export function oauthRoutes({ auth, limits, inTurn }) {
   const router = express.Router();
   const limited = limitByAddress(limits.tokens);
 
-  router.get('/api/auth/oauth2/authorize', limited, async (req, res) => {
-    await relay(await forward(auth, req, { query: authorizeQuery(req) }), res);
-  });
+  router.get(
+    '/api/auth/oauth2/authorize',
+    limited,
+    inTurn(async (req, res) => {
+      await relay(await forward(auth, req, { query: authorizeQuery(req) }), res);
+    }),
+  );
 
   for (const endpoint of ['token', 'revoke']) {
-    router.post(`/api/auth/oauth2/${endpoint}`, limited, formBody, async (req, res) => {
-      await relay(await forward(auth, req, { body: req.body ?? '' }), res);
-    });
+    router.post(
+      `/api/auth/oauth2/${endpoint}`,
+      limited,
+      formBody,
+      inTurn(async (req, res) => {
+        await relay(await forward(auth, req, { body: req.body ?? '' }), res);
+      }),
+    );
   }
 
   return router;

@@ -1,14 +1,14 @@
-import { hash } from 'node:crypto';
 import DataLoader from 'dataloader';
 import { isoNow } from '../database/times.js';
+import { digest } from './digest.js';
+
+/** Some people open the app for one season a year. */
+export const SIGN_IN_DAYS = 400;
 
 // A sign-in is every token that descends from one authorization code: one device.
 const TOKEN_TABLES = ['oauthRefreshToken', 'oauthAccessToken'];
 
-/** Tokens are stored only in this form. */
-export const hashToken = (token) => hash('sha256', token, 'base64url');
-
-export function createSignIns({ db, prepareSearch }) {
+export function createSignIns({ db, prepareSearch }, links) {
   const liveTokens = (table) =>
     db
       .selectFrom(`${table} as issued`)
@@ -28,7 +28,7 @@ export function createSignIns({ db, prepareSearch }) {
   );
 
   async function findBearers(accessTokens) {
-    const hashes = accessTokens.map(hashToken);
+    const hashes = accessTokens.map(digest);
     const rows = await searchBearers(hashes);
     const unexpired = rows.filter((row) => new Date(row.expiresAt).getTime() > Date.now());
     const byHash = new Map(unexpired.map((row) => [row.token, row]));
@@ -49,19 +49,14 @@ export function createSignIns({ db, prepareSearch }) {
     }
   }
 
-  const forgetResetLinks = (userId) =>
-    db.deleteFrom('verification').where('value', '=', userId).execute();
-
   return {
-    forgetResetLinks,
-
     /** Who holds an access token. Never cached, so every server sees a change at once. */
     bearerOf: (accessToken) => bearers.load(accessToken),
 
     findRefreshToken: (token, clientId) =>
       liveTokens('oauthRefreshToken')
         .select(['issued.id', 'issued.userId', 'issued.authorizationCodeId'])
-        .where('issued.token', '=', hashToken(token))
+        .where('issued.token', '=', digest(token))
         .where('issued.clientId', '=', clientId)
         .where('issued.expiresAt', '>', isoNow())
         .executeTakeFirst(),
@@ -93,7 +88,7 @@ export function createSignIns({ db, prepareSearch }) {
         const issued = await db
           .selectFrom(table)
           .select('authorizationCodeId')
-          .where('token', '=', hashToken(token))
+          .where('token', '=', digest(token))
           .where('clientId', '=', clientId)
           .executeTakeFirst();
         if (issued) await deleteTokens('authorizationCodeId', issued.authorizationCodeId);
@@ -104,13 +99,7 @@ export function createSignIns({ db, prepareSearch }) {
       // A code that has not been exchanged yet dies with its session.
       await db.deleteFrom('session').where('userId', '=', userId).execute();
       await deleteTokens('userId', userId);
-      await forgetResetLinks(userId);
-    },
-
-    async deleteExpired() {
-      for (const table of [...TOKEN_TABLES, 'session', 'verification']) {
-        await db.deleteFrom(table).where('expiresAt', '<', isoNow()).execute();
-      }
+      await links.forgetAll(userId);
     },
   };
 }

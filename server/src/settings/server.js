@@ -14,6 +14,7 @@ function wholeNumber(min, max) {
 
 const rateLimit = (fallback) => wholeNumber(1, 1e12).default(fallback);
 const secret = z.string().min(32, 'must be at least 32 characters').optional();
+const emailAddress = z.email('must be an email address').optional();
 const address = z.url({
   protocol: /^https?$/,
   error: 'must be an address that starts with https:// or http://',
@@ -54,7 +55,12 @@ const environment = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   AUTH_SECRET: secret,
-  SUPPORT_EMAIL: z.email('must be an email address').optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: 'must start with smtp:// or smtps://' })
+    .optional(),
+  MAIL_FROM: emailAddress,
+  SUPPORT_EMAIL: emailAddress,
+  PRIVACY_URL: address.optional(),
   WEBSITE_URL: address.optional(),
   WEBSITE_CLIENT_ID: z
     .string()
@@ -75,10 +81,16 @@ const environment = z.object({
 });
 
 function productionFaults(values) {
-  const missing = ['AUTH_SECRET', 'PUBLIC_URL'].filter((name) => !values[name]);
-  const plainHttp = ['PUBLIC_URL', 'APP_ORIGINS', 'WEBSITE_URL', 'WEBSITE_REDIRECT_URL'].filter(
-    (name) => [values[name]].flat().some((text) => /^http:/i.test(text)),
+  const missing = ['AUTH_SECRET', 'PUBLIC_URL', 'SMTP_URL', 'SUPPORT_EMAIL'].filter(
+    (name) => !values[name],
   );
+  const plainHttp = [
+    'PUBLIC_URL',
+    'APP_ORIGINS',
+    'PRIVACY_URL',
+    'WEBSITE_URL',
+    'WEBSITE_REDIRECT_URL',
+  ].filter((name) => [values[name]].flat().some((text) => /^http:/i.test(text)));
   return [
     ...missing.map((name) => `${name} is required in production`),
     ...plainHttp.map((name) => `${name} must start with https:// in production`),
@@ -119,6 +131,9 @@ export function serverSettings(env = process.env) {
     databaseUrl: values.DATABASE_URL,
     authSecret: values.AUTH_SECRET,
     supportEmail: values.SUPPORT_EMAIL ?? null,
+    smtpUrl: values.SMTP_URL,
+    mailFrom: values.MAIL_FROM ?? values.SUPPORT_EMAIL ?? 'land-locator@localhost',
+    privacyUrl: values.PRIVACY_URL,
     websiteUrl: values.WEBSITE_URL,
     websiteClient: values.WEBSITE_CLIENT_SECRET && {
       id: values.WEBSITE_CLIENT_ID,

@@ -17,7 +17,7 @@ function showError(form, { field, message }) {
   input?.focus();
 }
 
-/** A reset link carries its token in the fragment; a sign-in page, its request in the query. */
+/** A mailed link carries its token in the fragment; a sign-in page, its request in the query. */
 function proofFromAddress(form) {
   if (form.elements.namedItem('email')) return { oauth_query: location.search.slice(1) };
   return { token: new URLSearchParams(location.hash.slice(1)).get('token') ?? '' };
@@ -60,7 +60,7 @@ function enhance(form) {
     location.replace(url);
   });
 
-  byId('reveal').addEventListener('click', () => {
+  byId('reveal')?.addEventListener('click', () => {
     const wasHidden = byId('password').type === 'password';
     byId('password').type = wasHidden ? 'text' : 'password';
     byId('reveal').textContent = wasHidden ? 'Hide' : 'Show';
@@ -68,3 +68,4 @@ function enhance(form) {
 }
 
 document.querySelectorAll('form').forEach(enhance);
+for (const link of document.querySelectorAll('[data-keeps-token]')) link.hash = location.hash;

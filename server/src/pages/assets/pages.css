@@ -53,7 +53,21 @@ h1 {
   font-size: 1.25rem;
 }
 
-p {
+h2 {
+  margin: 20px 0 4px;
+  font-size: 1rem;
+}
+
+a {
+  color: var(--primary);
+}
+
+ul {
+  padding-left: 1.25em;
+}
+
+p,
+li {
   margin: 8px 0;
   color: var(--detail);
 }
@@ -114,20 +128,22 @@ a:active {
 }
 
 .with-toggle {
-  position: relative;
+  display: flex;
+  gap: 4px;
 }
 
 .with-toggle input {
-  padding-right: 4.5rem;
+  min-width: 0;
 }
 
 .with-toggle button {
-  position: absolute;
-  inset: 0 0 0 auto;
-  width: 4.5rem;
+  flex: none;
+  width: auto;
+  min-width: 3.5em;
   margin: 0;
   background: none;
   color: var(--primary);
+  white-space: nowrap;
 }
 
 .hint,
@@ -161,10 +177,10 @@ nav a {
   display: grid;
   place-items: center;
   min-height: 48px;
-  color: var(--primary);
   font-weight: 600;
 }
 
-form[hidden] ~ nav {
+form[hidden] ~ nav:not(.stays),
+.before:has(~ form[hidden]) {
   display: none;
 }
