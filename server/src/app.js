@@ -12,6 +12,7 @@ import { healthRoutes } from './routes/health.js';
 import { lookupRoutes } from './routes/lookup.js';
 import { meRoutes } from './routes/me.js';
 import { oauthRoutes } from './routes/oauth.js';
+import { packRoutes } from './routes/packs.js';
 import { pageRoutes } from './routes/pages.js';
 import { subscriptionRoutes } from './routes/subscriptions.js';
 import { webAppRoutes } from './routes/webApp.js';
@@ -40,14 +41,16 @@ export function createApp({ settings, origins, services, lookup, auth, limits, m
     ['/sections', '/counties', '/townships', '/lookup/text', '/lookup/batch', '/lookup/neighbors'],
     compress,
   );
+  const subscribed = requireUser(signIns, limits.lookups, { subscribed: true });
   app.use(
     lookupRoutes({
       lookup,
       signedIn: requireUser(signIns, limits.lookups),
-      subscribed: requireUser(signIns, limits.lookups, { subscribed: true }),
+      subscribed,
       inTurn: accountTurns(),
     }),
   );
+  app.use(packRoutes({ packs: lookup.packs, subscribed }));
 
   app.use(documentHeaders());
   app.use(healthRoutes(services));

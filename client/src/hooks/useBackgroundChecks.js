@@ -4,6 +4,7 @@ import { checkAccessQuietly } from '../services/accessService';
 import { sendRevocations } from '../services/auth/revocations';
 import { syncFavorites } from '../services/favorites/sync';
 import { onReconnect } from '../services/network';
+import { catchUpPacks } from '../services/packs/downloads';
 import { useAccessStatus } from '../stores/accessStore';
 import { retryFailedWrites } from '../stores/storageHealthStore';
 
@@ -18,6 +19,7 @@ export function useBackgroundChecks(signedIn) {
       if (!signedIn) return;
       checkAccessQuietly();
       syncFavorites({ retryFailed: true });
+      catchUpPacks();
     }
     catchUp();
     const foreground = AppState.addEventListener(

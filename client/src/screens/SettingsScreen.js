@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import Banner from '../components/common/Banner';
 import Card from '../components/common/Card';
+import OfflineRow from '../components/offline/OfflineRow';
 import AccountFacts from '../components/settings/AccountFacts';
 import DeletionDialog from '../components/settings/DeletionDialog';
 import EmailConfirmation from '../components/settings/EmailConfirmation';
@@ -30,6 +31,7 @@ export default function SettingsScreen() {
       <Preferences />
       {handOff.error && <Banner kind="error">{handOff.error}</Banner>}
       <Menu>
+        <OfflineRow />
         <MenuRow
           external
           label="Manage subscription"

@@ -3,6 +3,7 @@ import { eraseAccountStorage } from '../stores/createPersistedStore';
 import { loadSettings, useSettingsStore } from '../stores/settingsStore';
 import { setCrashUser } from './crashReports';
 import { loadFavorites, unloadFavorites } from './favorites/lifecycle';
+import { removeAllPacks } from './packs/downloads';
 import { removeSharedFiles } from './sharedFiles';
 
 /** Resolves to whether this phone already held anything of the account. */
@@ -24,6 +25,10 @@ export function unloadAccountData() {
 
 /** Resolves to whether all of it has gone from the phone. */
 export async function eraseAccountData(accountId) {
-  const outcomes = await Promise.allSettled([eraseAccountStorage(accountId), removeSharedFiles()]);
+  const outcomes = await Promise.allSettled([
+    eraseAccountStorage(accountId),
+    removeSharedFiles(),
+    removeAllPacks(),
+  ]);
   return outcomes.every(({ status }) => status === 'fulfilled');
 }

@@ -11,7 +11,7 @@ import { addSurveyCommands } from './survey.js';
 
 const { description, version } = createRequire(import.meta.url)('../../../package.json');
 
-await loadEnvFile();
+loadEnvFile();
 
 const program = new Command('land-locator').description(description).version(version);
 addServeCommand(program);
