@@ -1,3 +1,4 @@
+import { distanceMetres, METRES_PER_MILE } from '#plss';
 import { cleanCell, readDirection } from './cells.js';
 import { guessRoles } from './guessRoles.js';
 import { answersTo, resultsOf } from './lookUpRows.js';
@@ -14,7 +15,7 @@ const MOST_CODES = 4;
 /** The value of nearly all the votes, if there are enough. */
 function winnerOf(votes, enough = ENOUGH_VOTES) {
   const countOf = (value) => votes.filter((vote) => vote === value).length;
-  return votes.find((vote) => countOf(vote) >= Math.max(enough, 0.9 * votes.length)) ?? null;
+  return votes.find((vote) => countOf(vote) >= Math.max(enough, 0.8 * votes.length)) ?? null;
 }
 
 /** What each code in a direction's column means, from the rows that a county or coordinates place. */
@@ -40,7 +41,12 @@ async function settleCodes(table, plan, lookUp) {
   return codes;
 }
 
-/** The order that puts the rows' coordinates on their land, where the other does not. */
+function metresToCenter(answer, point) {
+  const [result] = resultsOf(answer);
+  return result ? distanceMetres({ lat: result.centerLat, lon: result.centerLon }, point) : NaN;
+}
+
+/** The order that brings the rows' land clearly nearer to their coordinates. */
 async function orderByCoordinates(table, plan, lookUp) {
   if (!plan.roles.includes('latitude') || !plan.roles.includes('part')) return null;
   const readers = QUARTER_ORDERS.map((quarterOrder) =>
@@ -52,10 +58,12 @@ async function orderByCoordinates(table, plan, lookUp) {
   };
   const rows = spread(spread(table.rows, 10 * TRIED_ROWS).filter(tells), TRIED_ROWS);
   const [one, other] = await Promise.all(readers.map((read) => answersTo(rows, read, lookUp)));
-  const keepsPoint = (answer) => resultsOf(answer).some(({ point }) => point && !point.called);
-  const votes = rows.flatMap((_, at) => {
-    const fits = [one[at], other[at]].map(keepsPoint);
-    return fits[0] === fits[1] ? [] : QUARTER_ORDERS[fits.indexOf(true)];
+  const votes = rows.flatMap(({ cells }, at) => {
+    const { point } = readers[0](cells).query;
+    const metres = [one[at], other[at]].map((answer) => metresToCenter(answer, point));
+    const nearer = Math.min(...metres);
+    const isClear = nearer < METRES_PER_MILE && nearer < 0.6 * Math.max(...metres);
+    return isClear ? QUARTER_ORDERS[metres.indexOf(nearer)] : [];
   });
   return winnerOf(votes, plan.isOrderSure ? ENOUGH_VOTES : 1);
 }

@@ -6,7 +6,7 @@ export const ROLES = {
   label: {
     name: 'Label',
     many: true,
-    header: /label|name|title|^well|permit|lease|parcel|^api|^id|id$|number|^site|^field/,
+    header: /label|name|title|^well|permit|lease|parcel|^api|^id|id$|no$|num$|number|^site|^field/,
   },
   description: {
     name: 'Description',
