@@ -30,7 +30,8 @@ const isCode = (text) => /^\d([.,]0+)?$/.test(text);
 const isFeet = (text) => /^-?\d[\d,.]*\s*('|ft\.?|feet)?\s*(f?[nsew]l?)?$/i.test(text);
 const isFootageCall = (text) => /^\d[\d,.]*\s*('|ft\.?|feet)?\s*f[nsew]l\b/i.test(text);
 
-const isWords = (text) => /[a-z]{2}/i.test(text) && !isComplete(readText(text));
+const isWords = (text) =>
+  /[a-z]/i.test(text) && !cells.readQuarters(text) && !isComplete(readText(text));
 
 function isTownshipRange(text) {
   const [tract] = readText(text)?.tracts ?? [];
@@ -154,7 +155,8 @@ function guessLabel({ free, take, byHeader }) {
     const distinct = (fill * new Set(values).size) / values.length;
     const isMeasure = /acre|date|depth|elev|utm|^[xy]$|amount|interest|county|^[fo]id$|objectid/;
     if (isMeasure.test(key) || shareOf(values, isPrecise) > 0.5) return 0;
-    if (/^(label|name|title)$|^(well|lease|site|field|farm)\w*name/.test(key)) return 2 + distinct;
+    if (/^(label|name|title)$|(well|lease|site|field|farm|structure|property)n(ame|m)/.test(key))
+      return 2 + distinct;
     if (/^(well|lease|site|farm)$/.test(key) && shareOf(values, isWords) > 0.8) return 2;
     if (ROLES.label.header.test(key) && distinct > 0.2) return 1 + Math.min(distinct, 0.8);
     return distinct > 0.5 && shareOf(values, isWords) > 0.5 ? Math.min(distinct, 0.8) : 0;
