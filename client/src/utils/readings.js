@@ -31,11 +31,7 @@ export function readCoordinates(lat, lon) {
   return { ...readPair(filled[0]), field: lat.trim() ? 'lat' : 'lon' };
 }
 
-/**
- * The MTRS field as the parser's reading, or as `{point}` or `{error}`; `{}` when empty.
- * `missing` says what must be added before a single tract can be looked up.
- */
-export function readDescription(text) {
+function readAfresh(text) {
   if (!text.trim()) return {};
   const { point } = readPair(text);
   if (point && isInCoverageBox(point)) return { point };
@@ -45,6 +41,18 @@ export function readDescription(text) {
   const fields = several ? [] : missingFields(reading.tracts[0]);
   const missing = fields.length > 0 ? `Add the ${joinWithAnd(fields)}.` : undefined;
   return { ...reading, several, missing };
+}
+
+let lastRead = { text: '', reading: {} };
+
+/**
+ * The MTRS field as the parser's reading, or as `{point}` or `{error}`; `{}` when empty.
+ * `missing` says what must be added before a single tract can be looked up.
+ */
+export function readDescription(text) {
+  // The form's check, the preview and the search all ask, and a deed may run to pages.
+  if (text !== lastRead.text) lastRead = { text, reading: readAfresh(text) };
+  return lastRead.reading;
 }
 
 /** What the text leaves for the lookup to settle, as a sentence. */

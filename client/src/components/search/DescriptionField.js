@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSettled } from '../../hooks/useSettled';
 import { pasteText } from '../../services/clipboard';
@@ -18,7 +17,7 @@ const SHORT_TEXT = 90;
 /** The MTRS form. It has no `maxLength`, since a deed cut short could name other land. */
 export default function DescriptionField({ form }) {
   const { text } = form.values;
-  const reading = useMemo(() => readDescription(text), [text]);
+  const reading = readDescription(text);
   const settled = useSettled(text);
   const setText = (typed) => form.change({ text: typed });
 
