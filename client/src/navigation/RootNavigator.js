@@ -5,6 +5,7 @@ import { useBackgroundChecks } from '../hooks/useBackgroundChecks';
 import DeedScreen from '../screens/DeedScreen';
 import FavoritesMapScreen from '../screens/FavoritesMapScreen';
 import FavoritesScreen from '../screens/FavoritesScreen';
+import ImportScreen from '../screens/ImportScreen';
 import LaunchScreen from '../screens/LaunchScreen';
 import MapPickScreen from '../screens/MapPickScreen';
 import NoteEditorScreen from '../screens/NoteEditorScreen';
@@ -53,7 +54,10 @@ export default function RootNavigator() {
             <Stack.Screen name="Settings" component={SettingsScreen} initialParams={PUSHED} />
           </>
         ) : (
-          <Stack.Screen name="MapPick" component={MapPickScreen} />
+          <>
+            <Stack.Screen name="MapPick" component={MapPickScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+          </>
         )}
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="Deed" component={DeedScreen} />
