@@ -1,27 +1,15 @@
 import Flatbush from 'flatbush';
 import { boundsOf, containsPoint, metresToEdge, padBounds } from '#plss';
-import { intersect } from '../geometry/clip.js';
-import { acresOf } from '../geometry/measure.js';
+import { areaOf, edgesOf, sharedArea } from './overlap.js';
 
 const SLIVER_SHARE = 0.02;
+const NODE_SIZE = 4;
 
 function indexBoxes(boxes) {
-  const index = new Flatbush(boxes.length);
+  const index = new Flatbush(boxes.length, NODE_SIZE);
   for (const box of boxes) index.add(box[0], box[1], box[2], box[3]);
   index.finish();
   return index;
-}
-
-/** Whether the box of any edge touches the bounds. */
-function hasEdgeIn(polygons, [west, south, east, north]) {
-  const touches = (a, b) =>
-    (a[0] >= west || b[0] >= west) &&
-    (a[0] <= east || b[0] <= east) &&
-    (a[1] >= south || b[1] >= south) &&
-    (a[1] <= north || b[1] <= north);
-  return polygons.some((rings) =>
-    rings.some((ring) => ring.some((to, index) => index > 0 && touches(ring[index - 1], to))),
-  );
 }
 
 /**
@@ -48,24 +36,34 @@ export function createCountyIndex(counties, { isFine }) {
       .sort((a, b) => a.distance - b.distance)
       .map(({ county }) => county);
 
-  function sharing(polygons, center, states) {
-    const bounds = boundsOf(polygons);
-    const candidates = inBounds(bounds).filter(({ state }) => states.includes(state));
-    if (candidates.length < 2) return candidates;
-    if (!candidates.some((county) => hasEdgeIn(county.polygons, bounds))) return [];
-    return candidates
-      .map((county) => ({ county, acres: acresOf(intersect(polygons, county.polygons)) }))
-      .filter(({ acres }) => acres >= SLIVER_SHARE * center.acres)
-      .sort((a, b) => b.acres - a.acres)
-      .map(({ county }) => county);
+  const edgesByCounty = new Map();
+  function edgesOfCounty(county) {
+    if (!edgesByCounty.has(county)) edgesByCounty.set(county, edgesOf(county.polygons).slice());
+    return edgesByCounty.get(county);
+  }
+
+  function sharing(candidates, polygons, bounds) {
+    const edges = edgesOf(polygons);
+    const whole = areaOf(edges);
+    const shares = [];
+    for (const county of candidates) {
+      const share = sharedArea(edgesOfCounty(county), edges, bounds) / whole;
+      if (share > 1 - SLIVER_SHARE) return [county];
+      if (share >= SLIVER_SHARE) shares.push({ county, share });
+    }
+    return shares.sort((a, b) => b.share - a.share).map(({ county }) => county);
   }
 
   /** The counties of land that is known to lie in `states`, largest share first. */
   function of(polygons, center, states) {
-    const shares = isFine ? sharing(polygons, center, states) : [];
+    const { lon, lat } = center;
+    const bounds = isFine ? boundsOf(polygons) : [lon, lat, lon, lat];
+    const candidates = inBounds(bounds).filter(({ state }) => states.includes(state));
+    if (candidates.length === 1) return candidates;
+    const shares = isFine ? sharing(candidates, polygons, bounds) : [];
     if (shares.length > 0) return shares;
-    const county = at(center.lon, center.lat);
-    if (county && states.includes(county.state)) return [county];
+    const holder = candidates.find((county) => containsPoint(county.polygons, lon, lat));
+    if (holder) return [holder];
     // Boundaries are generalised, so land on a state line can fall just outside its own state.
     return near(center, 20_000)
       .filter(({ state }) => states.includes(state))

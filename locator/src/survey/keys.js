@@ -9,6 +9,7 @@ const NUMBERS = 1000;
 const LINE_VALUES = NUMBERS * 4 * 2;
 const KEYS_PER_STATE = DUPLICATE_CODES ** 2;
 const KEYS_PER_MTRS = STATE_DIGITS.length * KEYS_PER_STATE;
+const KEYS_PER_TIER = LINE_VALUES * NUMBERS * KEYS_PER_MTRS;
 
 const isBelowLimit = (number) => number > 0 && number < NUMBERS;
 
@@ -19,9 +20,16 @@ function lineValue(number, direction, directions) {
   return isValid ? number * 8 + side : NaN;
 }
 
-export const firstKeyOfMtrs = (key) => key - (key % KEYS_PER_MTRS);
+// On numbers this large, % is several times slower.
+const roundDown = (key, step) => Math.floor(key / step) * step;
 
-export const firstKeyOfTownship = (key) => key - (key % (NUMBERS * KEYS_PER_MTRS));
+export const firstKeyOfMtrs = (key) => roundDown(key, KEYS_PER_MTRS);
+
+export const firstKeyOfTownship = (key) => roundDown(key, NUMBERS * KEYS_PER_MTRS);
+
+/** A tier is a whole row of townships. */
+export const firstKeyOfTier = (key) => roundDown(key, KEYS_PER_TIER);
+export const lastKeyOfTier = (key) => firstKeyOfTier(key) + KEYS_PER_TIER - 1;
 
 export const keyRangeFrom = (first) => [first, first + KEYS_PER_MTRS - 1];
 
@@ -52,8 +60,10 @@ export const stateOfKey = (key) => STATE_DIGITS[Math.floor((key % KEYS_PER_MTRS)
 export function tractOfKey(key) {
   let rest = key;
   const take = (radix) => {
-    const digit = rest % radix;
-    rest = (rest - digit) / radix;
+    const higher = Math.floor(rest / radix);
+    // `| 0` makes it a small integer, which V8 stores and prints faster than a float.
+    const digit = (rest - higher * radix) | 0;
+    rest = higher;
     return digit;
   };
   const sectionDup = take(DUPLICATE_CODES);

@@ -1,6 +1,6 @@
 import { boundsOf, containsPoint } from '#plss';
 import { firstKeyOfMtrs, keyOf, keyRangeFrom, keyRangeOf, tractOfKey } from './keys.js';
-import { decodeBundle, decodeShape } from './shapes.js';
+import { decodeBundle, decodeShape, decodeSubdivisions } from './shapes.js';
 import { loadSpatialIndex } from './spatialIndex.js';
 
 // Tables are `{sections, subdivisions, extras}`, and `damaged(cause)`, which makes their error. Each
@@ -102,12 +102,7 @@ export function surveyOver(tables, { states, keysIn: unsortedKeysIn, readCountie
       if (!states[tract.state]?.subdivisions) return [];
       const key = keyOf(tract);
       const bundle = key && tables.subdivisions.get(key);
-      if (!bundle) return [];
-      return [...decodeBundle(bundle)].map(([name, shape]) => ({
-        type: name[0],
-        label: name.slice(1),
-        polygons: decodeShape(shape),
-      }));
+      return bundle ? decodeSubdivisions(bundle) : [];
     },
     counties() {
       if (counties === undefined) counties = readCounties();

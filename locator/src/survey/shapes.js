@@ -39,4 +39,17 @@ export function decodeBundle(bundle) {
   return shapesByName;
 }
 
+/** A section's bundle as its forties and lots, each `{type, label, polygons}`. */
+export function decodeSubdivisions(bundle) {
+  const reader = new PbfReader(bundle);
+  const subdivisions = [];
+  for (let left = reader.readVarint(); left > 0; left -= 1) {
+    const name = reader.readString();
+    // The shape is read where it lies, so its length is not needed.
+    reader.readVarint();
+    subdivisions.push({ type: name[0], label: name.slice(1), polygons: readShape(reader) });
+  }
+  return subdivisions;
+}
+
 export const bundleSize = (bundle) => new PbfReader(bundle).readVarint();

@@ -79,6 +79,23 @@ test('a box gives the sections that touch it, up to the limit', async () => {
   expect(store.sectionsIn([-180, -90, 180, 90], 4)).toHaveLength(4);
 });
 
+test('a tier that is read often enough to be kept gives the same records', async () => {
+  await folder.importRows([
+    ...[1, 2, 4].map((section) => sectionRow(section)),
+    rowOf('CO060120S0050W0SN020', [[square(2, 2)]]),
+    rowOf('KS060130S0050W0SN020', [[square(2, 3)]]),
+  ]);
+  const store = folder.open();
+  const readAll = () => [
+    ...[1, 2, 3, 4, 5].map((section) => store.findSections(tractOf(section))),
+    store.findSections(tractOf(2, { township: 14 })),
+    store.sectionsIn([-180, -90, 180, 90], 9),
+  ];
+  const first = readAll();
+  expect(first.map(({ length }) => length)).toEqual([1, 2, 0, 1, 0, 0, 5]);
+  for (let round = 0; round < 30; round += 1) expect(readAll()).toEqual(first);
+});
+
 test('forties and lots are found without their section', async () => {
   await folder.importRows([subdivisionRow(4, 'L2'), subdivisionRow(4, 'ASWSE')]);
   const polygons = [[square(4, 0, 0.25)]];
@@ -128,7 +145,12 @@ describe('an unfit file is refused and never overwritten', () => {
     spoil();
     const spoilt = folder.bytes();
     const refusal = { name: 'OperatorError', message: expect.stringMatching(message) };
-    expect(() => folder.open().findSections(tractOf(1))).toThrow(expect.objectContaining(refusal));
+    let store;
+    // Often enough for the record to be read from memory too.
+    for (let round = 0; round < 30; round += 1) {
+      const read = () => (store ??= folder.open()).findSections(tractOf(1));
+      expect(read).toThrow(expect.objectContaining(refusal));
+    }
     await expect(folder.importRows([sectionRow(2)])).rejects.toMatchObject(refusal);
     expect(folder.bytes().equals(spoilt)).toBe(true);
   });

@@ -43,6 +43,13 @@ function tableReader(database, file, table) {
   const select = `SELECT key, record FROM ${table}`;
   const selectOne = database.prepare(`SELECT record FROM ${table} WHERE key = ?`).pluck();
   const selectRange = database.prepare(`${select} WHERE key BETWEEN ? AND ?`).raw();
+  // One row for a whole range: it is making each row a JavaScript value that takes the time.
+  const selectJoined = database
+    .prepare(
+      `SELECT json_group_array(key), json_group_array(length(record)),
+         CAST(group_concat(record, '') AS BLOB) FROM ${table} WHERE key BETWEEN ? AND ?`,
+    )
+    .raw();
 
   function verified(key, record) {
     const end = record?.length - CHECKSUM_BYTES;
@@ -63,6 +70,22 @@ function tableReader(database, file, table) {
     between(first, last) {
       try {
         return selectRange.all(first, last).map(([key, record]) => [key, verified(key, record)]);
+      } catch (error) {
+        throw explainReadError(file, error);
+      }
+    },
+    /** A range held in memory, as its `keys`, its `size` in bytes and `recordAt(index)`. */
+    runBetween(first, last) {
+      try {
+        const [keyList, lengthList, bytes] = selectJoined.get(first, last);
+        const keys = new Float64Array(JSON.parse(keyList));
+        const starts = new Uint32Array(keys.length + 1);
+        JSON.parse(lengthList).forEach((length, at) => (starts[at + 1] = starts[at] + length));
+        return {
+          keys,
+          size: starts[keys.length] + keys.byteLength + starts.byteLength,
+          recordAt: (at) => verified(keys[at], bytes?.subarray(starts[at], starts[at + 1])),
+        };
       } catch (error) {
         throw explainReadError(file, error);
       }

@@ -2,10 +2,12 @@ import { statSync } from 'node:fs';
 import { NO_TABLES, readSurvey } from '#locator';
 import { STATE_CODES } from '#plss';
 import { OperatorError } from '../../operatorError.js';
+import { keptTable } from './keptTable.js';
 import { openSurveyFile, surveyPath } from './surveyFile.js';
 
-// Holds all nine states' sections, so that a warm lookup reads nothing from the system.
-const LOOKUP_CACHE_KIB = 64 * 1024;
+// Holds all nine states' sections. Their forties would take four times as much.
+const KEPT_SECTION_BYTES = 100e6;
+const LOOKUP_CACHE_KIB = 4 * 1024;
 const CHECK_INTERVAL_MS = 200;
 /** A file that would not open is tried again, in case the cause has passed. */
 const RETRY_INTERVAL_MS = 10_000;
@@ -26,9 +28,11 @@ export const fileVersionOf = (file) => versionOf(statOf(file));
 
 /** One version of the survey file, or no data for null. */
 function openSnapshot(file) {
-  const tables = file ? openSurveyFile(file, { cacheKib: LOOKUP_CACHE_KIB }) : NO_TABLES;
+  if (!file) return { ...readSurvey(NO_TABLES), close: NO_TABLES.close };
+  const tables = openSurveyFile(file, { cacheKib: LOOKUP_CACHE_KIB });
   try {
-    return { ...readSurvey(tables), close: tables.close };
+    const sections = keptTable(tables.sections, KEPT_SECTION_BYTES);
+    return { ...readSurvey({ ...tables, sections }), close: tables.close };
   } catch (error) {
     tables.close();
     throw error;

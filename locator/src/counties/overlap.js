@@ -1,0 +1,64 @@
+// The area that two shapes share, without making their intersection: clipping a detailed county
+// costs as much as fifty lookups. A shape is the signed sum of the trapezoids under its edges, so
+// the shared area is the signed sum of what each pair of trapezoids shares.
+
+/** Four numbers an edge: the longitude and latitude of its start, then of its end. */
+export function edgesOf(polygons) {
+  const edges = [];
+  for (const rings of polygons) {
+    for (const ring of rings) {
+      for (let index = 1; index < ring.length; index += 1) {
+        edges.push(ring[index - 1][0], ring[index - 1][1], ring[index][0], ring[index][1]);
+      }
+    }
+  }
+  return edges;
+}
+
+const latitudeOn = (edges, at, lon) =>
+  edges[at + 1] +
+  ((lon - edges[at]) * (edges[at + 3] - edges[at + 1])) / (edges[at + 2] - edges[at]);
+
+/** How far one edge lies above another, summed from `west` to `east`, where it does. */
+function areaAbove(westGap, eastGap, width) {
+  if (westGap <= 0 && eastGap <= 0) return 0;
+  if (westGap >= 0 && eastGap >= 0) return (width * (westGap + eastGap)) / 2;
+  return (width * Math.max(westGap, eastGap) ** 2) / (2 * Math.abs(westGap - eastGap));
+}
+
+/** In square degrees. */
+export function areaOf(edges) {
+  let twiceArea = 0;
+  for (let at = 0; at < edges.length; at += 4) {
+    twiceArea += (edges[at + 2] - edges[at]) * (edges[at + 1] + edges[at + 3] - 2 * edges[1]);
+  }
+  return Math.abs(twiceArea) / 2;
+}
+
+/** In square degrees. Holes must run against their outer rings. `bounds` are those of `small`. */
+export function sharedArea(large, small, bounds) {
+  let area = 0;
+  for (let one = 0; one < large.length; one += 4) {
+    const runsEast = large[one] < large[one + 2];
+    const oneWest = large[runsEast ? one : one + 2];
+    const oneEast = large[runsEast ? one + 2 : one];
+    if (oneEast <= bounds[0] || oneWest >= bounds[2]) continue;
+    for (let other = 0; other < small.length; other += 4) {
+      const alsoRunsEast = small[other] < small[other + 2];
+      const otherWest = small[alsoRunsEast ? other : other + 2];
+      const otherEast = small[alsoRunsEast ? other + 2 : other];
+      const west = oneWest > otherWest ? oneWest : otherWest;
+      const east = oneEast < otherEast ? oneEast : otherEast;
+      if (west >= east) continue;
+      // Two trapezoids share one of them less what lies above the other. The first terms sum to
+      // nothing around a closed ring.
+      const above = areaAbove(
+        latitudeOn(large, one, west) - latitudeOn(small, other, west),
+        latitudeOn(large, one, east) - latitudeOn(small, other, east),
+        east - west,
+      );
+      area += runsEast === alsoRunsEast ? above : -above;
+    }
+  }
+  return Math.abs(area);
+}
