@@ -83,6 +83,7 @@ describe('one result', () => {
     const result = { ...KANSAS_SECTION, point };
     const change = await show(<LandLayer result={result} />);
     expect(screen.queryByLabelText('Point')).toBeNull();
+    for (const marker of drawn('marker')) fireEvent(marker.children[0], 'layout');
     await waitFor(() =>
       expect(drawn('marker').some(({ props }) => props.tracksViewChanges)).toBe(false),
     );

@@ -1,39 +1,16 @@
 import { boundsOf, polygonsOf } from '@land-locator/plss';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { ask } from '../services/locating';
+import { keepAsking } from '../services/keepAsking';
 import { useSearchAccess } from '../stores/accessStore';
 import { showsSections, snapOutward } from '../utils/mapBounds';
 
 const NONE = [];
-const FIRST_RETRY_MS = 2000;
-const SLOWEST_RETRY_MS = 15_000;
 
 function outlineOf({ geometry, properties }) {
   if (geometry.type === 'Point') return properties;
   const polygons = polygonsOf(geometry);
   return { ...properties, polygons, bounds: boundsOf(polygons) };
-}
-
-/** Asks again and again until it is answered, or the returned function is called. */
-function keepAsking(layer, bbox, onOutlines, onFailure) {
-  const controller = new AbortController();
-  let retry;
-  async function attempt(pauseMs) {
-    try {
-      const { features } = await ask(layer, { bbox }, controller.signal);
-      if (!controller.signal.aborted) onOutlines(features.map(outlineOf));
-    } catch {
-      if (controller.signal.aborted) return;
-      onFailure();
-      retry = setTimeout(() => attempt(Math.min(2 * pauseMs, SLOWEST_RETRY_MS)), pauseMs);
-    }
-  }
-  attempt(FIRST_RETRY_MS);
-  return () => {
-    controller.abort();
-    clearTimeout(retry);
-  };
 }
 
 /**
@@ -52,8 +29,8 @@ export function useOutlines(layer, bounds) {
       if (!bbox || alreadyLoaded) return undefined;
       return keepAsking(
         layer,
-        bbox,
-        (outlines) => setLoaded({ bbox, outlines }),
+        { bbox },
+        ({ features }) => setLoaded({ bbox, outlines: features.map(outlineOf) }),
         () => setLoaded((current) => ({ ...current, failedBbox: bbox })),
       );
     }, [layer, bbox, alreadyLoaded]),

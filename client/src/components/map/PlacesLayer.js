@@ -33,7 +33,7 @@ export default function PlacesLayer({ places, onPlacePress, onClusterPress }) {
         <MapMark
           key={`${cluster.lat} ${cluster.lon} ${cluster.count}`}
           point={cluster}
-          level={2}
+          level={5}
           label={`${withCommas(cluster.count)} places`}
           onPress={() => onClusterPress(placesOf(cluster))}
         >

@@ -125,10 +125,11 @@ MapCanvas.propTypes = canvasPropTypes;
 /** Google draws a mark from a snapshot of its children, so change its key when they change. */
 export function MapMark({ point, anchor = 'center', level = 0, label, onPress, children }) {
   const [drawing, setDrawing] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawing(false), MARK_DRAWING_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const timer = useRef(null);
+  useEffect(() => () => clearTimeout(timer.current), []);
+  function stopDrawingSoon() {
+    timer.current ??= setTimeout(() => setDrawing(false), MARK_DRAWING_MS);
+  }
   return (
     <Marker
       coordinate={toLatLng(point)}
@@ -140,7 +141,9 @@ export function MapMark({ point, anchor = 'center', level = 0, label, onPress, c
       onPress={onPress && keptFromMap(onPress)}
     >
       {/* Android crops the snapshot to the first native view, so the root must not be flattened. */}
-      <View collapsable={false}>{children}</View>
+      <View collapsable={false} onLayout={stopDrawingSoon}>
+        {children}
+      </View>
     </Marker>
   );
 }
