@@ -3,10 +3,9 @@ import { boundsOf, containsPoint, metresToEdge, padBounds } from '#plss';
 import { areaOf, edgesOf, sharedArea } from './overlap.js';
 
 const SLIVER_SHARE = 0.02;
-const NODE_SIZE = 4;
 
 function indexBoxes(boxes) {
-  const index = new Flatbush(boxes.length, NODE_SIZE);
+  const index = new Flatbush(boxes.length);
   for (const box of boxes) index.add(box[0], box[1], box[2], box[3]);
   index.finish();
   return index;
