@@ -1,5 +1,5 @@
 import { createWorld, HOUR, YEAR } from '../support/devices';
-import { ID, notesOf, saveNote } from '../support/favoriteEdits';
+import { ID, notesOf, PUSH, saveNote } from '../support/favoriteEdits';
 
 const WRONG_CLOCKS = [
   ['far in the future', 10 * YEAR],
@@ -42,7 +42,7 @@ describe.each(WRONG_CLOCKS)('with a phone clock %s', (_name, clockError) => {
   });
 
   test("a push repeated after a lost reply does not beat another device's later edit", async () => {
-    world.loseReply(/PUT/);
+    world.loseReply(PUSH);
     await saveNote(phone, 'phone');
     world.pass(60_000);
     await saveNote(tablet, 'tablet');

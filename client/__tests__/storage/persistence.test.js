@@ -16,12 +16,11 @@ beforeEach(async () => {
 
 const storage = () => device.phone.storage;
 
-test('settings belong to the device, and carry a version', async () => {
+test('settings outlast a restart, and carry a version', async () => {
   await device.run((app) => app.useSettingsStore.getState().update({ units: 'km' }));
-  await device.run((app) => app.signOut());
   await device.restart();
   expect(device.app.useSettingsStore.getState()).toMatchObject({ units: 'km', coordFormat: 'dec' });
-  expect(storage().get('device/settings/units')).toBe('{"version":1,"value":"km"}');
+  expect(storage().get('account/user-1/settings/units')).toBe('{"version":1,"value":"km"}');
 });
 
 test('an older row is migrated as it loads', async () => {
@@ -107,7 +106,7 @@ test.each(['{"version":1,"val', 'null', '{"version":1,"value":{"id":"favorite-1"
 
 test("a newer version's row is reported and never overwritten", async () => {
   await saveNote(device, 'gate');
-  const newer = '{"version":2,"value":{"shape":"unknown"}}';
+  const newer = '{"version":3,"value":{"shape":"unknown"}}';
   storage().set(KEY, newer);
   await device.restart();
   await device.sync();

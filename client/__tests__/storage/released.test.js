@@ -1,9 +1,10 @@
 // released-1.json holds the keychain and storage rows that release 0.1.0 wrote for invented
 // favorites, and what the server held at the time. It is never remade.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeServer, EMAIL } from '../support/fakeServer';
+import { afterDoubleTap, pressText } from '../support/favoriteScreens';
 import { phone } from '../support/phone';
-import { press, renderApp, setOnline, settle } from '../support/renderApp';
+import { press, renderApp, setOnline } from '../support/renderApp';
 import released from './released-1.json';
 
 const HOUR = 3600 * 1000;
@@ -29,11 +30,6 @@ const onServer = ({ id }) =>
     .accountOf(EMAIL)
     .favorites.live()
     .find((favorite) => favorite.id === id);
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await settle();
-}
 
 // The app starts without a signal, so that all it shows comes from the stored rows.
 beforeEach(async () => {
@@ -69,7 +65,7 @@ test('every favorite is listed with its note and sync state, and the deleted one
     expect(screen.getByText(label)).toBeOnTheScreen();
     expect(screen.getByText(note)).toBeOnTheScreen();
   }
-  expect(screen.getAllByText('Synced')).toHaveLength(3);
+  expect(screen.getAllByLabelText('Synced')).toHaveLength(3);
   for (const text of ['Pending', 'Failed', 'Delete some to save more.', 'Estimate']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
@@ -100,6 +96,7 @@ test('a synced favorite is whole when the phone sends it again', async () => {
   for (const { label } of inState('synced')) {
     await press(`Delete ${label}`);
     await pressText('Undo');
+    await afterDoubleTap();
   }
   await setOnline(server, true);
   for (const favorite of inState('synced')) {

@@ -8,6 +8,7 @@ const SHARED = Object.entries({
   'react-native': require('react-native'),
   'expo-auth-session': require('expo-auth-session'),
   '@land-locator/plss': require('@land-locator/plss'),
+  '@land-locator/locator': require('@land-locator/locator'),
 });
 
 export const HOUR = 3600 * 1000;
@@ -27,6 +28,7 @@ function loadApp(phone) {
     ...require('../../src/services/auth/oauth'),
     ...require('../../src/services/favorites/edits'),
     ...require('../../src/services/favorites/sync'),
+    ...require('../../src/stores/draftStore'),
     ...require('../../src/stores/createPersistedStore'),
     ...require('../../src/stores/favoritesStore'),
     ...require('../../src/stores/sessionStore'),
@@ -51,7 +53,8 @@ function createDevice(world, clockError) {
         (value) => Object.assign(outcome, { value }),
         (error) => Object.assign(outcome, { error }),
       );
-      await flush();
+      do await flush();
+      while (await world.server.finishRequests?.());
       if (outcome.error) throw outcome.error;
       return outcome.value;
     },
@@ -63,6 +66,7 @@ function createDevice(world, clockError) {
       const app = loadApp(device.phone);
       const adapter = async (config) => {
         if (app !== device.app) return never();
+        device.phone.isConnected = !device.offline;
         if (device.offline) throw Object.assign(new Error('Network Error'), { config });
         const reply = world.server.adapter(config);
         await reply.catch(() => {});
@@ -90,20 +94,20 @@ function createDevice(world, clockError) {
   return device;
 }
 
-/** A fake server and any number of phones, on a clock that moves only through `pass`. */
-export function createWorld() {
+/** A server, the fake one by default, and any number of phones, on a clock that moves only through `pass`. */
+export function createWorld({ createServer = createFakeServer } = {}) {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask', 'Date'] });
   const world = {
     time: Date.parse('2030-05-01T12:00:00Z'),
     active: null,
-    server: createFakeServer({ now: () => world.time }),
+    server: createServer({ now: () => world.time }),
     pass: (milliseconds) => (world.time += milliseconds),
     saved: (email = EMAIL) => world.server.accountOf(email).favorites.live(),
 
-    async addDevice({ clockError = 0 } = {}) {
+    async addDevice({ clockError = 0, email } = {}) {
       const device = createDevice(world, clockError);
       await device.restart();
-      await device.signIn();
+      await device.signIn(email);
       return device;
     },
 

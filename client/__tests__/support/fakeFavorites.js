@@ -1,35 +1,36 @@
-import { nextVersion } from '@land-locator/plss';
+import { acceptFavorite, acceptWholeVersion } from '@land-locator/plss';
 import { ok } from './fakeReplies';
 
 const PAGE_SIZE = 500;
-const NO_CONTENT = { label: '', note: null, result: null };
 
-const isoTime = (time) => new Date(time).toISOString();
-
-/** One account's favourites, merged by the server's own rule. */
+/** One account's favourites, merged by the server's own rules. Its cursor is only a count. */
 export function createFakeFavorites(now) {
   const rows = new Map();
+  const refusals = new Map();
   let sequence = 0;
 
-  function save(id, { label, note = null, result, deleted = false, ...stamps }) {
-    const stored = rows.get(id);
-    const incoming = {
-      content: deleted ? null : JSON.stringify({ label, note, result }),
-      createdAt: stamps.createdAt && Date.parse(stamps.createdAt),
-      updatedAt: Date.parse(stamps.updatedAt),
-    };
-    const version = nextVersion(stored?.version, incoming, now(), String);
-    if (!version) return ok(stored.favorite);
-    const favorite = {
-      id,
-      ...(JSON.parse(version.content) ?? NO_CONTENT),
-      createdAt: isoTime(version.createdAt),
-      updatedAt: isoTime(version.updatedAt),
-      deleted,
-    };
-    rows.delete(id);
-    rows.set(id, { favorite, version, sequence: ++sequence });
-    return ok(favorite);
+  function write(incoming, accept) {
+    const stored = rows.get(incoming.id)?.favorite;
+    const favorite = accept(stored, incoming, new Date(now()).toISOString(), String);
+    if (favorite !== stored) {
+      rows.delete(favorite.id);
+      rows.set(favorite.id, { favorite, sequence: ++sequence });
+    }
+    return favorite;
+  }
+
+  const save = (id, { deleted = false, note = null, ...fields }) =>
+    ok(write({ ...fields, id, deleted, note }, acceptWholeVersion));
+
+  function saveMany({ favorites, since }) {
+    const hadReadAll = Number(since) === sequence;
+    const refused = favorites
+      .filter(({ id }) => refusals.has(id))
+      .map(({ id }) => ({ id, error: { code: 'limit_reached', message: refusals.get(id) } }));
+    const merged = favorites
+      .filter(({ id }) => !refusals.delete(id))
+      .map((favorite) => write(favorite, acceptFavorite));
+    return ok({ favorites: merged, refused, cursor: hadReadAll ? String(sequence) : since });
   }
 
   function changesSince(since) {
@@ -45,5 +46,7 @@ export function createFakeFavorites(now) {
   const live = () =>
     [...rows.values()].map(({ favorite }) => favorite).filter(({ deleted }) => !deleted);
 
-  return { save, changesSince, live, rows };
+  const refuseOnce = (id, message) => refusals.set(id, message);
+
+  return { save, saveMany, changesSince, live, rows, refuseOnce };
 }

@@ -1,9 +1,11 @@
 import { KANSAS_SECTION } from './sections';
 
+export const PUSH = /POST \/favorites/;
+
 export const ID = 'favorite-1';
 
 export const saveNote = (device, note, id = ID) =>
-  device.run((app) => app.saveFavorite({ ...device.get(id), id, result: KANSAS_SECTION, note }));
+  device.run((app) => app.saveFavorite({ id, result: KANSAS_SECTION, note }));
 
 export const remove = (device, id = ID) => device.run((app) => app.deleteWithUndo(device.get(id)));
 

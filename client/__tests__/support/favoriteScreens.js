@@ -1,5 +1,6 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { EMAIL, createFakeServer } from './fakeServer';
-import { press, renderApp } from './renderApp';
+import { press, renderApp, settle } from './renderApp';
 
 /** Opens Favourites for an account that already has these on the server, oldest first. */
 export async function openFavorites(favorites, { lapsed = false } = {}) {
@@ -14,3 +15,15 @@ export async function openFavorites(favorites, { lapsed = false } = {}) {
   await press('Favourites');
   return { server, saved: stored.live };
 }
+
+export async function pressText(text) {
+  fireEvent.press(screen.getByText(text));
+  await settle();
+}
+
+/** The rows' titles, from the top. */
+export const titles = () =>
+  screen.queryAllByLabelText(/^Delete /).map(({ props }) => props.accessibilityLabel.slice(7));
+
+/** Waits until a tap on a bin is a new one. */
+export const afterDoubleTap = () => act(() => new Promise((resolve) => setTimeout(resolve, 510)));

@@ -1,37 +1,40 @@
-import { useRef } from 'react';
-import { deleteWithUndo, saveFavorite } from '../services/favorites/edits';
-import { useFavoritesStore } from '../stores/favoritesStore';
+import { useEffect, useMemo } from 'react';
+import { deleteWithUndo, saveFavorite, takePosition } from '../services/favorites/edits';
+import { idOfPlace, keyOf } from '../services/favorites/places';
+import { checkPosition } from '../services/favorites/positions';
+import { syncFavorites } from '../services/favorites/sync';
+import { storedFavorite, useFavoritesStore } from '../stores/favoritesStore';
 
-// Two points in one section are two results.
-const isSameResult = (first, second) =>
-  first.mtrs === second.mtrs &&
-  first.state === second.state &&
-  first.point?.lat === second.point?.lat &&
-  first.point?.lon === second.point?.lon;
-
-function findFavorite(favorites, result, favoriteId) {
-  const candidates = favoriteId ? [favorites[favoriteId]] : Object.values(favorites);
-  return candidates.find((saved) => saved && !saved.deleted && isSameResult(saved.result, result));
+/** The id under which a result is or would be saved, and the live favorite that has it, if any. */
+export function useSavedPlace(result, favoriteId) {
+  const key = keyOf(result);
+  // Decided once, so that a favorite which is open stays so when it moves or is unstarred.
+  const openedId = useMemo(() => {
+    const opened = storedFavorite(favoriteId)?.result;
+    return opened && keyOf(opened) === key ? favoriteId : undefined;
+  }, [favoriteId, key]);
+  const id = useFavoritesStore((favorites) => openedId ?? idOfPlace(favorites, result));
+  const stored = useFavoritesStore((favorites) => favorites[id]);
+  return { id, openedId, favorite: stored?.deleted ? undefined : stored };
 }
 
-/** The favourite that holds this result, if any, and the star's action. */
+/** The favorite that holds this result, if any, and the star's action. Its position is kept up. */
 export function useFavorite(result, favoriteId) {
-  const favorite = useFavoritesStore((favorites) => findFavorite(favorites, result, favoriteId));
-  const lastRemoved = useRef(null);
+  const { id, openedId, favorite } = useSavedPlace(result, favoriteId);
+  const savedId = favorite?.id;
+
+  useEffect(() => {
+    if (savedId && !openedId) takePosition(savedId, result);
+  }, [savedId, openedId, result]);
+
+  useEffect(() => {
+    if (openedId) checkPosition(storedFavorite(openedId), syncFavorites);
+  }, [openedId]);
 
   function toggle() {
-    // Read afresh, so that a double tap cannot save the result twice.
-    const saved = findFavorite(useFavoritesStore.getState(), result, favoriteId);
-    if (saved) {
-      lastRemoved.current = saved;
-      deleteWithUndo(saved);
-      return;
-    }
-    // Starring again after a slip of the thumb brings the note back too.
-    const removed = lastRemoved.current;
-    saveFavorite(
-      removed && isSameResult(removed.result, result) ? removed : { id: favoriteId, result },
-    );
+    // Read afresh, since a second tap can come before the first is drawn.
+    if (storedFavorite(id)?.deleted === false) deleteWithUndo({ id });
+    else saveFavorite({ id, result });
   }
 
   return { favorite, toggle };

@@ -1,8 +1,10 @@
-import { useMemo } from 'react';
 import { useFavoritesStore } from '../stores/favoritesStore';
-import { listFavorites } from '../utils/favoriteList';
+import { listFavorites, listNamesOf } from '../utils/favoriteList';
+import { memoized } from '../utils/memoized';
 
-export function useFavoriteList() {
-  const favorites = useFavoritesStore();
-  return useMemo(() => listFavorites(favorites), [favorites]);
-}
+const listOf = memoized(listFavorites);
+const namesOf = memoized(listNamesOf);
+
+export const useFavoriteList = () => listOf(useFavoritesStore());
+
+export const useListNames = () => namesOf(useFavoriteList());

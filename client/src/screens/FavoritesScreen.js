@@ -1,60 +1,83 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../components/common/EmptyState';
 import RoundButton from '../components/common/RoundButton';
-import TextField from '../components/common/TextField';
 import ExportDialog from '../components/favorites/ExportDialog';
 import FavoriteRow from '../components/favorites/FavoriteRow';
+import ListControls from '../components/favorites/ListControls';
 import SyncBanner from '../components/favorites/SyncBanner';
+import UnfinishedBanner from '../components/favorites/UnfinishedBanner';
 import Page from '../components/shell/Page';
 import PausedWhenCovered from '../components/shell/PausedWhenCovered';
 import StorageBanner from '../components/shell/StorageBanner';
-import { useFavoriteList } from '../hooks/useFavoriteList';
 import { useOpenFavorite } from '../hooks/useOpenFavorite';
 import { usePageFrame } from '../hooks/usePageFrame';
+import { useRowDeletion } from '../hooks/useRowDeletion';
+import { useShownFavorites } from '../hooks/useShownFavorites';
+import { catchUpFavorites } from '../services/favorites/sync';
+import { useSearchAccess } from '../stores/accessStore';
 import { spacing } from '../theme';
-import { filterFavorites } from '../utils/favoriteList';
 
 const idOf = ({ id }) => id;
 
 // Otherwise a new favourite would be added above the top of the screen.
 const KEEP_TOP_IN_VIEW = { disabled: true };
 
+const NONE_SAVED = (
+  <EmptyState icon="star-outline" message="No saved locations yet — search and tap the star." />
+);
 const NO_MATCH = (
   <EmptyState icon="search-outline" message="No saved location matches. Try fewer words." />
 );
 
+const syncOnOpening = () => void catchUpFavorites();
+
 export default function FavoritesScreen() {
   const navigation = useNavigation();
   const frame = usePageFrame();
-  const favorites = useFavoriteList();
+  const { canSearch } = useSearchAccess();
+  const { shown, total, fix, choices } = useShownFavorites();
   const openFavorite = useOpenFavorite();
-  const list = useRef(null);
+  const deleteRow = useRowDeletion();
+  const rows = useRef(null);
   const [exporting, setExporting] = useState(false);
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
-  const shown = useMemo(() => filterFavorites(favorites, query), [favorites, query]);
+  const [refreshing, setRefreshing] = useState(false);
   const renderRow = useCallback(
-    ({ item }) => <FavoriteRow favorite={item} onOpen={openFavorite} />,
-    [openFavorite],
+    ({ item }) => (
+      <FavoriteRow favorite={item} fix={fix} onOpen={openFavorite} onDelete={deleteRow} />
+    ),
+    [fix, openFavorite, deleteRow],
   );
 
-  function changeFilter(text) {
-    setTyped(text);
-    list.current.scrollToOffset({ offset: 0, animated: false });
+  useFocusEffect(syncOnOpening);
+
+  useEffect(() => {
+    rows.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [choices.filter, choices.list, choices.order]);
+
+  async function refresh() {
+    setRefreshing(true);
+    await catchUpFavorites({ retryFailed: true });
+    setRefreshing(false);
   }
 
-  const hasFavorites = favorites.length > 0;
-  const actions = hasFavorites && (
+  const actions = (
     <View style={styles.actions}>
-      <RoundButton
-        label="Show all on a map"
-        icon="map-outline"
-        onPress={() => navigation.navigate('FavoritesMap')}
-      />
-      <RoundButton label="Export" icon="share-outline" onPress={() => setExporting(true)} />
+      {shown.length > 0 && (
+        <>
+          <RoundButton
+            label="Show all on a map"
+            icon="map-outline"
+            onPress={() => navigation.navigate('FavoritesMap', { ids: shown.map(idOf) })}
+          />
+          <RoundButton label="Export" icon="share-outline" onPress={() => setExporting(true)} />
+        </>
+      )}
+      {canSearch && (
+        <RoundButton label="Import" icon="add" onPress={() => navigation.navigate('Import')} />
+      )}
     </View>
   );
 
@@ -62,39 +85,25 @@ export default function FavoritesScreen() {
     <Page title="Favourites" scroll={false} accessory={actions} {...frame}>
       <StorageBanner />
       <SyncBanner />
-      {hasFavorites && (
-        <TextField
-          label="Filter"
-          placeholder="Label or description"
-          value={typed}
-          onChangeText={changeFilter}
-          autoCapitalize="none"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          enterKeyHint="done"
+      {total > 0 && <ListControls choices={choices} canOrder={Boolean(fix)} />}
+      <PausedWhenCovered>
+        <FlashList
+          ref={rows}
+          data={shown}
+          keyExtractor={idOf}
+          renderItem={renderRow}
+          ListHeaderComponent={UnfinishedBanner}
+          ListEmptyComponent={total > 0 ? NO_MATCH : NONE_SAVED}
+          refreshing={refreshing}
+          onRefresh={refresh}
+          maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
         />
+      </PausedWhenCovered>
+      {exporting && (
+        <ExportDialog favorites={shown} list={choices.list} onClose={() => setExporting(false)} />
       )}
-      {!hasFavorites && (
-        <EmptyState
-          icon="star-outline"
-          message="No saved locations yet — search and tap the star."
-        />
-      )}
-      {hasFavorites && (
-        <PausedWhenCovered>
-          <FlashList
-            ref={list}
-            data={shown}
-            keyExtractor={idOf}
-            renderItem={renderRow}
-            ListEmptyComponent={NO_MATCH}
-            maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-          />
-        </PausedWhenCovered>
-      )}
-      {exporting && <ExportDialog onClose={() => setExporting(false)} />}
     </Page>
   );
 }

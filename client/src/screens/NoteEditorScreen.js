@@ -1,46 +1,45 @@
-import { LIMITS } from '@land-locator/plss';
+import { LIMITS, offersOf } from '@land-locator/plss';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useForm, useStore } from '@tanstack/react-form';
-import { useEffect, useState } from 'react';
+import { useStore } from '@tanstack/react-form';
+import { useEffect } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import ActionButton from '../components/common/ActionButton';
+import Banner from '../components/common/Banner';
 import Card from '../components/common/Card';
 import CountedField from '../components/favorites/CountedField';
+import ListField from '../components/favorites/ListField';
+import OfferedText from '../components/favorites/OfferedText';
 import ChoiceDialog from '../components/shell/ChoiceDialog';
 import Page from '../components/shell/Page';
 import StorageBanner from '../components/shell/StorageBanner';
-import { useFavorite } from '../hooks/useFavorite';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { deleteNoteWithUndo, saveFavorite } from '../services/favorites/edits';
+import { useNoteForm } from '../hooks/useNoteForm';
+import { deleteNoteWithUndo, discardDeleted } from '../services/favorites/edits';
+import { keepDraft } from '../stores/draftStore';
+import { useFavoritesStore } from '../stores/favoritesStore';
 import { colors, typography } from '../theme';
 
 export default function NoteEditorScreen() {
   const navigation = useNavigation();
   const { result, favoriteId } = useRoute().params;
-  const { favorite } = useFavorite(result, favoriteId);
-  const [finished, setFinished] = useState(false);
-  const [opened] = useState({ label: favorite?.label ?? '', note: favorite?.note ?? '' });
-
-  const form = useForm({
-    defaultValues: opened,
-    async onSubmit({ value }) {
-      // Only what was typed is saved, so an untouched field keeps another device's change.
-      const label = value.label === opened.label && favorite ? favorite.label : value.label.trim();
-      const note = value.note === opened.note && favorite ? favorite.note : value.note;
-      setFinished(await saveFavorite({ id: favoriteId, result, ...favorite, label, note }));
-    },
-  });
-  const { values, canSubmit, isSubmitting } = useStore(form.store, (state) => state);
-  const edited = values.label !== opened.label || values.note !== opened.note;
+  const { id, seen, form, offers, edited, finished, finish } = useNoteForm(result, favoriteId);
+  const { canSubmit, isSubmitting } = useStore(form.store, (state) => state);
+  const stored = useFavoritesStore((favorites) => favorites[id]);
+  const isOfferedBack = stored?.deleted && offersOf(stored).length > 0;
   const guard = useLeaveGuard(edited && !finished);
 
   useEffect(() => {
     if (finished) navigation.goBack();
   }, [finished, navigation]);
 
-  function deleteNote() {
-    deleteNoteWithUndo({ ...favorite, note: values.note || favorite.note });
-    setFinished(true);
+  const finishWith = (action) => () => {
+    if (!finished) action();
+    finish();
+  };
+
+  function discard() {
+    keepDraft(id, null);
+    guard.leave();
   }
 
   const saveButton = (
@@ -57,6 +56,15 @@ export default function NoteEditorScreen() {
     <Page title="Note" onBack={() => navigation.goBack()} footer={saveButton}>
       <StorageBanner />
       <Text style={styles.description}>{result.description}</Text>
+      {isOfferedBack && <Banner>This place was deleted. Save to keep it, with this text.</Banner>}
+      {offers.open.map((offer) => (
+        <OfferedText
+          key={`${offer.field} ${offer.text}`}
+          offer={offer}
+          onKeep={() => offers.keep(offer)}
+          onDiscard={() => offers.drop(offer)}
+        />
+      ))}
       <Card>
         <CountedField
           form={form}
@@ -74,9 +82,23 @@ export default function NoteEditorScreen() {
           placeholder="Gate code, who to call, the way in"
           inputStyle={styles.note}
         />
+        <ListField form={form} />
       </Card>
-      {Boolean(favorite?.note) && (
-        <ActionButton kind="text" label="Delete note" icon="trash-outline" onPress={deleteNote} />
+      {isOfferedBack && (
+        <ActionButton
+          kind="text"
+          label="Delete for good"
+          icon="trash-outline"
+          onPress={finishWith(() => discardDeleted(id))}
+        />
+      )}
+      {Boolean(seen?.note && stored?.note) && (
+        <ActionButton
+          kind="text"
+          label="Delete note"
+          icon="trash-outline"
+          onPress={finishWith(() => deleteNoteWithUndo(seen))}
+        />
       )}
       {guard.asking && (
         <ChoiceDialog
@@ -85,12 +107,7 @@ export default function NoteEditorScreen() {
           cancelLabel="Keep editing"
           onCancel={guard.stay}
         >
-          <ActionButton
-            kind="outlined"
-            label="Discard"
-            icon="trash-outline"
-            onPress={guard.leave}
-          />
+          <ActionButton kind="outlined" label="Discard" icon="trash-outline" onPress={discard} />
         </ChoiceDialog>
       )}
     </Page>
@@ -99,5 +116,5 @@ export default function NoteEditorScreen() {
 
 const styles = StyleSheet.create({
   description: { ...typography.body, color: colors.detail, lineHeight: 22 },
-  note: { minHeight: 180, maxHeight: 240 },
+  note: { minHeight: 140, maxHeight: 240 },
 });

@@ -1,8 +1,9 @@
 import { createPersistedStore, noOlderVersion } from './createPersistedStore';
+import { isFavorite } from './favoritesStore';
 
 /**
- * What is typed in the note editor and not yet saved, by favorite id: `{result, typed, seen}`, or
- * null. `typed` has the fields that were changed, and `seen` the edits that the typist had before them.
+ * What is typed in the note editor and not yet saved, by favorite id: `{result, seen, texts}`, or
+ * null. `seen` is the favorite as the editor opened it, or null for a place that was not saved.
  */
 export const useDraftStore = createPersistedStore({
   name: 'drafts',
@@ -12,6 +13,10 @@ export const useDraftStore = createPersistedStore({
   isValid: (draft) =>
     draft === null ||
     (typeof draft.result.description === 'string' &&
-      Array.isArray(draft.seen) &&
-      Object.values(draft.typed).every((text) => typeof text === 'string')),
+      (draft.seen === null || isFavorite(draft.seen)) &&
+      Object.values(draft.texts).every((text) => typeof text === 'string')),
 });
+
+export function keepDraft(id, draft) {
+  if (draft || useDraftStore.getState()[id]) useDraftStore.save({ [id]: draft });
+}

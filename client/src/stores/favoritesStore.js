@@ -7,17 +7,23 @@ const isStorableResult = (result) =>
   Number.isFinite(result.centerLat) &&
   Number.isFinite(result.centerLon);
 
+const isHistory = ({ edits = [], replaced = [], cleared = [] }) =>
+  [edits, replaced, cleared].every(Array.isArray) && edits.every((edit) => isTime(edit?.at));
+
 export const isFavorite = (favorite) =>
   typeof favorite?.id === 'string' &&
   isTime(favorite.updatedAt) &&
+  isHistory(favorite.history ?? {}) &&
   (favorite.deleted || (typeof favorite.label === 'string' && isStorableResult(favorite.result)));
 
 /** Favourites by id, deleted ones included. Those not 'synced' are the sync queue. */
 export const useFavoritesStore = createPersistedStore({
   name: 'favorites',
   scope: 'account',
-  version: 1,
-  migrate: noOlderVersion,
+  version: 2,
+  // Version 1 had no history, and so only one provisional stamp.
+  migrate: ({ editClock, ...favorite }) =>
+    editClock ? { ...favorite, editClocks: { [favorite.updatedAt]: editClock } } : favorite,
   isValid: isFavorite,
 });
 
@@ -30,6 +36,24 @@ export const useSyncCursorStore = createPersistedStore({
   isValid: (cursor) => cursor === null || typeof cursor === 'string',
   defaults: { cursor: null },
 });
+
+/** By state, the `version` of the survey that positions were checked against, and `through` which id. */
+export const usePositionCheckStore = createPersistedStore({
+  name: 'positions',
+  scope: 'account',
+  version: 1,
+  migrate: noOlderVersion,
+  isValid: ({ version, through }) => typeof version === 'string' && typeof through === 'string',
+});
+
+export const storedFavorite = (id) => useFavoritesStore.getState()[id];
+
+/** One write. Resolves to whether the phone has stored them. */
+export const storeFavorites = (favorites) =>
+  useFavoritesStore.save(Object.fromEntries(favorites.map((favorite) => [favorite.id, favorite])));
+
+export const liveFavorites = (favorites = useFavoritesStore.getState()) =>
+  Object.values(favorites).filter(({ deleted }) => !deleted);
 
 export const unsyncedFavorites = (favorites = useFavoritesStore.getState()) =>
   Object.values(favorites).filter(({ syncState }) => syncState !== 'synced');

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, CONTENT_WIDTH, radii, spacing, typography } from '../theme';
+import { colors, radii, spacing, TOUCH_TARGET, typography } from '../theme';
 
 export const swipeToDeleteStyles = StyleSheet.create({
   frame: { marginBottom: spacing.md, borderRadius: radii.card },
@@ -22,20 +22,31 @@ export const swipeToDeleteStyles = StyleSheet.create({
   backdropLabel: { ...typography.strong, color: colors.onPrimary },
 });
 
-/** The height of the map that the card hides. */
-export const CARD_ROOM = 120;
-
-export const favoritesMapScreenStyles = StyleSheet.create({
-  screen: { flex: 1 },
-  footer: { position: 'absolute', left: 0, right: 0, padding: spacing.lg, pointerEvents: 'none' },
-  card: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', gap: spacing.xs },
-  heading: {
+export const favoriteRowStyles = StyleSheet.create({
+  summary: { gap: spacing.xs, padding: spacing.lg },
+  title: { ...typography.heading, marginRight: TOUCH_TARGET - spacing.md },
+  description: { ...typography.detail, lineHeight: 20 },
+  note: { ...typography.detail, color: colors.text, lineHeight: 20 },
+  chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    gap: 6,
+    marginTop: spacing.xs,
   },
-  title: typography.title,
-  hint: typography.detail,
+  synced: { marginLeft: 'auto' },
+  error: typography.error,
+  delete: { position: 'absolute', top: 0, right: spacing.xs },
+});
+
+export const offerStyles = StyleSheet.create({
+  offer: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.noticeGround,
+  },
+  reason: { ...typography.detail, color: colors.notice },
+  text: typography.body,
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -1,37 +1,37 @@
+import { distanceMetres } from '@land-locator/plss';
+import { destinationOf } from './destination';
+import { memoized } from './memoized';
+
 export const titleOf = ({ label, result }) => label || result.mtrs || result.description;
 
-// Ignores case, accents and punctuation, so that "6-12s" finds "6 12S".
-const fold = (text) =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[\s,.#()/-]+/g, ' ');
+const compare = (first, second) => (first > second) - (first < second);
 
-// A favourite is replaced, never changed, so its text is folded once.
-const foldedTexts = new WeakMap();
+// Numbers are padded, so that "Well 2" comes before "Well 12".
+const inReadingOrder = (text) =>
+  text.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(9, '0'));
 
-function searchTextOf(favorite) {
-  if (!foldedTexts.has(favorite)) {
-    const { label, result } = favorite;
-    const text = [label, result.description, result.mtrs, result.county].join(' ');
-    foldedTexts.set(favorite, fold(text));
-  }
-  return foldedTexts.get(favorite);
-}
+const sortedBy = (items, keyOf) =>
+  items
+    .map((item) => ({ item, key: keyOf(item) }))
+    .sort((first, second) => compare(first.key, second.key))
+    .map(({ item }) => item);
 
-/** Live favourites, the last updated first. ISO times sort as text. */
+const titleKeyOf = memoized((favorite) => inReadingOrder(titleOf(favorite)));
+
+/** Live favourites, the last updated first, and those saved together by title. ISO times sort as text. */
 export const listFavorites = (favorites) =>
   Object.values(favorites)
     .filter(({ deleted }) => !deleted)
     .sort(
       (first, second) =>
-        (first.updatedAt < second.updatedAt) - (first.updatedAt > second.updatedAt),
+        compare(second.updatedAt, first.updatedAt) ||
+        compare(titleKeyOf(first), titleKeyOf(second)),
     );
 
-/** Those that hold every word of the query. */
-export function filterFavorites(list, query) {
-  const words = fold(query).split(' ').filter(Boolean);
-  if (words.length === 0) return list;
-  return list.filter((favorite) => words.every((word) => searchTextOf(favorite).includes(word)));
+export const nearestFirst = (favorites, fix) =>
+  sortedBy(favorites, ({ result }) => distanceMetres(fix, destinationOf(result)));
+
+export function listNamesOf(favorites) {
+  const names = new Set(favorites.map(({ list }) => list).filter(Boolean));
+  return sortedBy([...names], inReadingOrder);
 }

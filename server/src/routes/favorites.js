@@ -1,65 +1,62 @@
 import express from 'express';
-import { z } from 'zod';
-import { LIMITS } from '#plss';
-import { jsonObject, readInput, text, time } from './inputs.js';
+import { PAGE_LIMITS } from '../services/favorites.js';
+import {
+  address,
+  batchOf,
+  listQuery,
+  readWholeVersion,
+  readWithHistory,
+} from './favoriteInputs.js';
+import { readInput } from './inputs.js';
 
-const MAX_RESULT_DEPTH = 16;
+const batch = batchOf(PAGE_LIMITS.count);
 
-const isWithinDepth = (value, depth) =>
-  typeof value !== 'object' ||
-  value === null ||
-  (depth > 0 && Object.values(value).every((inner) => isWithinDepth(inner, depth - 1)));
+/** `favorites` are JSON texts already. */
+const sendList = (res, { favorites, ...rest }) =>
+  res.type('json').send(`{"favorites":[${favorites.join()}],${JSON.stringify(rest).slice(1)}`);
 
-const textUpTo = (length) =>
-  text.refine((value) => [...value].length <= length, `must be at most ${length} characters`);
+/** One bad favorite must not hold up the rest of its batch. */
+function sortOut(sent) {
+  const valid = [];
+  const invalid = [];
+  for (const favorite of sent) {
+    try {
+      valid.push(readWithHistory(favorite));
+    } catch (error) {
+      invalid.push({ id: favorite.id, error });
+    }
+  }
+  return { valid, invalid };
+}
 
-// Other fields are kept as they come, so that apps of other versions lose nothing.
-const landResult = z
-  .looseObject(
-    {
-      description: text,
-      centerLat: z.number('must be a number'),
-      centerLon: z.number('must be a number'),
-    },
-    'must be a land result',
-  )
-  .refine((result) => isWithinDepth(result, MAX_RESULT_DEPTH), 'is nested too deeply');
+export function favoriteRoutes({ favorites, signedIn, inTurn }) {
+  async function list(req, res) {
+    const { since, history } = readInput(listQuery, req.query);
+    sendList(res, await favorites.changesSince(res.locals.userId, since, { withHistory: history }));
+  }
 
-const stamps = { createdAt: time.optional(), updatedAt: time };
-const deletedFavorite = jsonObject({ ...stamps, deleted: z.boolean().default(true) });
-const liveFavorite = jsonObject({
-  ...stamps,
-  label: textUpTo(LIMITS.labelLength),
-  note: textUpTo(LIMITS.noteLength).nullable().default(null),
-  result: landResult,
-  deleted: z.boolean('must be true or false').optional(),
-});
-const address = z.object({ id: z.guid('must be a UUID').toLowerCase() });
-const listQuery = z.object({
-  since: text
-    .regex(/^\d{0,15}$/, 'must be a cursor from an earlier reply')
-    .transform(Number)
-    .default(0),
-});
+  async function merge(req, res) {
+    const { since, favorites: sent } = readInput(batch, req.body);
+    const { valid, invalid } = sortOut(sent);
+    const outcome = await favorites.merge(res.locals.userId, valid, since);
+    const refused = [...invalid, ...outcome.refused].map(({ id, error }) => ({
+      id,
+      ...error.toJSON(),
+    }));
+    sendList(res, { ...outcome, refused });
+  }
 
-export function favoriteRoutes({ favorites, signedIn }) {
-  const router = express.Router();
-  const save = async (req, res, favorite) =>
-    res.json(await favorites.save(res.locals.userId, readInput(address, req.params).id, favorite));
+  async function save(req, res, body) {
+    const version = { ...readWholeVersion(body), ...readInput(address, req.params) };
+    res.type('json').send(await favorites.save(res.locals.userId, version));
+  }
+  const put = (req, res) => save(req, res, req.body);
+  const remove = (req, res) => save(req, res, { updatedAt: req.query.updatedAt, deleted: true });
 
-  router.get('/favorites', signedIn, async (req, res) => {
-    const { since } = readInput(listQuery, req.query);
-    res.json(await favorites.changesSince(res.locals.userId, since));
-  });
-
-  router.put('/favorites/:id', signedIn, express.json({ limit: '512kb' }), (req, res) => {
-    const schema = req.body?.deleted === true ? deletedFavorite : liveFavorite;
-    return save(req, res, readInput(schema, req.body));
-  });
-
-  router.delete('/favorites/:id', signedIn, (req, res) =>
-    save(req, res, readInput(deletedFavorite, { updatedAt: req.query.updatedAt })),
-  );
-
-  return router;
+  return express
+    .Router()
+    .get('/favorites', signedIn, inTurn(list))
+    .post('/favorites', signedIn, inTurn(express.json({ limit: PAGE_LIMITS.size }), merge))
+    .put('/favorites/:id', signedIn, inTurn(express.json({ limit: '512kb' }), put))
+    .delete('/favorites/:id', signedIn, inTurn(remove));
 }

@@ -1,145 +1,132 @@
 import { hash } from 'node:crypto';
-import { LocatorError, nextVersion } from '#plss';
-import { isoTime } from '../database/times.js';
+import { acceptFavorite, acceptWholeVersion, leadingThatFit, LocatorError } from '#plss';
+import { isoNow } from '../database/times.js';
+import { formatCursor, latestToken, readCursor, recordWrite } from './favorites/cursors.js';
+import { ledgerAfter, lockLedger, readLedger, storeLedger } from './favorites/ledger.js';
+import { toFavorite, toJson, toRow } from './favorites/rows.js';
 
-const MEGABYTE = 1024 * 1024;
-const ACCOUNT_LIMITS = { liveCount: 20_000, bytes: 200 * MEGABYTE };
-const PAGE_LIMITS = { rows: 500, bytes: MEGABYTE };
-// Charged for each row, so that deleted favourites cannot pile up without end.
-const ROW_BYTES = 200;
-const NO_CONTENT = { label: '', note: null, result: null };
+/** The most that one request reads or writes, which is what keeps it short. */
+export const PAGE_LIMITS = { count: 500, size: 1024 * 1024 };
 
-const toFavorite = (row) => ({
-  id: row.id,
-  userId: row.userId,
-  ...(row.content === null ? NO_CONTENT : JSON.parse(row.content)),
-  createdAt: isoTime(row.createdAt),
-  updatedAt: isoTime(row.updatedAt),
-  deleted: row.content === null,
-});
+const COLUMNS = 'sequence bytes createdAt updatedAt futureWrite content history'.split(' ');
 
-const toVersion = (row) => ({
-  ...row,
-  createdAt: new Date(row.createdAt).getTime(),
-  updatedAt: new Date(row.updatedAt).getTime(),
-});
+const shorten = (text) => hash('sha256', text, 'base64url');
 
-const digest = (text) => hash('sha256', text, 'base64url');
+const favoritesOf = (db, userId) => db.selectFrom('favorite').where('userId', '=', userId);
 
-const countLive = (row) => (row?.content ? 1 : 0);
+async function rowsById(query, favorites) {
+  const ids = favorites.map(({ id }) => id);
+  const rows = ids.length > 0 ? await query.where('id', 'in', ids).execute() : [];
+  return new Map(rows.map((row) => [row.id, row]));
+}
 
-/**
- * Takes the account's next sequence number and holds its ledger until the transaction ends.
- * Writes therefore commit in sequence order, and a reader's cursor never passes an unseen one.
- */
-const lockLedger = (trx, userId) =>
+const storeRows = (trx, rows) =>
   trx
-    .insertInto('favoriteLedger')
-    .values({ userId, sequence: 1 })
+    .insertInto('favorite')
+    .values(rows)
     .onConflict((conflict) =>
       conflict
-        .column('userId')
-        .doUpdateSet((expression) => ({ sequence: expression('favoriteLedger.sequence', '+', 1) })),
+        .columns(['userId', 'id'])
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries(COLUMNS.map((column) => [column, ref(`excluded.${column}`)])),
+        ),
     )
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .execute();
 
-function usageAfter(ledger, stored, row) {
-  const usage = {
-    liveCount: ledger.liveCount + countLive(row) - countLive(stored),
-    bytes: ledger.bytes + row.bytes - (stored?.bytes ?? 0),
-  };
-  const outgrows = (measure) => usage[measure] > Math.max(ACCOUNT_LIMITS[measure], ledger[measure]);
-  if (outgrows('liveCount') || outgrows('bytes')) {
+/** The row to store, or undefined if `storedRow` stays. */
+function nextRow(storedRow, incoming, accept) {
+  const futureWrite = storedRow?.futureWrite ?? null;
+  const stored = storedRow && { ...toFavorite(storedRow), futureWrite };
+  const favorite = accept(stored, incoming, isoNow(), shorten);
+  if (favorite === stored) return undefined;
+  const row = { ...toRow(favorite), futureWrite: favorite.futureWrite ?? futureWrite };
+  if (row.bytes > PAGE_LIMITS.size) {
     throw new LocatorError(
-      'limit_reached',
-      `An account holds at most ${ACCOUNT_LIMITS.liveCount.toLocaleString('en-US')} favourites ` +
-        `or ${ACCOUNT_LIMITS.bytes / MEGABYTE} MB. Delete some to save more.`,
+      'too_large',
+      'This favourite, with the text that it keeps, is too large',
     );
   }
-  return usage;
+  return row;
 }
 
-/** The leading rows that fit in one page, and always the first. */
-function fillPage(rows) {
-  let bytes = 0;
-  return rows.slice(0, PAGE_LIMITS.rows).filter((row, index) => {
-    bytes += row.bytes;
-    return index === 0 || bytes <= PAGE_LIMITS.bytes;
-  });
+/** Passes favorites through the rule `accept`. Gives the rows that won, and the refusals. */
+async function write(trx, ledgerBefore, favorites, accept) {
+  const { userId } = ledgerBefore;
+  const rows = await rowsById(favoritesOf(trx, userId).selectAll(), favorites);
+  const changed = new Map();
+  const refused = [];
+  let ledger = ledgerBefore;
+  for (const favorite of favorites) {
+    const { id } = favorite;
+    try {
+      const row = nextRow(rows.get(id), favorite, accept);
+      if (!row) continue;
+      ledger = ledgerAfter(ledger, rows.get(id), row);
+      changed.set(id, { ...row, userId, sequence: ledger.sequence });
+      rows.set(id, changed.get(id));
+    } catch (error) {
+      if (!(error instanceof LocatorError)) throw error;
+      refused.push({ id, error });
+      rows.delete(id);
+    }
+  }
+  if (changed.size > 0) {
+    await storeRows(trx, [...changed.values()]);
+    await storeLedger(trx, ledger);
+    await recordWrite(trx, userId, ledgerBefore.sequence + 1);
+  }
+  return { rows: [...rows.values()], refused, ledger };
 }
 
+/** Favorites leave here as JSON texts. A write resolves once it is durable. */
 export function createFavorites({ db }) {
-  async function write(trx, userId, id, incoming) {
-    const ledger = await lockLedger(trx, userId);
-    const stored = await trx
-      .selectFrom('favorite')
-      .selectAll()
-      .where('userId', '=', userId)
-      .where('id', '=', id)
-      .executeTakeFirst();
-    const version = nextVersion(stored && toVersion(stored), incoming, Date.now(), digest);
-    if (!version) return stored;
-
-    const row = {
-      ...version,
-      createdAt: isoTime(version.createdAt),
-      updatedAt: isoTime(version.updatedAt),
-      sequence: ledger.sequence,
-      bytes: ROW_BYTES + Buffer.byteLength(version.content ?? ''),
-    };
-    await trx
-      .updateTable('favoriteLedger')
-      .set(usageAfter(ledger, stored, row))
-      .where('userId', '=', userId)
-      .execute();
-    await trx
-      .insertInto('favorite')
-      .values({ userId, id, ...row })
-      .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(row))
-      .execute();
-    return { userId, id, ...row };
-  }
-
-  async function usageOf(userId) {
-    const ledger = await db
-      .selectFrom('favoriteLedger')
-      .select(['sequence', 'liveCount'])
-      .where('userId', '=', userId)
-      .executeTakeFirst();
-    return { sequence: Number(ledger?.sequence ?? 0), liveCount: ledger?.liveCount ?? 0 };
-  }
+  const withLedger = (userId, work) =>
+    db.transaction().execute(async (trx) => work(trx, await lockLedger(trx, userId)));
 
   return {
-    count: async (userId) => (await usageOf(userId)).liveCount,
+    count: async (userId) => (await readLedger(db, userId)).liveCount,
 
-    /** Saves or deletes one favourite, and resolves with the winning version once it is durable. */
-    async save(userId, id, { deleted, label, note, result, createdAt, updatedAt }) {
-      const content = deleted ? null : JSON.stringify({ label, note, result });
-      const incoming = { content, createdAt, updatedAt };
-      return toFavorite(await db.transaction().execute((trx) => write(trx, userId, id, incoming)));
-    },
+    /** Saves or deletes one favorite, sent whole, and gives the version that won. */
+    save: (userId, version) =>
+      withLedger(userId, async (trx, ledger) => {
+        const { rows, refused } = await write(trx, ledger, [version], acceptWholeVersion);
+        if (refused.length > 0) throw refused[0].error;
+        return toJson(rows[0]);
+      }),
 
-    async changesSince(userId, cursor) {
-      // A cursor that we have not reached comes from before a restore: start again.
-      const since = cursor > (await usageOf(userId)).sequence ? 0 : cursor;
-      const changed = db
-        .selectFrom('favorite')
-        .where('userId', '=', userId)
-        .where('sequence', '>', since)
-        .orderBy('sequence');
+    /** Merges favorites that have their history. Past a page of stored ones, the rest are left. */
+    merge: (userId, favorites, cursor) =>
+      withLedger(userId, async (trx, before) => {
+        const { since, restarted } = await readCursor(trx, before, cursor);
+        const sizes = await rowsById(favoritesOf(trx, userId).select(['id', 'bytes']), favorites);
+        const page = leadingThatFit(favorites, ({ id }) => sizes.get(id)?.bytes ?? 0, PAGE_LIMITS);
+        const { rows, refused, ledger } = await write(trx, before, page, acceptFavorite);
+        // A sender that had read everything need not read its own changes back.
+        const readTo = since === before.sequence ? ledger.sequence : since;
+        return {
+          favorites: rows.map((row) => toJson(row, { withHistory: true })),
+          refused,
+          cursor: formatCursor(readTo, await latestToken(trx, userId)),
+          restarted,
+        };
+      }),
+
+    async changesSince(userId, cursor, { withHistory }) {
+      const { since, restarted } = await readCursor(db, await readLedger(db, userId), cursor);
+      const changed = favoritesOf(db, userId).where('sequence', '>', since).orderBy('sequence');
       const waiting = await changed
         .select(['sequence', 'bytes'])
-        .limit(PAGE_LIMITS.rows + 1)
+        .limit(PAGE_LIMITS.count + 1)
         .execute();
-      const page = fillPage(waiting);
-      const last = page.at(-1)?.sequence ?? since;
+      const last =
+        leadingThatFit(waiting, ({ bytes }) => bytes, PAGE_LIMITS).at(-1)?.sequence ?? since;
       const rows = await changed.selectAll().where('sequence', '<=', last).execute();
       return {
-        favorites: rows.map(toFavorite),
-        cursor: String(last),
+        favorites: rows.map((row) => toJson(row, { withHistory })),
+        cursor: formatCursor(last, await latestToken(db, userId)),
         // A row that was rewritten between the two reads has moved to a later page.
         hasMore: waiting.length > rows.length,
+        restarted,
       };
     },
   };

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { dismissToast, useToastStore } from '../../stores/toastStore';
+import { expireToast, takeToastAction, useToastStore } from '../../stores/toastStore';
 import { CONTENT_WIDTH, radii, TOUCH_TARGET } from '../../theme';
 
 const READING_TIME_MS = 2500;
@@ -11,7 +11,7 @@ export default function Toast() {
   const toast = useToastStore((state) => state.toast);
   if (!toast) return null;
   const action = toast.actionLabel
-    ? { label: toast.actionLabel, onPress: toast.onAction, contentStyle: styles.action }
+    ? { label: toast.actionLabel, onPress: () => takeToastAction(toast), contentStyle: styles.action }
     : undefined;
   return (
     <Snackbar
@@ -19,7 +19,7 @@ export default function Toast() {
       visible
       duration={action ? UNDO_TIME_MS : READING_TIME_MS}
       action={action}
-      onDismiss={dismissToast}
+      onDismiss={() => expireToast(toast)}
       wrapperStyle={styles.wrapper}
       style={styles.toast}
     >

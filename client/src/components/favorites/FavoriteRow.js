@@ -1,12 +1,18 @@
+import { distanceMetres, offersOf } from '@land-locator/plss';
 import PropTypes from 'prop-types';
 import { memo, useCallback, useRef } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { deleteWithUndo } from '../../services/favorites/edits';
-import { colors, spacing, TOUCH_TARGET, typography } from '../../theme';
-import { isEstimate } from '../../utils/destination';
+import { useSettingsStore } from '../../stores/settingsStore';
+import { favoriteRowStyles as styles } from '../../styles/favorites.styles';
+import { colors } from '../../theme';
+import { destinationOf, isEstimate, isInexact } from '../../utils/destination';
 import { titleOf } from '../../utils/favoriteList';
-import { landResultType } from '../../utils/propTypes';
+import { formatDistance } from '../../utils/format';
+import { formatMove } from '../../utils/favoriteWording';
+import { landResultType, pointType } from '../../utils/propTypes';
 import FactChip from '../common/FactChip';
+import Icon from '../common/Icon';
 import RoundButton from '../common/RoundButton';
 import Tappable from '../common/Tappable';
 import SwipeToDelete from './SwipeToDelete';
@@ -15,22 +21,22 @@ import SwipeToDelete from './SwipeToDelete';
 const NOTE_PREVIEW_LENGTH = 240;
 
 const SYNC_CHIPS = {
-  synced: { label: 'Synced', icon: 'cloud-done-outline' },
   pending: { label: 'Pending', icon: 'cloud-upload-outline' },
   failed: { label: 'Failed', icon: 'cloud-offline-outline', kind: 'error' },
 };
 
-function FavoriteRow({ favorite, onOpen }) {
-  const { id, note, result, syncState, syncError } = favorite;
+function FavoriteRow({ favorite, fix, onOpen, onDelete }) {
+  const { id, note, result, history, syncState, syncError } = favorite;
+  const units = useSettingsStore((settings) => settings.units);
+  const region = [result.county, result.state].filter(Boolean).join(', ');
   const title = titleOf(favorite);
   const swiped = useRef(false);
   const noteSwipe = useCallback(() => {
     swiped.current = true;
   }, []);
-  const remove = () => deleteWithUndo(favorite);
 
   return (
-    <SwipeToDelete itemId={id} onSwipeStart={noteSwipe} onDelete={remove}>
+    <SwipeToDelete itemId={id} onSwipeStart={noteSwipe} onDelete={() => deleteWithUndo(favorite)}>
       <Tappable
         style={styles.summary}
         onPressIn={() => {
@@ -49,9 +55,24 @@ function FavoriteRow({ favorite, onOpen }) {
           </Text>
         )}
         <View style={styles.chips}>
-          <FactChip label={[result.county, result.state].filter(Boolean).join(', ')} />
+          {fix && (
+            <FactChip
+              icon="navigate-outline"
+              label={formatDistance(distanceMetres(fix, destinationOf(result)), units)}
+            />
+          )}
+          {Boolean(region) && <FactChip label={region} />}
           {isEstimate(result) && <FactChip kind="notice" label="Estimate" />}
-          <FactChip {...SYNC_CHIPS[syncState]} />
+          {isInexact(result) && <FactChip kind="notice" label="Within outline" />}
+          {history?.moved && <FactChip kind="notice" label={formatMove(history.moved, units)} />}
+          {offersOf(favorite).length > 0 && <FactChip kind="notice" label="Other text kept" />}
+          {SYNC_CHIPS[syncState] ? (
+            <FactChip {...SYNC_CHIPS[syncState]} />
+          ) : (
+            <View role="img" aria-label="Synced" style={styles.synced}>
+              <Icon name="cloud-done-outline" size={18} color={colors.detail} />
+            </View>
+          )}
         </View>
         {syncError && <Text style={styles.error}>{syncError}</Text>}
       </Tappable>
@@ -60,7 +81,7 @@ function FavoriteRow({ favorite, onOpen }) {
         label={`Delete ${title}`}
         icon="trash-outline"
         style={styles.delete}
-        onPress={remove}
+        onPress={() => onDelete(favorite)}
       />
     </SwipeToDelete>
   );
@@ -71,20 +92,13 @@ FavoriteRow.propTypes = {
     id: PropTypes.string.isRequired,
     note: PropTypes.string,
     result: landResultType.isRequired,
-    syncState: PropTypes.oneOf(Object.keys(SYNC_CHIPS)).isRequired,
+    history: PropTypes.shape({ moved: PropTypes.object }),
+    syncState: PropTypes.oneOf(['synced', 'pending', 'failed']).isRequired,
     syncError: PropTypes.string,
   }).isRequired,
+  fix: pointType,
   onOpen: PropTypes.func.isRequired,
+  onDelete: PropTypes.func.isRequired,
 };
 
 export default memo(FavoriteRow);
-
-const styles = StyleSheet.create({
-  summary: { gap: spacing.xs, padding: spacing.lg },
-  title: { ...typography.heading, marginRight: TOUCH_TARGET - spacing.md },
-  description: { ...typography.detail, lineHeight: 20 },
-  note: { ...typography.detail, color: colors.text, lineHeight: 20 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
-  error: typography.error,
-  delete: { position: 'absolute', top: 0, right: spacing.xs },
-});

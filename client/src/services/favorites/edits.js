@@ -1,76 +1,146 @@
+import {
+  idOfKey,
+  isBetterPosition,
+  LIMITS,
+  markDeleted,
+  startFavorite,
+  TEXT_FIELDS,
+  typeInFavorite,
+  undelete,
+  withoutOffer,
+} from '@land-locator/plss';
 import { randomUUID } from 'expo-crypto';
-import { useFavoritesStore } from '../../stores/favoritesStore';
+import { storedFavorite, storeFavorites, useFavoritesStore } from '../../stores/favoritesStore';
 import { showToast } from '../../stores/toastStore';
-import { provisionalStamp } from './stamps';
+import { titleOf } from '../../utils/favoriteList';
+import { movedTo, withMoveNoted } from './betterPosition';
+import { favoritesByPlace, freeId, idOfPlace, keyOf, removedFavorites } from './places';
+import { asPending, stamped } from './stamps';
 import { syncFavorites } from './sync';
 
-function recordEdit(id, content) {
-  const previous = useFavoritesStore.getState()[id];
-  const stamp = provisionalStamp(previous);
-  const createdAt = content.createdAt ?? stamp.updatedAt;
-  const stored = useFavoritesStore.save({
-    [id]: { id, ...content, createdAt, ...stamp, syncState: 'pending' },
-  });
-  syncFavorites();
+const newId = () => randomUUID().slice(-12);
+
+const offerUndo = (message, onAction) => showToast(message, { actionLabel: 'Undo', onAction });
+
+/** Resolves to whether the phone has stored them. */
+function commit(favorites) {
+  const stored = storeFavorites(favorites);
+  if (favorites.length > 0) syncFavorites();
   return stored;
 }
 
-/** Adds a favourite, or changes the one with this id. Resolves to whether the phone stored it. */
-export function saveFavorite({
-  id = randomUUID(),
-  label = '',
-  note,
-  list = null,
-  result,
-  createdAt,
-}) {
-  return recordEdit(id, { label, note: note ?? '', list, result, createdAt, deleted: false });
+const changedTexts = (texts, ...versions) =>
+  Object.fromEntries(
+    TEXT_FIELDS.filter((field) => texts[field] !== undefined)
+      .map((field) => [field, texts[field] ?? ''])
+      .filter(([field, text]) => versions.every((version) => text !== (version?.[field] ?? ''))),
+  );
+
+/** A place that is not saved, as a favorite: its `earlier` version, or else a new one. */
+function madeLive(id, result, earlier) {
+  const deleted = storedFavorite(id);
+  return earlier
+    ? stamped(deleted, (at) => undelete(deleted ?? earlier, earlier, at), earlier)
+    : stamped(deleted, (at) => startFavorite({ id, result, at }, deleted));
 }
 
-/** Saves the places that are not saved yet, in one write. `added` and `skipped` are counts. */
-export async function saveMany(places, { list = null } = {}) {
-  const placeOf = ({ state, mtrs, point }) => [state, mtrs, point?.lat, point?.lon].join();
-  const live = Object.values(useFavoritesStore.getState()).filter(({ deleted }) => !deleted);
-  const saved = new Set(live.map(({ result }) => placeOf(result)));
-  const stamp = provisionalStamp();
-  const fields = { ...stamp, createdAt: stamp.updatedAt, deleted: false, syncState: 'pending' };
-  const added = {};
-  for (const { result, label = '', note = '' } of places) {
-    if (saved.has(placeOf(result))) continue;
-    saved.add(placeOf(result));
-    const id = randomUUID();
-    added[id] = { id, label, note, list, result, ...fields };
-  }
-  await useFavoritesStore.save(added);
-  syncFavorites();
-  const favorites = Object.values(added);
-  const undo = () => Promise.all(favorites.map(deleteFavorite));
-  return { added: favorites.length, skipped: places.length - favorites.length, undo };
+/**
+ * Adds a favorite or changes it. `seen` is the version that was in view, or null if none was; a
+ * field that is as it was there is left alone. `settled` are offers that the user has dealt with.
+ */
+export function saveFavorite({ id: givenId, result, ...texts }, { seen, settled = [] } = {}) {
+  const id = givenId ?? idOfPlace(useFavoritesStore.getState(), result);
+  const current = storedFavorite(id);
+  const isLive = current?.deleted === false;
+  const live = isLive ? current : madeLive(id, result, seen ?? removedFavorites.get(id));
+  const inView = seen === undefined ? live : seen;
+  const typed = changedTexts(texts, inView, live);
+  const edited =
+    Object.keys(typed).length > 0
+      ? stamped(live, (at) => typeInFavorite(live, typed, { at, newId, seen: inView }))
+      : live;
+  if (edited === current && settled.length === 0) return commit([]);
+  return commit([asPending(settled.reduce(withoutOffer, edited), edited)]);
 }
 
-const deleteFavorite = ({ id, createdAt }) => recordEdit(id, { createdAt, deleted: true });
+const deletionOf = (favorite) => stamped(favorite, (at) => markDeleted(favorite, at));
 
-/** Does nothing if the favourite is already back, perhaps with another device's later edit. */
-function restoreFavorite(favorite) {
-  if (useFavoritesStore.getState()[favorite.id]?.deleted) saveFavorite(favorite);
+/** Does nothing to a favorite that is already deleted, as at the second of two taps. */
+export function deleteWithUndo({ id }) {
+  const favorite = storedFavorite(id);
+  if (favorite.deleted) return;
+  removedFavorites.delete(id);
+  removedFavorites.set(id, favorite);
+  commit([deletionOf(favorite)]);
+  offerUndo(`Removed “${titleOf(favorite)}”`, () => commit([madeLive(id, null, favorite)]));
 }
 
-export function deleteWithUndo(favorite) {
-  deleteFavorite(favorite);
-  showToast('Removed from Favourites', {
-    actionLabel: 'Undo',
-    onAction: () => restoreFavorite(favorite),
-  });
+/** Gives up the text that a deleted favorite offers back. */
+export function discardDeleted(id) {
+  const favorite = storedFavorite(id);
+  if (favorite.deleted) commit([deletionOf(favorite)]);
 }
 
 /** Keeps the favorite and its label. */
-export function deleteNoteWithUndo(favorite) {
-  saveFavorite({ ...favorite, note: '' });
-  showToast('Note deleted', {
-    actionLabel: 'Undo',
-    onAction() {
-      const current = useFavoritesStore.getState()[favorite.id];
-      if (current?.note === '') saveFavorite({ ...current, note: favorite.note });
-    },
+export function deleteNoteWithUndo(seen) {
+  const { id, result } = seen;
+  const before = storedFavorite(id);
+  saveFavorite({ id, result, note: '' }, { seen });
+  const after = storedFavorite(id);
+  offerUndo('Note deleted', () => {
+    // Until the deletion is sent it can be unmade, and then beats no other device's edit.
+    if (storedFavorite(id) === after && !before.deleted) commit([asPending(before, before)]);
+    else saveFavorite({ id, result, note: seen.note }, { seen: after });
   });
+}
+
+/** Takes the position of a fresh result for the same place, if that is the better one. */
+export function takePosition(id, result) {
+  const favorite = storedFavorite(id);
+  if (isBetterPosition(result, favorite.result)) commit([movedTo(favorite, result)]);
+}
+
+export const acknowledgeMove = (id) => commit([withMoveNoted(storedFavorite(id))]);
+
+const cutTo = (length, text) => {
+  const given = text ?? '';
+  return given.length > length ? [...given].slice(0, length).join('') : given;
+};
+
+/**
+ * Saves `{result, label, note, list, createdAt}` entries in one write. One is skipped if its place
+ * is saved with its label or, having none, with its note: two wells on one forty are two favorites.
+ * Resolves to the counts `added` and `skipped`, whether the phone has `stored` them, and `undo()`.
+ */
+export async function saveMany(entries, { list } = {}) {
+  const favorites = useFavoritesStore.getState();
+  const places = favoritesByPlace(favorites);
+  const added = new Map();
+  for (const { result, createdAt, ...entry } of entries) {
+    const texts = {
+      label: cutTo(LIMITS.labelLength, entry.label),
+      note: cutTo(LIMITS.noteLength, entry.note),
+      list: cutTo(LIMITS.labelLength, entry.list || list),
+    };
+    const { label, note } = texts;
+    const key = [keyOf(result), label, note].filter(Boolean).join('|');
+    const isSame = (saved) =>
+      saved.id === idOfKey(key) || (label ? saved.label === label : !note || saved.note === note);
+    if (places.get(keyOf(result))?.some(isSame)) continue;
+    const id = freeId(favorites, key);
+    const create = (at) => {
+      const bare = startFavorite({ id, result, at, createdAt }, favorites[id]);
+      return typeInFavorite(bare, changedTexts(texts, bare), { at, newId, seen: null });
+    };
+    if (!added.has(id)) added.set(id, stamped(favorites[id], create));
+  }
+  const stored = await commit([...added.values()]);
+  const undo = () =>
+    commit(
+      [...added.keys()]
+        .map(storedFavorite)
+        .filter((favorite) => favorite && !favorite.deleted)
+        .map(deletionOf),
+    );
+  return { added: added.size, skipped: entries.length - added.size, stored, undo };
 }

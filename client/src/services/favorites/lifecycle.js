@@ -1,13 +1,12 @@
 import { useAccessStore } from '../../stores/accessStore';
 import { eraseAccountStorage, storedAccountIds } from '../../stores/createPersistedStore';
 import { useDraftStore } from '../../stores/draftStore';
-import { useFavoritesStore, useSyncCursorStore } from '../../stores/favoritesStore';
+import { useFavoritesStore, usePositionCheckStore, useSyncCursorStore } from '../../stores/favoritesStore';
 
-const STORES = [useSyncCursorStore, useDraftStore, useFavoritesStore];
+const STORES = [useSyncCursorStore, useDraftStore, usePositionCheckStore, useFavoritesStore];
 
 export async function loadFavorites(accountId) {
-  await useSyncCursorStore.load(accountId);
-  await useDraftStore.load(accountId);
+  await Promise.all([useSyncCursorStore, useDraftStore, usePositionCheckStore].map((store) => store.load(accountId)));
   const allReadable = await useFavoritesStore.load(accountId);
   // Reading the server's list from the start brings back what the phone could not read.
   if (!allReadable) await useSyncCursorStore.save({ cursor: null });

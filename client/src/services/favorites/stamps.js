@@ -1,34 +1,46 @@
+import { restamp } from '@land-locator/plss';
 import { serverNow, useClockStore } from '../../stores/clockStore';
 
-const toIso = (time) => new Date(time).toISOString();
+export const toIso = (time) => new Date(time).toISOString();
 
-/**
- * Stamps an edit of `previous`. The phone's clock may be wrong, so the stamp is provisional, and
- * `editClock` keeps what is needed to settle it once the server's time is known.
- */
-export function provisionalStamp(previous) {
-  const afterPrevious = previous
-    ? (previous.editClock?.notBefore ?? Date.parse(previous.updatedAt) + 1)
-    : 0;
-  const notBefore = Math.max(afterPrevious, useClockStore.getState().lastServerTime);
-  return {
-    updatedAt: toIso(Math.max(serverNow(), notBefore)),
-    editClock: { phoneTime: Date.now(), notBefore },
-  };
+/** A changed `favorite` as it waits to be sent, with the provisional stamps of its `sources`. */
+export function asPending(favorite, ...sources) {
+  const editClocks = Object.assign({}, ...sources.map((source) => source?.editClocks));
+  const isProvisional = Object.keys(editClocks).length > 0;
+  return { ...favorite, ...(isProvisional && { editClocks }), syncState: 'pending' };
 }
 
 /**
- * Fixes an edit's stamp for good, just after hearing from the server. Were a future stamp sent,
- * the server would date each repeat of the push anew, and an old edit could beat a later one.
+ * Makes a user's change to `previous`, if there is one: `change(at)` gives the new favorite, in
+ * part from `source`. The phone's clock may be wrong, so `at` is provisional, and `editClocks`
+ * keeps what is needed to settle it once the server's time is known.
  */
-export function withSettledStamp({ editClock, ...favorite }) {
-  const { phoneTime, notBefore } = editClock;
+export function stamped(previous, change, source) {
+  const afterPrevious = previous
+    ? (previous.editClocks?.[previous.updatedAt]?.notBefore ?? Date.parse(previous.updatedAt) + 1)
+    : 0;
+  const notBefore = Math.max(afterPrevious, useClockStore.getState().lastServerTime);
+  const at = toIso(Math.max(serverNow(), notBefore));
+  const editClocks = { [at]: { phoneTime: Date.now(), notBefore } };
+  return asPending(change(at), source, previous, { editClocks });
+}
+
+function settle(stamp, { phoneTime, notBefore }) {
   const now = serverNow();
-  const byOldOffset = Date.parse(favorite.updatedAt);
+  const byOldOffset = Date.parse(stamp);
   const byNewOffset = phoneTime + useClockStore.getState().offset;
   // A stamp equal to `notBefore` was raised to it, so the clock then was not to be trusted.
   const possible = [byOldOffset, byNewOffset].find((time) => time > notBefore && time <= now);
-  const time = possible ?? Math.max(notBefore, Math.min(byOldOffset, now));
-  const createdTime = Math.min(Date.parse(favorite.createdAt), time);
-  return { ...favorite, createdAt: toIso(createdTime), updatedAt: toIso(time) };
+  return toIso(possible ?? Math.max(notBefore, Math.min(byOldOffset, now)));
+}
+
+/**
+ * Fixes a favorite's stamps for good, just after hearing from the server. Were a future stamp sent,
+ * the server would date each repeat of the push anew, and an old edit could beat a later one.
+ */
+export function withSettledStamps(favorite) {
+  const { editClocks } = favorite;
+  if (!editClocks) return favorite;
+  const settled = (stamp) => (editClocks[stamp] ? settle(stamp, editClocks[stamp]) : stamp);
+  return asPending(restamp(favorite, settled));
 }

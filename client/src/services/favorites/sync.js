@@ -1,7 +1,8 @@
 import { onSignOut } from '../../stores/sessionStore';
 import { useSyncStatusStore } from '../../stores/syncStatusStore';
-import { ApiError } from '../api';
 import { currentSession } from '../auth/session';
+import { failureOf } from './inSession';
+import { checkPositions } from './positions';
 import { runSyncPass } from './syncPass';
 
 const FIRST_RETRY_MS = 5_000;
@@ -28,13 +29,7 @@ async function runWhileWanted(run) {
     while (run.wanted && run.session === currentSession()) {
       const { retryFailed } = run;
       Object.assign(run, { wanted: false, retryFailed: false });
-      failure = await runSyncPass(run.session, { retryFailed }).then(
-        () => null,
-        (error) => {
-          if (error instanceof ApiError) return error;
-          throw error;
-        },
-      );
+      failure = await failureOf(runSyncPass(run.session, { retryFailed }));
     }
   } finally {
     if (running === run) running = null;
@@ -59,6 +54,12 @@ export async function syncFavorites({ retryFailed = false } = {}) {
   run.retryFailed ||= retryFailed;
   run.finished ??= runWhileWanted(run);
   await run.finished;
+}
+
+/** Syncs, and then takes any better positions. It does not wait for those. */
+export async function catchUpFavorites(options) {
+  await syncFavorites(options);
+  if (!useSyncStatusStore.getState().failure) checkPositions(syncFavorites);
 }
 
 onSignOut(() => {

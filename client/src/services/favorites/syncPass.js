@@ -1,77 +1,108 @@
+import { mergeFavorites } from '@land-locator/plss';
 import {
+  storedFavorite,
+  storeFavorites,
   unsyncedFavorites,
   useFavoritesStore,
   useSyncCursorStore,
 } from '../../stores/favoritesStore';
 import { ApiError } from '../api';
-import { currentSession } from '../auth/session';
-import { fetchChanges, sendChange } from './remote';
-import { withSettledStamp } from './stamps';
+import { stillIn } from './inSession';
+import { deletionsOfBareTwins } from './places';
+import { fetchChanges, fillBatch, sendChanges } from './remote';
+import { asPending, withSettledStamps } from './stamps';
 
-// These refusals are about one favourite, so the rest of the queue goes on.
-const REFUSES_ONE_FAVORITE = [400, 403, 404, 409, 413, 422, 500];
+// The request was at fault, and sending it again unchanged would not help.
+const REFUSES_THE_BATCH = [400, 413];
 
-const stored = (id) => useFavoritesStore.getState()[id];
-const isLater = (first, second) => Date.parse(first.updatedAt) > Date.parse(second.updatedAt);
+const isUnchanged = (favorite) => storedFavorite(favorite.id) === favorite;
+const asFailed = (favorite, { message }) => ({
+  ...favorite,
+  syncState: 'failed',
+  syncError: message,
+});
 
-/** Every step that follows a wait goes through here, so that none reaches another account. */
-async function stillIn(session, work) {
-  const outcome = await work;
-  if (session !== currentSession()) throw new ApiError('cancelled');
-  return outcome;
-}
-
-const saveAll = (favorites) =>
-  useFavoritesStore.save(Object.fromEntries(favorites.map((favorite) => [favorite.id, favorite])));
-
-/** The version to keep of a favourite that the server has listed. */
+/** The version to keep of a favorite that has come from the server. */
 function reconcile(remote) {
-  const local = stored(remote.id);
-  // A provisional stamp cannot be compared; the push will find out which version wins.
-  if (local?.editClock) return local;
-  if (!local || isLater(remote, local)) return remote;
-  // The server has gone back to an older version, as after a restore from a backup.
-  const serverIsBehind = local.syncState === 'synced' && isLater(local, remote);
-  return serverIsBehind ? { ...local, syncState: 'pending' } : local;
+  const local = storedFavorite(remote.id);
+  if (!local || local.syncState === 'synced') return remote;
+  const merged = mergeFavorites(remote, withSettledStamps(local));
+  return merged === remote ? remote : asPending(merged);
 }
 
-async function pull(session) {
-  let { cursor } = useSyncCursorStore.getState();
-  let allStored = true;
+/** Nothing counts as synced until the server has listed it again, or been sent it. */
+const doubtEverything = () =>
+  storeFavorites(
+    Object.values(useFavoritesStore.getState())
+      .filter(({ syncState }) => syncState === 'synced')
+      .map((favorite) => asPending(favorite)),
+  );
+
+/** Stores what a reply brought. The stored cursor must never get ahead of what the phone holds. */
+async function take(pass, { cursor, restarted }, favoritesToKeep) {
+  // The server has been restored from a backup, or this phone does not know what it holds.
+  if (restarted || pass.cursor === null) doubtEverything();
+  const stored = await stillIn(pass.session, storeFavorites(favoritesToKeep()));
+  pass.allStored &&= stored;
+  if (pass.allStored && cursor !== pass.cursor) useSyncCursorStore.save({ cursor });
+  pass.cursor = cursor;
+}
+
+async function pull(pass) {
+  let anyCame = false;
   for (let hasMore = true; hasMore;) {
-    const page = await stillIn(session, fetchChanges(cursor));
-    const pageStored = await stillIn(session, saveAll(page.favorites.map(reconcile)));
-    allStored &&= pageStored;
-    // The cursor must never get ahead of what the phone holds.
-    if (allStored && page.cursor !== cursor) useSyncCursorStore.save({ cursor: page.cursor });
-    ({ cursor, hasMore } = page);
+    const page = await stillIn(pass.session, fetchChanges(pass.cursor));
+    await take(pass, page, () => page.favorites.map(reconcile));
+    anyCame ||= page.favorites.length > 0;
+    ({ hasMore } = page);
   }
+  if (anyCame) storeFavorites(deletionsOfBareTwins());
 }
 
-async function push(session, sent) {
-  let outcome;
-  try {
-    outcome = await stillIn(session, sendChange(sent));
-  } catch (error) {
-    if (!REFUSES_ONE_FAVORITE.includes(error.status)) throw error;
-    outcome = { ...sent, syncState: 'failed', syncError: error.message };
+/** Resolves to the favorites of the batch that the server left for a later request. */
+async function pushBatch(pass, batch) {
+  const reply = await stillIn(pass.session, sendChanges(batch, pass.cursor)).catch((error) => {
+    if (!REFUSES_THE_BATCH.includes(error.status)) throw error;
+    return { favorites: [], refused: batch.map(({ id }) => ({ id, error })), cursor: pass.cursor };
+  });
+  const merged = new Map(reply.favorites.map((favorite) => [favorite.id, favorite]));
+  const refusals = new Map(reply.refused.map(({ id, error }) => [id, error]));
+  const isAnswered = ({ id }) => merged.has(id) || refusals.has(id);
+  if (!batch.some(isAnswered)) throw new ApiError('server_error');
+
+  function outcomeOf(sent) {
+    const { id } = sent;
+    if (isUnchanged(sent)) return merged.get(id) ?? asFailed(sent, refusals.get(id));
+    // It was changed meanwhile, and that change is still to be sent.
+    return merged.has(id) ? reconcile(merged.get(id)) : storedFavorite(id);
   }
-  // An edit made meanwhile is newer than this reply, and is still pending.
-  if (stored(sent.id) === sent) await stillIn(session, saveAll([outcome]));
+  await take(pass, reply, () => batch.filter(isAnswered).map(outcomeOf));
+  pass.restarted ||= reply.restarted;
+  return batch.filter((sent) => !isAnswered(sent));
 }
 
-/** Pulls first, which also sets the clock that settles the stamps, and then pushes. */
-export async function runSyncPass(session, { retryFailed }) {
-  await pull(session);
-  const unsettled = unsyncedFavorites().filter(({ editClock }) => editClock);
-  await stillIn(session, saveAll(unsettled.map(withSettledStamp)));
-
-  const queue = unsyncedFavorites().filter(
-    ({ editClock, syncState }) => !editClock && (retryFailed || syncState === 'pending'),
+async function push(pass, { retryFailed }) {
+  let queue = unsyncedFavorites().filter(
+    ({ editClocks, syncState }) => !editClocks && (retryFailed || syncState === 'pending'),
   );
   // Deletions go first, since they make room in a full account.
   queue.sort((first, second) => second.deleted - first.deleted);
-  for (const favorite of queue) {
-    if (stored(favorite.id) === favorite) await push(session, favorite);
+  while (queue.length > 0 && !pass.restarted) {
+    const batch = fillBatch(queue);
+    const unchanged = batch.filter(isUnchanged);
+    const left = unchanged.length > 0 ? await pushBatch(pass, unchanged) : [];
+    queue = [...left, ...queue.slice(batch.length)];
   }
+}
+
+/** Pulls first, which also sets the clock that settles the stamps, and then pushes. */
+export async function runSyncPass(session, options) {
+  const pass = { session, cursor: useSyncCursorStore.getState().cursor, allStored: true };
+  do {
+    pass.restarted = false;
+    await pull(pass);
+    const unsettled = unsyncedFavorites().filter(({ editClocks }) => editClocks);
+    await stillIn(session, storeFavorites(unsettled.map(withSettledStamps)));
+    await push(pass, options);
+  } while (pass.restarted);
 }

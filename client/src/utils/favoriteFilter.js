@@ -1,0 +1,88 @@
+import { LocatorError, parseDescription, STATES } from '@land-locator/plss';
+import { memoized } from './memoized';
+
+const ADDRESS = ['state', 'meridian', 'township', 'townshipDir', 'range', 'rangeDir', 'section'];
+// Each run of words is tried as a description, so a longer query is tried only whole.
+const MOST_WORDS_TO_SPLIT = 8;
+
+// Ignores case, accents and punctuation, and sets numbers apart: "6-12s" and "6 12S" are "6 12 s".
+const fold = (text) =>
+  text
+    .replace(/[¼½]/g, ' $& ')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/0*(\d+)/g, ' $1 ')
+    .replace(/[\s,.:;!?"“”#()/⁄-]+/g, ' ')
+    .trim();
+
+const searchTextOf = memoized(({ label, note, list, result }) => {
+  const { description, mtrs, county, state } = result;
+  const fields = [label, note, list, description, mtrs, county, state, STATES[state]?.name];
+  return ` ${fold(fields.join(' | '))} `;
+});
+
+/** A word may be only begun, but a number is whole. */
+const holdsAll = (phrases) => {
+  const needles = phrases.map((phrase) => (/\d$/.test(phrase) ? ` ${phrase} ` : ` ${phrase}`));
+  return (favorite) => needles.every((needle) => searchTextOf(favorite).includes(needle));
+};
+
+/** Joins each number to the word before it, so that "Well 12" is not any well in Township 12. */
+const withNumbersBound = (words) =>
+  words
+    .join('\n')
+    .replace(/\n(?=\d)/g, ' ')
+    .split('\n');
+
+function liesIn({ tract, counties }, asked) {
+  if (!tract?.parts || !tract.lots) return false;
+  const parts = tract.parts.slice(tract.parts.length - asked.parts.length);
+  return (
+    ADDRESS.every((field) => asked[field] === null || asked[field] === tract[field]) &&
+    parts.join() === asked.parts.join() &&
+    asked.lots.every((lot) => tract.lots.includes(lot)) &&
+    (!asked.footage || JSON.stringify(asked.footage) === JSON.stringify(tract.footage)) &&
+    (!asked.counties?.length || asked.counties.some((name) => counties?.includes(name)))
+  );
+}
+
+function readTracts(text) {
+  try {
+    const { tracts, notices } = parseDescription(text);
+    const isWhollyRead = notices.length === 0 && tracts.every((tract) => !tract.notices?.length);
+    return { tracts, isWhollyRead };
+  } catch (error) {
+    if (error instanceof LocatorError) return { tracts: [] };
+    throw error;
+  }
+}
+
+/** The longest run of words that is a description, as its `tracts`, and the `others`. */
+function findDescription(words) {
+  if (words.length > MOST_WORDS_TO_SPLIT) return { ...readTracts(words.join(' ')), others: [] };
+  for (let length = words.length; length > 0; length -= 1) {
+    for (let start = 0; start + length <= words.length; start += 1) {
+      const { tracts, isWhollyRead } = readTracts(words.slice(start, start + length).join(' '));
+      const others = [...words.slice(0, start), ...words.slice(start + length)];
+      if (isWhollyRead) return { tracts, others };
+    }
+  }
+  return { tracts: [], others: [] };
+}
+
+const foldAll = (words) => words.map(fold).filter(Boolean);
+
+/** Those that hold the query's words or lie in the land that it describes; failing that, a looser match. */
+export function filterFavorites(favorites, query) {
+  const typed = query.trim().split(/\s+/);
+  const words = foldAll(typed);
+  if (words.length === 0) return favorites;
+  const { tracts, others } = findDescription(typed);
+  const holdsWords = holdsAll(withNumbersBound(words));
+  const holdsOthers = holdsAll(foldAll(others));
+  const isDescribed = (favorite) =>
+    tracts.some((tract) => liesIn(favorite.result, tract)) && holdsOthers(favorite);
+  const found = favorites.filter((favorite) => holdsWords(favorite) || isDescribed(favorite));
+  return found.length > 0 ? found : favorites.filter(holdsAll(words));
+}
