@@ -1,13 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { choiceRequest, lookUp } from '../services/lookups';
+import { onReconnect } from '../services/network';
 import { accessStatus, useSearchAccess } from '../stores/accessStore';
 import { useSearchStore } from '../stores/searchStore';
 import { locatedTracts } from '../utils/deed';
 import { centerOf } from '../utils/destination';
 import { describeFailure } from '../utils/lookupFailure';
-import { useReconnection } from './useReconnection';
 
 const IDLE = { busy: false };
 
@@ -43,7 +43,11 @@ export function useLookup(onFound) {
     ),
   );
 
-  useReconnection(() => state.failure?.code === 'offline' && update({ failure: undefined }));
+  const offline = state.failure?.code === 'offline';
+  useEffect(() => {
+    if (!offline) return undefined;
+    return onReconnect(() => setState((current) => ({ ...current, failure: undefined })));
+  }, [offline]);
 
   function fail(failure) {
     const lapsed = failure.code === 'subscription_required' || accessStatus() === 'ended';

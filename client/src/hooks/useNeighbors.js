@@ -1,23 +1,22 @@
-import { useEffect, useState } from 'react';
-import { ask } from '../services/locating';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { keepAsking } from '../services/keepAsking';
 import { useSearchAccess } from '../stores/accessStore';
-import { useReconnection } from './useReconnection';
 
 /** `{cells, quarterLines}` for the section that holds a result, or null until they can be had. */
 export function useNeighbors({ centerLat: lat, centerLon: lon, tract }) {
   const { canSearch } = useSearchAccess();
-  const [neighbors, setNeighbors] = useState(null);
-  const [attempt, setAttempt] = useState(0);
+  const [loaded, setLoaded] = useState(null);
+  const neighbors = loaded?.lat === lat && loaded.lon === lon ? loaded.neighbors : null;
   const wanted = canSearch && Boolean(tract) && !neighbors;
-  useReconnection(() => wanted && setAttempt(attempt + 1));
 
-  useEffect(() => {
-    if (!wanted) return undefined;
-    const controller = new AbortController();
-    // Without them the diagram says so, and the result stands.
-    ask('neighbors', { lat, lon }, controller.signal).then(setNeighbors, () => {});
-    return () => controller.abort();
-  }, [wanted, lat, lon, attempt]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!wanted) return undefined;
+      const keep = (reply) => setLoaded({ lat, lon, neighbors: reply });
+      return keepAsking('neighbors', { lat, lon }, keep);
+    }, [wanted, lat, lon]),
+  );
 
   return neighbors;
 }

@@ -28,10 +28,12 @@ export default function ResultScreen() {
   const { fix } = useDevicePosition({ ask: 'once' });
   const frame = useMemo(() => frameLand(result), [result]);
 
+  // The divisions of a point share their section, so a change of them asks for nothing.
+  const anchor = shown.divisions ? params.result : result;
   // Asked for around the land, never for the view: that would give away where the user is.
-  const neighborhood = snapOutward(padBounds(boundsOfLand(params.result), NEIGHBORHOOD_M));
+  const neighborhood = snapOutward(padBounds(boundsOfLand(anchor), NEIGHBORHOOD_M));
   const { outlines: sections } = useOutlines('sections', neighborhood);
-  const neighbors = useNeighbors(params.result);
+  const neighbors = useNeighbors(anchor);
 
   const lookup = useLookup((found) => navigation.push('Result', found));
   function open({ mtrs, state }) {
