@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 export const CLI = fileURLToPath(new URL('../../server/src/cli/main.js', import.meta.url));
 
-/** Blank settings outrank a developer's .env, which could name a real database or website. */
+/** Blank settings outrank a developer's .env, which could name a real database, mail or website. */
 export const backendEnvironment = () => ({
   ...process.env,
   DATA_DIR: process.env.E2E_DATA_DIR,
@@ -12,7 +12,11 @@ export const backendEnvironment = () => ({
   HOST: '127.0.0.1',
   PUBLIC_URL: '',
   DATABASE_URL: '',
+  SMTP_URL: '',
+  PRIVACY_URL: '',
   WEBSITE_URL: '',
+  SUBSCRIPTION_SECRET: 'the-secret-of-the-test-server-only',
+  RATE_LIMIT_SIGN_UP: '1000',
 });
 
 /** Runs `land-locator` on the test server's data, and resolves to what it prints. */

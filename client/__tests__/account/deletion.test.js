@@ -14,6 +14,7 @@ beforeEach(async () => {
 
 const requestDeletion = () => phone.run((app) => app.requestDeletion());
 const accountKeys = () => [...phone.phone.storage.keys()].filter((key) => key.includes('user-1'));
+const noticeOf = ({ app }) => app.useSessionStore.getState().notice;
 const isMarked = () => world.server.accountOf(EMAIL).profile.deletionRequestedAt !== null;
 
 function expectErased() {
@@ -56,10 +57,28 @@ test('a request whose reply is lost is finished at the next contact', async () =
   expectErased();
 });
 
+test('a refused request is not taken for a deletion at a later sign-out', async () => {
+  world.server.onNext(/deletion/, () => refusal(503, 'unavailable', 'No'));
+  world.server.onNext(/GET \/me/, () => null);
+  await expect(requestDeletion()).rejects.toMatchObject({ code: 'server_error' });
+  world.server.endSignIns(EMAIL);
+  await phone.sync();
+  expect(noticeOf(phone)).toBe('expired');
+  expect([...phone.phone.storage.values()].join()).toMatch('gate code');
+});
+
+test('another phone clears its copy, and says why', async () => {
+  const tablet = await world.addDevice();
+  await tablet.run((app) => app.requestDeletion());
+  await phone.sync();
+  expectErased();
+  expect(noticeOf(phone)).toBe('deleted');
+});
+
 test('a sign-in that had already ended is not taken for a deletion', async () => {
   world.server.endSignIns(EMAIL);
   await expect(requestDeletion()).rejects.toMatchObject({ code: 'unauthenticated' });
   expect(isMarked()).toBe(false);
   expect(accountKeys()).not.toEqual([]);
-  expect(phone.app.useSessionStore.getState().notice).toBe('expired');
+  expect(noticeOf(phone)).toBe('expired');
 });

@@ -4,6 +4,7 @@ import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { AppState } from 'react-native';
 import { api } from '../../src/services/api';
 import { useAccessStore } from '../../src/stores/accessStore';
+import { refusal } from '../support/fakeReplies';
 import { createFakeServer, EMAIL } from '../support/fakeServer';
 import { phone } from '../support/phone';
 import { press, renderApp, setOnline, settle } from '../support/renderApp';
@@ -30,6 +31,25 @@ describe('Subscription Required', () => {
     }
     await press('Subscribe on website');
     expect(openURL).toHaveBeenCalledWith('http://backend.test/website');
+  });
+
+  test.each([
+    { subscriptionStatus: 'expired', currentPeriodEnd: '2999-03-15T12:00:00' },
+    { subscriptionStatus: 'none' },
+  ])('gives no end date that is still ahead (%j)', async (profile) => {
+    await renderWith(profile);
+    expect(isLocked()).toBe(true);
+    expect(screen.queryByText('Ended on')).toBeNull();
+  });
+
+  test('says that a subscription waits for the email, and mails a new link', async () => {
+    const server = await renderWith({ trialEndsAt: '2020-03-15', subscriptionWaiting: true });
+    expect(screen.getByText(/starts once you confirm your email/)).toBeOnTheScreen();
+    server.onNext(/confirmation/, () => refusal(503, 'mail_unavailable', 'Mail is down.'));
+    fireEvent.press(screen.getByText('Send a new link'));
+    expect(await screen.findByText('No link was sent. Mail is down.')).toBeOnTheScreen();
+    fireEvent.press(screen.getByText('Send a new link'));
+    expect(await screen.findByText(`A link is on its way to ${EMAIL}`)).toBeOnTheScreen();
   });
 
   test('follows a 402, and Refresh status leaves it', async () => {
@@ -64,6 +84,14 @@ test('after 72 hours offline, Search says that it is locked, until reconnecting'
 
   await setOnline(server, true);
   expect(screen.queryByText(/in the last 72 hours/)).toBeNull();
+});
+
+test('only reconnecting is news, not each report of the same connection', async () => {
+  const server = await renderApp();
+  const checks = () => server.requests.filter(({ line }) => line === 'GET /me').length;
+  const before = checks();
+  for (const isConnected of [true, true, false, true, true]) await setOnline(server, isConnected);
+  expect(checks() - before).toBe(1);
 });
 
 describe('Settings', () => {
@@ -101,6 +129,20 @@ describe('Settings', () => {
     await openSettings({ supportEmail: null });
     await press('Contact support');
     expect(openURL).toHaveBeenCalledWith('http://backend.test/support');
+  });
+
+  test('a paying user is told to cancel on the website, and a sent request has no Cancel', async () => {
+    const server = await openSettings({ subscriptionStatus: 'active' });
+    await press('Request data deletion');
+    expect(screen.getByText(/Cancel your subscription on the website/)).toBeOnTheScreen();
+
+    let fail;
+    server.onNext(/deletion/, () => new Promise((resolve) => (fail = resolve)));
+    await press('Delete my data');
+    expect(screen.getByLabelText('Cancel')).toBeDisabled();
+    fail(null);
+    await settle();
+    expect(screen.getByLabelText('Cancel')).toBeEnabled();
   });
 
   test('a lapsed user can request deletion, and is told when it fails', async () => {

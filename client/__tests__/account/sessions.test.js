@@ -112,3 +112,10 @@ test('errors carry no address or search text', async () => {
   expect(error).toMatchObject({ code: 'server_error', status: 500 });
   expect(JSON.stringify([error, error.message, error.cause])).not.toMatch(/12S|lookup|db\.js/);
 });
+
+test('a sign-in that outlived the app in the keychain is ended, not opened', async () => {
+  phone.phone.storage.clear();
+  await phone.restart();
+  expect(phone.phase()).toBe('signedOut');
+  expect(world.server.openSignIns(EMAIL)).toEqual([]);
+});

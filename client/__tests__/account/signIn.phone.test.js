@@ -1,10 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 import { setItemAsync } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { createHash } from 'node:crypto';
+import { Platform } from 'react-native';
+import { launch } from '../../src/services/account';
 import { EMAIL } from '../support/fakeServer';
 import { phone } from '../support/phone';
-import { press, renderApp, setOnline } from '../support/renderApp';
+import { press, renderApp, setOnline, settle } from '../support/renderApp';
+
+async function relaunch() {
+  await act(launch);
+  await settle();
+}
 
 const storedText = (map) => [...map.values()].join();
 
@@ -53,12 +61,59 @@ test('a reply with the wrong state is refused', async () => {
   expect(server.requests).toEqual([]);
 });
 
-test('signing in without a connection says so', async () => {
+test('signing in without a connection says so, until it is back', async () => {
   const server = await renderApp({ signedIn: false });
-  server.offline = true;
+  await setOnline(server, false);
   await press('Sign in');
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  await setOnline(server, true);
+  expect(screen.queryByText("You're offline")).toBeNull();
 });
+
+test('a stopped server is not called being offline', async () => {
+  const server = await renderApp({ signedIn: false });
+  server.stopped = true;
+  await press('Sign in');
+  expect(screen.getByText(/server cannot be reached/)).toBeOnTheScreen();
+});
+
+test('the privacy page opens before signing in', async () => {
+  await renderApp({ signedIn: false });
+  await press('Privacy');
+  expect(openURL).toHaveBeenCalledWith('http://backend.test/privacy');
+});
+
+test('a keystore that keeps failing still lets the user sign in to their data', async () => {
+  await renderApp();
+  await press('Settings');
+  await press('Kilometres');
+  phone.keystoreFails = true;
+  await relaunch();
+  expect(screen.getByText(/could not unlock your sign-in/)).toBeOnTheScreen();
+
+  await press('Sign in');
+  await press('Settings');
+  expect(screen.getByLabelText('Kilometres')).toBeChecked();
+});
+
+if (Platform.OS === 'android') {
+  test.each([
+    ['finishes the sign-in', (url) => url, 'Settings'],
+    ['is ignored if it is not the reply', (url) => url.replace('state=', 'state=x'), 'Sign in'],
+  ])('the link that starts an app killed on the hosted page %s', async (_case, alter, shown) => {
+    const server = await renderApp({ signedIn: false });
+    let keychainAtKill;
+    phone.useHostedPage = (url) => {
+      keychainAtKill = new Map(phone.keychain);
+      phone.launchUrl = alter(server.useHostedPage(url).url);
+      return { type: 'dismiss' };
+    };
+    await press('Create account');
+    phone.keychain = keychainAtKill;
+    await relaunch();
+    expect(screen.getByLabelText(shown)).toBeOnTheScreen();
+  });
+}
 
 test('signing out revokes the token and removes it from the phone', async () => {
   const server = await renderApp();
