@@ -103,6 +103,7 @@ test('changes pending at sign-out stay with their own account', async ({ page, c
 
   await signIn(page, email);
   await openTab(page, 'Favourites');
-  await expect(favoriteRows(page)).toContainText(/Only mine.*Synced/);
+  await expect(favoriteRows(page)).toContainText('Only mine');
+  await expect(favoriteRows(page).getByLabel('Synced')).toBeVisible();
   expect((await showAccount(neighbour)).favorites).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { createWorld, HOUR } from '../support/devices';
 import { EMAIL } from '../support/fakeServer';
-import { ID, notesOf, saveNote } from '../support/favoriteEdits';
+import { ID, notesOf, PUSH, saveNote } from '../support/favoriteEdits';
 
 const OTHER = 'neighbour@example.com';
 
@@ -83,7 +83,7 @@ describe('a request that finishes after the account has changed', () => {
     await phone.restart();
   }
 
-  test.each([/PUT/, /GET \/favorites/, /token/])(
+  test.each([PUSH, /GET \/favorites/, /token/])(
     '(%s) reaches nothing of the new one',
     async (held) => {
       await saveNote(await world.addDevice(), 'from the tablet', 'other');

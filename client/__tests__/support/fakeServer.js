@@ -53,8 +53,6 @@ export function createFakeServer({ now = () => Date.now() } = {}) {
     if (line === 'POST /me/confirmation') return ok(profile);
     if (line === 'POST /favorites') return favorites.saveMany(JSON.parse(body));
     if (line === 'GET /favorites') return favorites.changesSince(params.since);
-    if (line.startsWith('PUT /favorites/')) return favorites.save(last, JSON.parse(body));
-    if (line.startsWith('DELETE ')) return favorites.save(last, { ...params, deleted: true });
     if (server.paymentRequired || !hasActiveAccess(profile, now())) {
       return refusal(402, 'subscription_required', 'A subscription is required to search');
     }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { checkAccessQuietly } from '../services/accessService';
 import { sendRevocations } from '../services/auth/revocations';
-import { syncFavorites } from '../services/favorites/sync';
+import { catchUpFavorites } from '../services/favorites/sync';
 import { onReconnect } from '../services/network';
 import { catchUpPacks } from '../services/packs/downloads';
 import { useAccessStatus } from '../stores/accessStore';
@@ -18,7 +18,7 @@ export function useBackgroundChecks(signedIn) {
       sendRevocations();
       if (!signedIn) return;
       checkAccessQuietly();
-      syncFavorites({ retryFailed: true });
+      catchUpFavorites({ retryFailed: true });
       catchUpPacks();
     }
     catchUp();
