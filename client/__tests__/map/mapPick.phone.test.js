@@ -38,13 +38,20 @@ test('counties, then townships, then sections are drawn as the view closes in', 
 
   sendNext(server, 'sections', [sectionFeature({ ...KANSAS_SECTION, basis: 'estimated' })]);
   await lookAt(HERE, 0.05);
-  expect(boxesAskedFor(server, 'sections')).toEqual(['-97.9,38.95,-97.8,39.05']);
+  expect(boxesAskedFor(server, 'sections')).toEqual(['-97.9,38.95,-97.8,39.1']);
   expect(screen.getByTestId('section-lines')).toBeOnTheScreen();
   expect(screen.getByText('14')).toBeOnTheScreen();
   expect(screen.getByText('6 12S 5W 14, Kansas')).toBeOnTheScreen();
   expect(screen.getByText('Estimated')).toBeOnTheScreen();
   expect(screen.queryByText('12S 5W')).toBeNull();
   expect(screen.queryByTestId('county-lines')).toBeNull();
+});
+
+test('sections are numbered in the padding above the crosshair too', async () => {
+  const server = await openMapPick();
+  sendNext(server, 'sections', [sectionFeature(KANSAS_SECTION)]);
+  await lookAt({ ...HERE, lat: 38.97 }, 0.05);
+  expect(screen.getByText('14')).toBeOnTheScreen();
 });
 
 test('where surveys overlap, the card names the section with the nearer centre', async () => {

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import { fixOf } from '../utils/fix';
 
-// Without leave for precise location, Android renews a fix every ten minutes, and iOS a few times an hour.
+// Without leave for precise location, a phone renews its fix only a few times an hour.
 const LIFETIME_MS = { precise: 45_000, approximate: 20 * 60_000 };
 
 const OPTIONS = {

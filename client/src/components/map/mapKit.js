@@ -25,12 +25,16 @@ const toRegion = (bounds) => ({
   latitudeDelta: bounds[3] - bounds[1],
 });
 
-const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => [
-  longitude - longitudeDelta / 2,
-  latitude - latitudeDelta / 2,
-  longitude + longitudeDelta / 2,
-  latitude + latitudeDelta / 2,
-];
+/** Google's region leaves out the padding, though the map still shows there. */
+function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }, { top, bottom }, height) {
+  const degreesPerDp = height > top + bottom ? latitudeDelta / (height - top - bottom) : 0;
+  return [
+    longitude - longitudeDelta / 2,
+    latitude - latitudeDelta / 2 - bottom * degreesPerDp,
+    longitude + longitudeDelta / 2,
+    latitude + latitudeDelta / 2 + top * degreesPerDp,
+  ];
+}
 
 function GoogleCanvas({
   ref,
@@ -49,9 +53,9 @@ function GoogleCanvas({
     onUserMove?.();
   };
   const [started, setStarted] = useState(false);
-  const [laidOut, setLaidOut] = useState(false);
+  const [height, setHeight] = useState(0);
   // On Android, padding or fitting a map throws until it has both started and been laid out.
-  const ready = started && laidOut;
+  const ready = started && height > 0;
 
   // A region's middle is the mean of its edges, which is not the point under the crosshair.
   const getCenter = async () => fromLatLng((await map.current.getCamera()).center);
@@ -59,7 +63,7 @@ function GoogleCanvas({
   // The camera cannot be read from a map that is closing, and by then nobody needs it.
   const reportView = (region) =>
     getCenter().then(
-      (center) => onViewChange(toBounds(region), center),
+      (center) => onViewChange(toBounds(region, insets, height), center),
       () => {},
     );
 
@@ -100,7 +104,7 @@ function GoogleCanvas({
       onPress={press}
       onPanDrag={takeOver}
       onMapReady={() => setStarted(true)}
-      onLayout={() => setLaidOut(true)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onRegionChangeComplete={reportView}
     >
       {children}
