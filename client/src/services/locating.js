@@ -3,13 +3,14 @@ import { STATE_CODES } from '@land-locator/plss';
 import { accessStatus } from '../stores/accessStore';
 import { downloadedStates, isOutdated, listedIn } from '../stores/packsStore';
 import { api } from './api';
+import { isUnanswered } from './apiError';
 import { askPacks } from './packs/answering';
 import { checkCatalog, refreshCatalog } from './packs/catalog';
 import { loadShelf } from './packs/shelf';
 
 const OVERLAYS = ['sections', 'townships', 'counties'];
 const POSTED = ['text', 'batch'];
-const UNANSWERED = ['offline', 'unreachable', 'timeout', 'server_error', 'rate_limited'];
+const SERVER_TROUBLES = ['server_error', 'rate_limited'];
 const SHORT_WAIT_MS = 3000;
 
 async function askServer(route, params, options) {
@@ -19,7 +20,7 @@ async function askServer(route, params, options) {
 }
 
 const whenUnanswered = (fallBack) => (error) => {
-  if (!UNANSWERED.includes(error.code)) throw error;
+  if (!isUnanswered(error) && !SERVER_TROUBLES.includes(error.code)) throw error;
   return fallBack(error);
 };
 

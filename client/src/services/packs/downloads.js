@@ -7,7 +7,7 @@ import {
   usePackNotesStore,
   usePacksStore,
 } from '../../stores/packsStore';
-import { ApiError } from '../apiError';
+import { ApiError, isUnanswered } from '../apiError';
 import { currentSession } from '../auth/session';
 import { reportError } from '../crashReports';
 import { checkCatalog } from './catalog';
@@ -33,9 +33,7 @@ function problemOf(error) {
     reportError(error);
     return 'unsaved';
   }
-  return ['offline', 'unreachable', 'timeout', 'cancelled'].includes(error.code)
-    ? 'offline'
-    : 'server';
+  return isUnanswered(error) ? 'offline' : 'server';
 }
 
 async function attempt(state, signal) {

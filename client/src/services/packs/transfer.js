@@ -4,17 +4,22 @@ import { api, ApiError } from '../api';
 import { refreshCatalog } from './catalog';
 import { discard, fileNameOf, locatorCode, shelve } from './shelf';
 
-// A piece arrives in time at 70 kbit/s, and is all that a cut can lose.
-const PIECE_BYTES = 512 * 1024;
+// A cut loses the piece under way, so pieces start small and grow only while they arrive quickly.
+const PIECE_BYTES = { least: 32 * 1024, most: 2 * 1024 * 1024 };
+const QUICK_PIECE_MS = 2000;
 const PIECE_TIMEOUT_MS = 60_000;
 /** Packs leave this much free, so that favourites can always be saved. */
-export const RESERVE_BYTES = 100e6;
+const RESERVE_BYTES = 100e6;
 const CHECK_SLICE_MS = 12;
 
 const failure = (code) => Object.assign(new Error(`The download stopped: ${code}`), { code });
 
-async function fetchPiece({ state, version, bytes }, offset, signal) {
-  const length = Math.min(PIECE_BYTES, bytes - offset);
+const nextLength = (length, tookMs) =>
+  tookMs < QUICK_PIECE_MS
+    ? Math.min(2 * length, PIECE_BYTES.most)
+    : Math.max(length / 2, PIECE_BYTES.least);
+
+async function fetchPiece({ state, version }, offset, length, signal) {
   const { status, data } = await api.get(`/packs/${state}`, {
     signal,
     timeout: PIECE_TIMEOUT_MS,
@@ -33,9 +38,11 @@ async function fetchRest(listed, signal) {
   const name = fileNameOf(state, version, 'part');
   let size = usePacksStore.getState()[state].part?.size ?? 0;
   updatePack(state, { part: { name, version, size } });
-  while (size < bytes) {
+  for (let length = PIECE_BYTES.least; size < bytes;) {
     if ((await freeBytes()) < bytes - size + RESERVE_BYTES) throw failure('full');
-    const piece = await fetchPiece(listed, size, signal);
+    const askedAt = Date.now();
+    const piece = await fetchPiece(listed, size, Math.min(length, bytes - size), signal);
+    length = nextLength(length, Date.now() - askedAt);
     if (size === 0) locatorCode().readPackHeader(piece, name);
     await writeAt(name, size, piece).catch(() => Promise.reject(failure('full')));
     size += piece.length;
