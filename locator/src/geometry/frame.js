@@ -44,9 +44,6 @@ function fillLattice({ south, north, west, east }) {
   return lattice;
 }
 
-const outerVertices = (polygons) =>
-  polygons.length === 1 ? polygons[0][0] : polygons.flatMap(([outer]) => outer);
-
 function pinToForty(lattice, { box, polygons }) {
   const corners = cornerPositions(polygons);
   lattice[box.west * 4][box.south * 4] = corners.SW;
@@ -57,25 +54,27 @@ function pinToForty(lattice, { box, polygons }) {
 
 /**
  * The 25 corners of a section's sixteen forties, as `lattice[column][row]` from the south-west.
- * `forties` are the surveyed ones, whose corners win. Null when the section's lines cannot be placed.
+ * `sides` are from `fourSides`, and `forties` are the surveyed ones, whose corners win.
+ * Null when the section's lines cannot be placed.
  */
-export function frameSection({ polygons, section, forties = [], hasNeighbourAt }) {
+export function frameSection({ polygons, sides, section, forties = [], hasNeighbourAt }) {
   const scale = metresPerDegree(polygons[0][0][0][1]);
   const metres = [scale.lon, scale.lat];
-  const square = wholeSquare({ polygons, section, forties, hasNeighbourAt, metres });
+  const square = wholeSquare({ polygons, sides, section, forties, hasNeighbourAt, metres });
   if (!square) return null;
 
   const { NE, NW, SE, SW } = square.corners;
   const cell = sectionCell(section);
   // The vertices of a meander are not corners.
-  const vertices = square.isFractional ? [] : outerVertices(polygons);
-  const northward = { vertices, scale, closing: cell.row === 5 };
-  const westward = { vertices, scale, closing: cell.column === 0 && section <= 36 };
+  const verticesOn = (side) =>
+    square.isFractional ? [] : (sides?.[side] ?? polygons.flatMap(([outer]) => outer));
+  const northward = { scale, closing: cell.row === 5 };
+  const westward = { scale, closing: cell.column === 0 && section <= 36 };
   const lattice = fillLattice({
-    south: sideCorners(SE, SW, westward).reverse(),
-    north: sideCorners(NE, NW, westward).reverse(),
-    west: sideCorners(SW, NW, northward),
-    east: sideCorners(SE, NE, northward),
+    south: sideCorners(SE, SW, verticesOn('S'), westward).reverse(),
+    north: sideCorners(NE, NW, verticesOn('N'), westward).reverse(),
+    west: sideCorners(SW, NW, verticesOn('W'), northward),
+    east: sideCorners(SE, NE, verticesOn('E'), northward),
   });
   for (const forty of forties) pinToForty(lattice, forty);
   return { lattice, polygons, isFractional: square.isFractional, isWhole: square.isWhole };

@@ -1,5 +1,5 @@
 // A line is the positions along one side of some land, from west to east or from south to north.
-import { boundsOf, METRES_PER_FOOT, metresPerDegree } from '#plss';
+import { boundsOf, cornerPositions, METRES_PER_FOOT, metresPerDegree } from '#plss';
 
 /** `axis` is the coordinate that a side bounds, and `outward` its sign away from the land. */
 export const SIDES = {
@@ -75,6 +75,36 @@ export function sideLine(polygons, side) {
       .sort((a, b) => lengthOf(b) - lengthOf(a))
       .find(isOutermost) ?? null
   );
+}
+
+/** A ring's vertices from one corner to the next, if every edge between them faces that side. */
+function sideBetween(ring, first, last, { axis, outward }, metres) {
+  const along = 1 - axis;
+  const forward = axis === 0 ? outward : -outward;
+  const line = [first];
+  for (let index = ring.indexOf(first), from = first; from !== last;) {
+    index = (index + 1) % (ring.length - 1);
+    const to = ring[index];
+    const drift = Math.abs(to[axis] - from[axis]) * metres[axis];
+    if (drift > forward * (to[along] - from[along]) * metres[along] * STEEPEST_SLOPE) return null;
+    line.push(to);
+    from = to;
+  }
+  if (line.length < 2) return null;
+  return forward > 0 ? line : line.reverse();
+}
+
+/** All four lines at once, by side, for land that they alone bound; otherwise null. */
+export function fourSides(polygons) {
+  if (polygons.length > 1) return null;
+  const [ring] = polygons[0];
+  const metres = metresByAxis(ring[0][1]);
+  const { NE, NW, SE, SW } = cornerPositions(polygons);
+  const S = sideBetween(ring, SW, SE, SIDES.S, metres);
+  const E = sideBetween(ring, SE, NE, SIDES.E, metres);
+  const N = sideBetween(ring, NE, NW, SIDES.N, metres);
+  const W = sideBetween(ring, NW, SW, SIDES.W, metres);
+  return N && S && E && W && { N, S, E, W };
 }
 
 /** The line on one side of land, or else a true north or east one through its furthest point. */

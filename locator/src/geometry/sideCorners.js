@@ -45,7 +45,7 @@ function nearestStation(stations, along, reach, counts) {
  * The five corners along one side: section, sixteenth, quarter, sixteenth, section. `start` is the
  * south or east end. On a `closing` side the first three forties are regular and the last takes the rest.
  */
-export function sideCorners(start, end, { vertices, scale, closing }) {
+export function sideCorners(start, end, vertices, { scale, closing }) {
   const { stations, length } = stationsAlong(start, end, vertices, scale);
   const hasStationAt = (along) => nearestStation(stations, along, SIXTEENTH_REACH_M);
   const expected = closing ? HALF_MILE_M : length / 2;

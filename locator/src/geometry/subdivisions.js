@@ -14,14 +14,24 @@ const FORTY_FILLED_SHARE = 0.8;
 const boxArea = ({ west, south, east, north }) => (east - west) * (north - south);
 const totalAcres = (pieces) => pieces.reduce((sum, { polygons }) => sum + acresOf(polygons), 0);
 
+// Nearly every row has one of the same few labels.
+const aliquotsByLabel = new Map();
+
+function aliquotLabelled(label) {
+  if (!aliquotsByLabel.has(label)) {
+    const parts = ALIQUOT_LABEL.test(label) && label.match(/../g);
+    aliquotsByLabel.set(label, parts && { parts, box: partBox(parts) });
+  }
+  return aliquotsByLabel.get(label);
+}
+
 /** BLM's second divisions with their meaning: `parts` and `box` on an aliquot, `lot` on a government lot. */
 export const readSubdivisions = (rows) =>
   rows.map(({ type, label, polygons }) => {
-    if ((type === 'A' || type === 'B') && ALIQUOT_LABEL.test(label)) {
-      const parts = label.match(/../g);
-      return { polygons, parts, box: partBox(parts), isRemainder: type === 'B' };
-    }
-    return { polygons, lot: type === 'L' ? Number(label) || null : null, isWater: type === 'W' };
+    const aliquot = (type === 'A' || type === 'B') && aliquotLabelled(label);
+    return aliquot
+      ? { polygons, parts: aliquot.parts, box: aliquot.box, isRemainder: type === 'B' }
+      : { polygons, lot: type === 'L' ? Number(label) || null : null, isWater: type === 'W' };
   });
 
 /** The whole, regular forties, whose corners can be trusted. */

@@ -83,14 +83,16 @@ function isFourSided(polygons, { NE, NW, SE, SW }, metres) {
  * Null when too little of its lines survives to tell.
  */
 export function wholeSquare(land) {
-  const { polygons, metres } = land;
+  const { polygons, sides, metres } = land;
   const bounds = boundsOf(polygons);
   const x = wholeSpan(EAST_WEST, bounds, land);
   const y = wholeSpan(NORTH_SOUTH, bounds, land);
   if (!x || !y) return null;
 
-  const own = cornerPositions(polygons);
-  if (!x.isShort && !y.isShort && isFourSided(polygons, own, metres)) {
+  const own = sides
+    ? { NE: sides.E.at(-1), NW: sides.N[0], SE: sides.E[0], SW: sides.S[0] }
+    : cornerPositions(polygons);
+  if (!x.isShort && !y.isShort && (sides || isFourSided(polygons, own, metres))) {
     return { corners: own, isFractional: false, isWhole: !x.isNarrow && !y.isNarrow };
   }
 

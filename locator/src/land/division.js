@@ -2,7 +2,7 @@ import { describeParts, partBox } from '#plss';
 import { unite } from '../geometry/clip.js';
 import { cutBox, fortyAt, latticeLine } from '../geometry/cut.js';
 import { frameSection } from '../geometry/frame.js';
-import { feetInside, metresByAxis, sideLine } from '../geometry/lines.js';
+import { feetInside, fourSides, metresByAxis, sideLine } from '../geometry/lines.js';
 import {
   aliquotsFilling,
   piecesFilling,
@@ -18,6 +18,7 @@ export class Division {
   #survey;
   #subdivisions;
   #frame;
+  #sides;
 
   constructor(section, survey) {
     this.section = section;
@@ -37,11 +38,18 @@ export class Division {
     return this.#subdivisions;
   }
 
+  /** See `fourSides`. */
+  get sides() {
+    if (this.#sides === undefined) this.#sides = fourSides(this.section.polygons);
+    return this.#sides;
+  }
+
   /** See `frameSection`. */
   get frame() {
     if (this.#frame === undefined) {
       this.#frame = frameSection({
         polygons: this.section.polygons,
+        sides: this.sides,
         section: this.section.tract.section,
         forties: this.isSurveyed ? regularForties(this.subdivisions) : [],
         hasNeighbourAt: (lon, lat) => !this.isSurveyed || this.#hasSameSurveyAt(lon, lat),
@@ -94,6 +102,7 @@ export class Division {
 
   /** The section's line on one side, or null where a river or a boundary has taken it. */
   lineOn(side) {
+    if (this.sides) return this.sides[side];
     return this.frame?.isWhole
       ? latticeLine(this.frame, side)
       : sideLine(this.section.polygons, side);
