@@ -13,6 +13,12 @@ const toPoint = ([lon, lat]) => ({ lat, lon });
 
 export const toPath = (line) => line.map((position) => toLatLng(toPoint(position)));
 
+/** A press on a shape or a mark bubbles up to the map unless it is stopped. */
+export const keptFromMap = (onPress) => (event) => {
+  event?.stopPropagation();
+  onPress();
+};
+
 const paint = (look) => ({
   testID: look.name,
   strokeColor: look.stroke,
@@ -26,7 +32,9 @@ const paint = (look) => ({
  * shape's first props when its screen is uncovered.
  */
 function keyed(geometries, look) {
-  const byKey = new Map(geometries.map((geometry) => [`${look.stroke} ${geometry}`, geometry]));
+  const byKey = new Map(
+    geometries.map((geometry) => [`${look.name} ${look.stroke} ${geometry}`, geometry]),
+  );
   return [...byKey.keys()].sort().map((key) => [key, byKey.get(key)]);
 }
 
@@ -61,13 +69,17 @@ MapLines.propTypes = linesPropTypes;
 /** Neither phone can dash a polygon, so a dashed edge is a line of its own. */
 export function MapShape({ polygons, look, onPress }) {
   const dashes = useMemo(() => (look.dashed ? polygons.flat() : []), [polygons, look]);
+  const pieces = useMemo(
+    () => keyed(polygons, look).map(([key, rings]) => [key, rings.map(toPath)]),
+    [polygons, look],
+  );
   return (
     <>
-      {keyed(polygons, look).map(([key, [outer, ...holes]]) => (
+      {pieces.map(([key, [outer, ...holes]]) => (
         <Polygon
-          key={`${look.name} ${key}`}
-          coordinates={toPath(outer)}
-          holes={holes.length > 0 ? holes.map(toPath) : undefined}
+          key={key}
+          coordinates={outer}
+          holes={holes.length > 0 ? holes : undefined}
           fillColor={look.fill}
           tappable={Boolean(onPress)}
           onPress={onPress && keptFromMap(onPress)}
@@ -95,9 +107,3 @@ export function MapCircle({ center, radiusM, look }) {
 }
 
 MapCircle.propTypes = circlePropTypes;
-
-/** A press on a shape or a mark bubbles up to the map unless it is stopped. */
-export const keptFromMap = (onPress) => (event) => {
-  event?.stopPropagation();
-  onPress();
-};
