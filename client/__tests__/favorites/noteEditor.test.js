@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { launch, signIn, signOut } from '../../src/services/account';
 import { EMAIL } from '../support/fakeServer';
-import { openFavorites } from '../support/favoriteScreens';
+import { openFavorites, pressText } from '../support/favoriteScreens';
 import { phone } from '../support/phone';
 import { press, setOnline, settle } from '../support/renderApp';
 import { KANSAS_SECTION } from '../support/sections';
@@ -92,4 +93,70 @@ test('typed text survives the favourite being deleted, and access ending', async
   expect(saved()).toMatchObject([{ label: PASTURE.label, note: 'New lock' }]);
   await press('Back');
   expect(screen.getByText('Subscription required')).toBeOnTheScreen();
+});
+
+test('deleting the note with a draft typed, and undoing, returns the saved note', async () => {
+  type('Note', 'x'.repeat(2500));
+  await press('Delete note');
+  await pressText('Undo');
+  expect(saved()).toMatchObject([PASTURE]);
+});
+
+test('a note added after unstarring makes one row, and fills the star', async () => {
+  await press('Back');
+  await press('Remove favourite');
+  await press('Add note');
+  type('Note', 'New lock');
+  await press('Save');
+  expect(screen.getByLabelText('Remove favourite')).toBeOnTheScreen();
+  expect(saved()).toMatchObject([{ label: PASTURE.label, note: 'New lock' }]);
+});
+
+test.each([
+  ['being signed out', () => act(signOut).then(() => act(() => signIn('login')))],
+  ['a relaunch', () => act(launch)],
+])('a draft is there after %s, until it is discarded', async (_event, interrupt) => {
+  type('Note', 'Half a thought');
+  await interrupt();
+  await press('Favourites');
+  await pressText('Continue');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+
+  await press('Back');
+  await press('Discard');
+  expect(screen.queryByText('Continue')).toBeNull();
+});
+
+test('a note that arrives during typing is offered back, and can be added', async () => {
+  type('Note', 'Mine');
+  await changeElsewhere({ note: 'Theirs' });
+  await press('Save');
+  await pressText('Review');
+  await press('Add to note');
+  await press('Save');
+  expect(saved()).toMatchObject([{ note: 'Mine\n\nTheirs' }]);
+  expect(screen.queryByText('Review')).toBeNull();
+});
+
+test('a place that was deleted without sight of a new note can be kept', async () => {
+  await press('Back');
+  await press('Back');
+  await setOnline(server, false);
+  const updatedAt = new Date(Date.now() - 60_000).toISOString();
+  server.accountOf(EMAIL).favorites.save('place-0', { ...PASTURE, note: 'Theirs', updatedAt });
+  await press(`Delete ${PASTURE.label}`);
+  await setOnline(server, true);
+  expect(saved()).toEqual([]);
+
+  await pressText('Review');
+  await press('Save');
+  expect(saved()).toMatchObject([{ label: PASTURE.label, note: 'Theirs' }]);
+});
+
+test('a place can be put in a new list', async () => {
+  await press('List: No list');
+  await pressText('New list…');
+  type('List name', ' Hay ');
+  await press('Save');
+  expect(saved()).toMatchObject([{ ...PASTURE, list: 'Hay' }]);
 });

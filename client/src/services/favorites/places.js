@@ -13,7 +13,7 @@ onSignOut(() => removedFavorites.clear());
 const fullnessOf = ({ label, note }) => 2 * Boolean(note) + Boolean(label);
 
 /** The live favorites of each place, those with text first. */
-export const favoritesByPlace = memoized((favorites) => {
+const favoritesByPlace = memoized((favorites) => {
   const places = new Map();
   for (const favorite of liveFavorites(favorites)) {
     const key = keyOf(favorite.result);
@@ -27,7 +27,7 @@ export const favoritesByPlace = memoized((favorites) => {
 });
 
 /** The id that every phone gives a new favorite with this key, unless another place has moved into it. */
-export function freeId(favorites, key) {
+function freeId(favorites, key) {
   const id = idOfKey(key);
   return favorites[id] && !favorites[id].deleted ? freeId(favorites, `${key}+`) : id;
 }

@@ -10,18 +10,20 @@ export function asPending(favorite, ...sources) {
   return { ...favorite, ...(isProvisional && { editClocks }), syncState: 'pending' };
 }
 
+export const readClock = () => ({ phoneTime: Date.now(), serverTime: serverNow() });
+
 /**
  * Makes a user's change to `previous`, if there is one: `change(at)` gives the new favorite, in
  * part from `source`. The phone's clock may be wrong, so `at` is provisional, and `editClocks`
  * keeps what is needed to settle it once the server's time is known.
  */
-export function stamped(previous, change, source) {
+export function stamped(previous, change, { source, clock = readClock() } = {}) {
   const afterPrevious = previous
     ? (previous.editClocks?.[previous.updatedAt]?.notBefore ?? Date.parse(previous.updatedAt) + 1)
     : 0;
   const notBefore = Math.max(afterPrevious, useClockStore.getState().lastServerTime);
-  const at = toIso(Math.max(serverNow(), notBefore));
-  const editClocks = { [at]: { phoneTime: Date.now(), notBefore } };
+  const at = toIso(Math.max(clock.serverTime, notBefore));
+  const editClocks = { [at]: { phoneTime: clock.phoneTime, notBefore } };
   return asPending(change(at), source, previous, { editClocks });
 }
 
