@@ -47,12 +47,20 @@ const putWhole = (id, fields) =>
   });
 
 test.each([
-  ['another phone', () => save(tablet, { label: 'Hay', list: 'Farm' })],
-  ['a client that sends whole versions', () => putWhole(ID, { label: 'Hay', list: 'Farm' })],
-])('a note written offline and a label changed by %s are both kept', async (_who, relabel) => {
-  await play(() => saveNote(phone, 'New lock'), relabel);
-  expectEverywhere({ label: 'Hay', note: 'New lock', list: 'Farm' });
-});
+  ['another phone', () => save(tablet, { label: 'Hay', list: 'Farm' }), []],
+  // It cannot say that it had seen the label.
+  [
+    'a client that sends whole versions',
+    () => putWhole(ID, { label: 'Hay', list: 'Farm' }),
+    ['Pasture'],
+  ],
+])(
+  'a note written offline and a label changed by %s are both kept',
+  async (_who, relabel, offers) => {
+    await play(() => saveNote(phone, 'New lock'), relabel);
+    expectEverywhere({ label: 'Hay', note: 'New lock', list: 'Farm' }, offers);
+  },
+);
 
 test.each([
   ['Save with nothing typed', () => save(phone, { label: 'Pasture', note: 'Old lock' })],

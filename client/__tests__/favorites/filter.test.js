@@ -12,6 +12,8 @@ const FAVORITES = [
 const [PASTURE, TWO, TWELVE, HUNDRED_TWENTY] = FAVORITES;
 const IN_KANSAS = [PASTURE, TWELVE, HUNDRED_TWENTY];
 
+const labelsOf = (favorites) => favorites.map(({ label }) => label);
+
 test.each([
   ['PENAS', [PASTURE]],
   ['peña’s past', [PASTURE]],
@@ -33,15 +35,17 @@ test.each([
   ['NE1/4', [TWO, TWELVE]],
   ['NE/4 Sec. 14, T12S, R5W', [TWELVE]],
   ['The Northeast Quarter of Section Fourteen, Township 12 North, Range 5 West', [TWO]],
+  ['all of the NE/4 in 14-12S-5W', [TWELVE]],
+  ['Sec. 14, T12S, R5W, Ottawa County, Kansas', IN_KANSAS],
   ['pasture T12S R5W', [PASTURE]],
   ['  ', FAVORITES],
   ['.*[', []],
 ])('the filter %j', (query, expected) => {
-  expect(filterFavorites(FAVORITES, query)).toEqual(expected);
+  expect(labelsOf(filterFavorites(FAVORITES, query))).toEqual(labelsOf(expected));
 });
 
 test('places that were saved together are listed by title, with numbers in order', () => {
   const updatedAt = '2030-05-01T12:00:00.000Z';
   const wells = ['Well 12', 'Well 2', 'Well 100'].map((label) => ({ label, updatedAt }));
-  expect(listFavorites(wells).map(({ label }) => label)).toEqual(['Well 2', 'Well 12', 'Well 100']);
+  expect(labelsOf(listFavorites(wells))).toEqual(['Well 2', 'Well 12', 'Well 100']);
 });

@@ -10,6 +10,7 @@ let phone;
 
 beforeEach(async () => {
   world = createWorld();
+  world.server.sections = [];
   phone = await world.addDevice();
 });
 

@@ -2,6 +2,7 @@ import { LocatorError, parseDescription, STATES } from '@land-locator/plss';
 import { memoized } from './memoized';
 
 const ADDRESS = ['state', 'meridian', 'township', 'townshipDir', 'range', 'rangeDir', 'section'];
+const DEED_WORDS = ['all', 'the', 'of', 'in'];
 // Each run of words is tried as a description, so a longer query is tried only whole.
 const MOST_WORDS_TO_SPLIT = 8;
 
@@ -58,17 +59,23 @@ function readTracts(text) {
   }
 }
 
-/** The longest run of words that is a description, as its `tracts`, and the `others`. */
+const meaningOf = ({ tracts }) =>
+  JSON.stringify(tracts, (key, value) => (key === 'text' ? undefined : value));
+
+/** The most that a run of the words describes, as `tracts`, and the `others`, which add nothing to it. */
 function findDescription(words) {
   if (words.length > MOST_WORDS_TO_SPLIT) return { ...readTracts(words.join(' ')), others: [] };
+  const longestFirst = [];
   for (let length = words.length; length > 0; length -= 1) {
     for (let start = 0; start + length <= words.length; start += 1) {
-      const { tracts, isWhollyRead } = readTracts(words.slice(start, start + length).join(' '));
-      const others = [...words.slice(0, start), ...words.slice(start + length)];
-      if (isWhollyRead) return { tracts, others };
+      const others = [...words];
+      const run = readTracts(others.splice(start, length).join(' '));
+      if (run.isWhollyRead) longestFirst.push({ ...run, others });
     }
   }
-  return { tracts: [], others: [] };
+  // The parser passes over words such as "pasture", which the shortest run leaves out.
+  const shortest = longestFirst.findLast((run) => meaningOf(run) === meaningOf(longestFirst[0]));
+  return shortest ?? { tracts: [], others: [] };
 }
 
 const foldAll = (words) => words.map(fold).filter(Boolean);
@@ -80,7 +87,7 @@ export function filterFavorites(favorites, query) {
   if (words.length === 0) return favorites;
   const { tracts, others } = findDescription(typed);
   const holdsWords = holdsAll(withNumbersBound(words));
-  const holdsOthers = holdsAll(foldAll(others));
+  const holdsOthers = holdsAll(foldAll(others).filter((word) => !DEED_WORDS.includes(word)));
   const isDescribed = (favorite) =>
     tracts.some((tract) => liesIn(favorite.result, tract)) && holdsOthers(favorite);
   const found = favorites.filter((favorite) => holdsWords(favorite) || isDescribed(favorite));
