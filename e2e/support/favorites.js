@@ -6,6 +6,8 @@ export const EMPTY_LIST = 'No saved locations yet — search and tap the star.';
 
 export const favoriteRows = (page) => page.getByTestId(/^favorite-/);
 
+export const syncedMark = (page) => favoriteRows(page).getByLabel('Synced');
+
 export async function openResult(page, text) {
   await openTab(page, 'Search');
   await page.getByRole('radio', { name: 'MTRS' }).click();
@@ -28,7 +30,7 @@ export async function addNote(page, { label, note = '' }) {
 export async function saveSyncedFavorite(page, content) {
   await openResult(page, KANSAS_SECTION);
   await addNote(page, content);
-  await expect(favoriteRows(page)).toContainText('Synced');
+  await expect(syncedMark(page)).toBeVisible();
 }
 
 /** Drags a row to the left with a finger. */
