@@ -59,7 +59,9 @@ test('Save all keeps the tracts under one name and their numbers, once', async (
     { label: 'Olson lease (1)', list: 'Olson lease' },
     { label: 'Olson lease (3)', list: 'Olson lease' },
   ]);
-  await saveAll('Again');
+  await press('Back');
+  await searchText(LEASE);
+  await saveAll('Olson lease');
   expect(screen.getByText(/already in Favourites/)).toBeOnTheScreen();
   expect(saved()).toHaveLength(2);
 });

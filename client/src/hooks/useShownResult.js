@@ -23,6 +23,8 @@ export function useShownResult({ result: found, divisions, favoriteId }) {
     result,
     divisions,
     division: division ?? 'section',
+    // What the note editor and the saved text find the favorite by.
+    place: { result: chosen, favoriteId },
     favorite,
     toggleFavorite: toggle,
     aim,

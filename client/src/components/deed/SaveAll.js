@@ -15,7 +15,9 @@ async function saveDeed(deed, name) {
   const rows = deed.tracts
     .map((result, index) => ({ result, label: `${name} (${index + 1})` }))
     .filter(({ result }) => !result.error);
-  const { added, skipped, undo } = await saveMany(rows, { list: name });
+  const { added, skipped, stored, undo } = await saveMany(rows, { list: name });
+  // The summary's storage banner says what went wrong.
+  if (!stored) return;
   if (added === 0) {
     showToast('These tracts are already in Favourites');
     return;

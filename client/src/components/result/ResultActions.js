@@ -10,9 +10,8 @@ import ActionButton from '../common/ActionButton';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 
-export default function ResultActions({
-  shown: { result, destination, favorite, toggleFavorite },
-}) {
+export default function ResultActions({ shown }) {
+  const { result, destination, place, favorite, toggleFavorite } = shown;
   const navigate = useSingleTap(navigateTo);
   const shareOnce = useSingleTap(share);
   const navigation = useNavigation();
@@ -26,7 +25,7 @@ export default function ResultActions({
     {
       label: favorite?.note ? 'Edit note' : 'Add note',
       icon: 'create-outline',
-      onPress: () => navigation.navigate('NoteEditor', { result, favoriteId: favorite?.id }),
+      onPress: () => navigation.navigate('NoteEditor', place),
     },
     {
       label: 'Share',

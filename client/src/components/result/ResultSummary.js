@@ -1,10 +1,9 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, Text } from 'react-native';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { typography } from '../../theme';
 import { cautionsOf } from '../../utils/cautions';
 import { fixType, shownResultType } from '../../utils/propTypes';
 import FactChip from '../common/FactChip';
+import SavedText from '../favorites/SavedText';
 import LandTitle from '../land/LandTitle';
 import NoticeList from '../land/NoticeList';
 import StorageBanner from '../shell/StorageBanner';
@@ -27,11 +26,7 @@ export default function ResultSummary({ shown, fix, fixAccuracyM }) {
       <NoticeList notices={cautionsOf(result, units, fixAccuracyM)} />
       <StorageBanner />
       <DestinationPanel shown={shown} fix={fix} />
-      {Boolean(favorite?.note) && (
-        <Text selectable style={styles.note}>
-          {favorite.note}
-        </Text>
-      )}
+      <SavedText {...shown.place} />
     </>
   );
 }
@@ -41,7 +36,3 @@ ResultSummary.propTypes = {
   fix: fixType,
   fixAccuracyM: PropTypes.number,
 };
-
-const styles = StyleSheet.create({
-  note: typography.body,
-});
