@@ -8,6 +8,7 @@ const REPORTS = [
   'cases',
   'land',
   'footages',
+  'tables',
   'full-size',
 ];
 
