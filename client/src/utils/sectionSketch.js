@@ -1,4 +1,4 @@
-import { sketchLand } from '@land-locator/locator';
+import { sketchLand } from '@land-locator/locator/src/land/sketchLand';
 import { boundsOf, polygonsOf } from '@land-locator/plss';
 import { isInexact } from './destination';
 

@@ -1,4 +1,4 @@
-import { sketchLand } from '@land-locator/locator';
+import { sketchLand } from '@land-locator/locator/src/land/sketchLand';
 import PropTypes from 'prop-types';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSettingsStore } from '../../stores/settingsStore';
