@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Text } from 'react-native';
 import Banner from '../components/common/Banner';
+import Card from '../components/common/Card';
 import PackRow from '../components/offline/PackRow';
 import RemovalDialog from '../components/offline/RemovalDialog';
-import Menu from '../components/settings/Menu';
 import Page from '../components/shell/Page';
 import { checkCatalog } from '../services/packs/catalog';
 import { useAccessStatus } from '../stores/accessStore';
@@ -26,11 +26,11 @@ export default function OfflineScreen() {
         three days.
       </Text>
       {!mayDownload && <Banner kind="error">A subscription is required to search offline.</Banner>}
-      <Menu>
+      <Card style={styles.list}>
         {STATE_CODES.map((state) => (
           <PackRow key={state} state={state} mayDownload={mayDownload} onRemove={setRemoving} />
         ))}
-      </Menu>
+      </Card>
       {removing && <RemovalDialog state={removing} onClose={() => setRemoving(null)} />}
     </Page>
   );

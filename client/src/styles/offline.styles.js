@@ -3,6 +3,7 @@ import { colors, radii, spacing, TOUCH_TARGET, typography } from '../theme';
 
 export const offlineScreenStyles = StyleSheet.create({
   explanation: { ...typography.body, color: colors.detail, lineHeight: 22 },
+  list: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs },
 });
 
 export const packRowStyles = StyleSheet.create({

@@ -20,7 +20,7 @@ export const PACK_TABLES = [
 /** The keys of a pack's `extras` table. */
 export const PACK_EXTRAS = { states: 1, facts: 2, boundaries: 3, grid: 4 };
 
-const BLOCKS_KEPT = 32;
+const BLOCKS_KEPT = 128;
 
 /** A pack that cannot be used. Its `code` is 'damaged' or 'newer'. */
 export class UnfitPack extends Error {

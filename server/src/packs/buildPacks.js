@@ -13,7 +13,7 @@ const VERSION_DIGITS = 16;
 const { dataDir, folder, allowsEstimates } = JSON.parse(process.argv[2]);
 const write = (name, bytes) => writeFileSync(path.join(folder, name), bytes, { flush: true });
 
-setPriority(constants.priority.PRIORITY_LOW);
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 const file = surveyPath(dataDir);
 const tables = existsSync(file) ? openSurveyFile(file) : NO_TABLES;
 const packs = [];

@@ -4,7 +4,7 @@ import { boundsOf, boundsOverlap, STATE_CODES } from '#plss';
 import { BOUNDARIES_FILE, GRID_FILE, loadBoundaries, loadGrid } from '../builtIn/builtIn.js';
 import { encodeBundle, encodeShape } from '../survey/store/encodeShapes.js';
 import { cellRecords, nameRecords } from './indexRecords.js';
-import { blocksOf, joinPack } from './writePack.js';
+import { blocksOf, joinPack, QUICK } from './writePack.js';
 
 // Beyond the state's box, a pack holds forties far enough for the map at the line, and sections
 // far enough for a township there and its neighbours.
@@ -63,13 +63,15 @@ export function* cutPacks(tables, { allowsEstimates, states: wanted = STATE_CODE
   const survey = readSurvey(tables);
   const boundaries = loadBoundaries();
   const grid = loadGrid(boundaries);
+  // First, so that the grid's sections and the survey's are not in memory together.
+  const estimatedNames = allowsEstimates ? [] : blocksOf(nameRecords(estimatedSections(grid)));
   const sections = surveyedSections(tables);
   const namesakes = sharedNames(sections);
   const dividedKeys = Array.from(tables.subdivisions.inOrder(), ([key]) => key);
   const common = {
     counties: blocksOf(countyRecords(survey.counties())),
     surveyedNames: blocksOf(nameRecords(sections)),
-    estimatedNames: allowsEstimates ? [] : blocksOf(nameRecords(estimatedSections(grid))),
+    estimatedNames,
   };
 
   const isDivided = (state) => survey.states[state]?.subdivisions > 0;
@@ -112,8 +114,8 @@ export function* cutPacks(tables, { allowsEstimates, states: wanted = STATE_CODE
     return joinPack({
       ...common,
       extras: blocksOf(extraRecords({ state, ground, allowsEstimates })),
-      cells: blocksOf(cellRecords(onGround)),
-      sections: blocksOf(recordsAt(tables.sections, heldKeys)),
+      cells: blocksOf(cellRecords(onGround), QUICK),
+      sections: blocksOf(recordsAt(tables.sections, heldKeys), QUICK),
       subdivisions: blocksOf(recordsAt(tables.subdivisions, bundleKeys, NO_FORTIES)),
     });
   }

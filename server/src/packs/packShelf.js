@@ -13,6 +13,8 @@ export const LIST_FILE = 'packs.json';
 export const packFileName = (state) => `${state}.pack`;
 
 const BUILDER = fileURLToPath(new URL('./buildPacks.js', import.meta.url));
+// Left to itself, V8 would take twice the memory before collecting any.
+const HEAP_LIMIT = '--max-old-space-size=384';
 const UNFINISHED = 'unfinished-';
 /** Until then, an unfinished folder may be the work of another server on the same disk. */
 const ABANDONED_AFTER_MS = 3_600_000;
@@ -51,7 +53,9 @@ export function openPackShelf({ dataDir, allowsEstimates }) {
     const work = await mkdtemp(path.join(shelf, UNFINISHED));
     try {
       const job = JSON.stringify({ dataDir, folder: work, allowsEstimates });
-      await promisify(execFile)(process.execPath, [BUILDER, job], { signal: stopping.signal });
+      await promisify(execFile)(process.execPath, [HEAP_LIMIT, BUILDER, job], {
+        signal: stopping.signal,
+      });
       await rename(work, folder).catch((error) => {
         // Another server finished the same packs first.
         if (error.code !== 'ENOTEMPTY') throw error;

@@ -10,17 +10,18 @@ import {
   packChecksum,
 } from '#locator';
 
-// A phone unpacks a whole block to read one record.
-const BLOCK_BYTES = 8192;
-// fflate is plain JavaScript. Node's zlib gives other bytes on other processors and releases.
-const DEFLATE = { level: 6, mem: 2 };
+// A phone unpacks a whole block to read one record. Tables that it reads all over, as for the
+// map, have small blocks that are not compressed.
+const COMPACT = { blockBytes: 8192, level: 6 };
+export const QUICK = { blockBytes: 2048, level: 0 };
 
 /** Packs `[key, bytes]` records, given in key order, into blocks. */
-export function blocksOf(records) {
+export function blocksOf(records, { blockBytes, level } = COMPACT) {
   const blocks = [];
   let open;
   function close() {
-    const bytes = deflateSync(open.writer.finish(), DEFLATE);
+    // fflate is plain JavaScript. Node's zlib gives other bytes on other processors and releases.
+    const bytes = deflateSync(open.writer.finish(), { level, mem: 2 });
     blocks.push({ firstKey: open.firstKey, bytes: bytes.slice() });
     open = undefined;
   }
@@ -29,7 +30,7 @@ export function blocksOf(records) {
     open.writer.writeVarint(key - open.lastKey);
     open.writer.writeBytes(bytes);
     open.lastKey = key;
-    if (open.writer.pos >= BLOCK_BYTES) close();
+    if (open.writer.pos >= blockBytes) close();
   }
   if (open) close();
   return blocks;

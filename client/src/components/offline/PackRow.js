@@ -10,7 +10,7 @@ import ActionButton from '../common/ActionButton';
 import RoundButton from '../common/RoundButton';
 
 // Cancel takes the place of Download, where the second half of a double tap would land.
-const DOUBLE_TAP_MS = 500;
+const DOUBLE_TAP_MS = 350;
 
 export default function PackRow({ state, mayDownload, onRemove }) {
   const { name } = STATES[state];
@@ -59,7 +59,7 @@ export default function PackRow({ state, mayDownload, onRemove }) {
           plain
           label={`${wayOut} ${name}`}
           icon={wayOut === 'Cancel' ? 'close' : 'trash-outline'}
-          onPress={once(wayOut === 'Cancel' ? cancelDownload : onRemove)}
+          onPress={wayOut === 'Cancel' ? once(cancelDownload) : () => onRemove(state)}
         />
       )}
     </View>
