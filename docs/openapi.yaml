@@ -327,7 +327,7 @@ paths:
         '429': { $ref: '#/components/responses/RateLimited' }
         '503': { $ref: '#/components/responses/Unavailable' }
     post:
-      summary: Merge up to 500 favourites, each with its history
+      summary: Merge up to 250 favourites, each with its history
       requestBody:
         required: true
         content:
@@ -337,7 +337,7 @@ paths:
               required: [favorites]
               properties:
                 since: { type: string }
-                favorites: { type: array, maxItems: 500, items: { type: object } }
+                favorites: { type: array, maxItems: 250, items: { type: object } }
       responses:
         '200':
           description: The merged versions, and those refused
