@@ -1,4 +1,5 @@
 export const QUARTERS = ['NE', 'NW', 'SE', 'SW'];
+export const OPPOSITE = { N: 'S', S: 'N', E: 'W', W: 'E' };
 
 /** Where parts lie in a section, as fractions of its sides from the south-west corner. */
 export function partBox(parts) {

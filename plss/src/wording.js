@@ -1,23 +1,29 @@
+import { landOf } from './land.js';
+import {
+  acresWords,
+  describeLots,
+  describeParts,
+  DIRECTION_NAMES,
+  laterWords,
+  LEGAL,
+  sameLand,
+  SHORT,
+  sideName,
+  wordLand,
+} from './landWording.js';
 import { MERIDIANS } from './states.js';
 
-const DIRECTION_NAMES = { N: 'North', S: 'South', E: 'East', W: 'West' };
+export { describeLots, describeParts, joinWithAnd } from './landWording.js';
+
 const FRACTION_SIGNS = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
-const isHalf = (part) => part.endsWith('2');
-const partSign = (part) => (isHalf(part) ? `${part[0]}½` : `${part}¼`);
-const partName = (part) =>
-  isHalf(part)
-    ? `${DIRECTION_NAMES[part[0]]} Half`
-    : `${DIRECTION_NAMES[part[0]]}${DIRECTION_NAMES[part[1]].toLowerCase()} Quarter`;
+function joinKnown(separator, ...pieces) {
+  let text = '';
+  for (const piece of pieces) if (piece) text += text ? separator + piece : piece;
+  return text;
+}
 
-/** "1", "1 and 2", "1, 2 and 3". */
-export const joinWithAnd = (items) =>
-  items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
-
-/** "NW¼ of NE¼". */
-export const describeParts = (parts) => parts.map(partSign).join(' of ');
-
-export const describeLots = (lots) => `${lots.length > 1 ? 'Lots' : 'Lot'} ${joinWithAnd(lots)}`;
+const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 function describeDivision(name, number, direction, duplicate) {
   if (number === null) return null;
@@ -26,42 +32,82 @@ function describeDivision(name, number, direction, duplicate) {
   return duplicate ? `${text} (duplicate ${duplicate})` : text;
 }
 
-const describeCall = ({ feet, from }) =>
-  `${feet} ft from the ${DIRECTION_NAMES[from].toLowerCase()} line`;
+const describeSection = (tract) =>
+  describeDivision('Section', tract.section, null, tract.sectionDup);
 
-const joinKnown = (pieces, separator) => pieces.filter(Boolean).join(separator);
+const describeFootage = (footage) =>
+  footage.map(({ feet, from }) => `${feet} ft from the ${sideName(from)} line`).join(' and ');
 
-function composeLand(tract, partsText) {
-  const land = joinKnown([partsText, tract.lots.length > 0 && describeLots(tract.lots)], ' and ');
-  const section = describeDivision('Section', tract.section, null, tract.sectionDup);
-  return joinKnown([land, section], ' of ');
+function describeOffset({ east, north }) {
+  const along = (feet, ahead, behind) =>
+    feet !== 0 && `${Math.abs(feet)} ft ${feet > 0 ? ahead : behind}`;
+  return joinKnown(' and ', along(north, 'north', 'south'), along(east, 'east', 'west'));
 }
 
-const composeTownship = (tract, meridianText) =>
+function describeCorner({ corner, offset }) {
+  const name =
+    corner === 'C'
+      ? 'center'
+      : `${sideName(corner)} ${corner.length === 1 ? 'quarter ' : ''}corner`;
+  return offset ? `${describeOffset(offset)} of the ${name}` : `at the ${name}`;
+}
+
+/** "at the southeast corner thereof". Coordinates are no part of the wording. */
+function describePoint(tract, style) {
+  const { point } = tract;
+  if (!point?.of) return tract.footage && describeFootage(tract.footage);
+  const holder = sameLand(point.of, landOf(tract))
+    ? 'thereof'
+    : `of ${laterWords(point.of, null, style)}`;
+  return `${point.footage ? describeFootage(point.footage) : describeCorner(point)} ${holder}`;
+}
+
+const describeAddress = (tract, meridianText) =>
   joinKnown(
-    [
-      describeDivision('Township', tract.township, tract.townshipDir, tract.townshipDup),
-      describeDivision('Range', tract.range, tract.rangeDir),
-      meridianText,
-      tract.footage?.map(describeCall).join(' and '),
-    ],
     ', ',
+    describeDivision('Township', tract.township, tract.townshipDir, tract.townshipDup),
+    describeDivision('Range', tract.range, tract.rangeDir),
+    meridianText,
   );
 
-/** "NE¼ of Section 14". */
-export const describeLand = (tract) => composeLand(tract, describeParts(tract.parts));
+/** "NE¼ of Section 14", "North 40 acres of SW¼ of Section 14, less NE¼ of SW¼". */
+export function describeLand(tract) {
+  if (tract.land) {
+    const { head, tail } = wordLand(tract.land, SHORT);
+    return capitalize(joinKnown(' of ', head, describeSection(tract))) + tail;
+  }
+  const lots = tract.lots.length > 0 && describeLots(tract.lots);
+  return joinKnown(
+    ' of ',
+    joinKnown(' and ', describeParts(tract.parts), lots),
+    describeSection(tract),
+  );
+}
 
-/** "Township 12 North, Range 5 West, 6th P.M.", and any footages. */
+/** "Township 12 North, Range 5 West, 6th P.M.", and any footages or corner. */
 export const describeTownship = (tract) =>
-  composeTownship(tract, MERIDIANS[tract.meridian]?.shortName);
+  joinKnown(
+    ', ',
+    describeAddress(tract, MERIDIANS[tract.meridian]?.shortName),
+    describePoint(tract, SHORT),
+  );
 
 /** "NE¼ of Section 14, Township 12 North, Range 5 West, 6th P.M." Unknown pieces are left out. */
 export const describeTract = (tract) =>
-  joinKnown([describeLand(tract), describeTownship(tract)], ', ');
+  joinKnown(', ', describeLand(tract), describeTownship(tract));
 
-/** The wording of a deed: "The Northeast Quarter of Section 14, … Sixth Principal Meridian". */
+/**
+ * The wording of a deed: "The Northeast Quarter of Section 14, … Sixth Principal Meridian, except …".
+ * It gives the whole land, and reads back to the same.
+ */
 export function legalWording(tract) {
-  const partsText = tract.parts.length > 0 && `The ${tract.parts.map(partName).join(' of the ')}`;
-  const township = composeTownship(tract, MERIDIANS[tract.meridian]?.name);
-  return joinKnown([composeLand(tract, partsText), township], ', ');
+  const { head, tail } = wordLand(landOf(tract), LEGAL);
+  const land = capitalize(joinKnown(' of ', head, describeSection(tract)));
+  const address = describeAddress(tract, MERIDIANS[tract.meridian]?.name);
+  const acreage = tract.land && tract.statedAcres && `containing ${acresWords(tract.statedAcres)}`;
+  return joinKnown(
+    ', ',
+    joinKnown(', ', land, address, describePoint(tract, LEGAL)) + tail,
+    acreage,
+  );
 }

@@ -26,7 +26,12 @@ test.each([
   'lat: 47.8025 long: -103.2875',
   'lon -103.2875 lat 47.8025',
   'geo:47.8025,-103.2875',
-  'https://www.google.com/maps/@47.8025,-103.2875,15z',
+  'geo:0,0?q=47.8025,-103.2875(Gate)',
+  'https://www.google.com/maps/place/47.8025,-103.2875/@47.79,-103.31,13z',
+  'https://www.google.com/maps/place/Gate/@47.79,-103.31,13z/data=!4m4!3m3!8m2!3d47.8025!4d-103.2875',
+  'https://www.google.com/maps/dir/46.8,-100.7/47.8025,-103.2875/@47.3,-102,9z',
+  'https://maps.apple.com/?ll=47.8025,-103.2875&q=Dropped%20Pin',
+  'https://www.openstreetmap.org/?mlat=47.8025&mlon=-103.2875#map=12/47.79/-103.31',
 ])('%s is one and the same point', (text) => {
   expect(parseCoordinates(text)).toEqual(point(47.8025, -103.2875));
 });
@@ -97,4 +102,13 @@ test.each([
     details: { field },
     message: expect.stringContaining(words),
   });
+});
+
+test.each([
+  'https://www.google.com/maps/@47.8025,-103.2875,15z',
+  'https://maps.google.com/?ll=47.8025,-103.2875',
+  'https://maps.app.goo.gl/abc123',
+  'https://www.google.com/maps/search/gates/data=!3d47.8!4d-103.2!3d47.9!4d-103.3',
+])('%s has no single pin', (link) => {
+  expect(() => parseCoordinates(link)).toThrow('no single pin');
 });

@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { parseCoordinates, parseDescription } from '../../src/index.js';
+import {
+  describeLand,
+  describeTract,
+  parseCoordinates,
+  parseDescription,
+} from '../../src/index.js';
 import { readingOf, refusalOf } from './readings.js';
 
 const page = readFileSync(new URL('../../../docs/descriptions.md', import.meta.url), 'utf8');
@@ -19,6 +24,27 @@ test.each(['Forms', 'Several tracts', 'Words with two meanings'].flatMap(example
     expect(readingOf(text)).toEqual({ reading, notices: [] });
   },
 );
+
+test.each(['Strips and exceptions', 'Where a clause ends'].flatMap(examplesUnder))(
+  '%s is drawn as %s',
+  (text, expected) => {
+    const { tracts, notices } = parseDescription(text);
+    expect(tracts.map(describeLand).join(' + ')).toBe(expected);
+    expect(notices).toEqual([]);
+  },
+);
+
+test.each(examplesUnder('Land that the words do not fix'))('%s is %s', (text, expected) => {
+  const [tract] = parseDescription(text).tracts;
+  expect(describeLand(tract)).toBe(expected);
+  expect(tract.notices).toHaveLength(1);
+});
+
+test.each(examplesUnder('Points'))('%s is the point %s', (text, expected) => {
+  const { tracts, notices } = parseDescription(text);
+  expect(describeTract(tracts[0]).replace(/ Township.*? West,/, '')).toBe(expected);
+  expect(notices).toEqual([]);
+});
 
 test.each(examplesUnder('Notices'))('%s reads as %s, with a notice', (text, expected) => {
   const { reading, notices } = readingOf(text);

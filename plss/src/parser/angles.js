@@ -1,4 +1,5 @@
 import { isInCoverageBox } from '../limits.js';
+import { unlink } from './mapLinks.js';
 import { plainTypography } from './typography.js';
 
 const LONGEST_TEXT = 300;
@@ -11,8 +12,6 @@ const ANGLE = new RegExp(
   `^(?:(LAT|LON) ?)?([NSEW])? ?([-+])? ?${NUMBER} ?(°)?` +
     `(?:[ :]?${NUMBER} ?'?(?:[ :]?${NUMBER} ?"?)?)? ?([NSEW])?$`,
 );
-const MAP_LINK =
-  /^(?:geo:|https?:\S*?(?:[?&](?:q|ll|query|destination)=|\/@))(-?[\d.]+)(?:,|%2C)\+?(-?[\d.]+)/i;
 const SPELLINGS = [
   [/\bLAT(?:ITUDE)?\b\.? ?[:=]?/g, 'LAT'],
   [/\b(?:LONGITUDE|LONG|LON|LNG)\b\.? ?[:=]?/g, 'LON'],
@@ -27,10 +26,7 @@ const SPELLINGS = [
 function tidy(text) {
   const typed = typeof text === 'number' ? String(text) : text;
   if (typeof typed !== 'string' || typed.length > LONGEST_TEXT) return '';
-  const link = MAP_LINK.exec(typed.trim());
-  const capitals = plainTypography(link ? `${link[1]}, ${link[2]}` : typed)
-    .trim()
-    .toUpperCase();
+  const capitals = plainTypography(typed).trim().toUpperCase();
   return SPELLINGS.reduce((tidied, [form, plain]) => tidied.replace(form, plain), capitals)
     .replace(/^"(.*[^"]*)"$/, '$1')
     .trim();
@@ -96,7 +92,7 @@ function canCut(text, cut) {
 /** The two angles of a text that is a coordinate pair and nothing else, or null. */
 export function findAnglePair(text) {
   if (typeof text !== 'string' || PLAINLY_A_DESCRIPTION.test(text)) return null;
-  let tidied = tidy(text);
+  let tidied = tidy(unlink(text));
   if (/[^\d\s.,;/|:+°'"NSEWLATO-]/.test(tidied)) return null;
   if (/^-?\d+,\d+[,;]? -?\d+,\d+$/.test(tidied)) tidied = tidied.replace(/(\d),(\d)/g, '$1.$2');
   for (let cut = 1; cut < tidied.length; cut += 1) {

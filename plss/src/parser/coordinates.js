@@ -67,6 +67,16 @@ export function parseCoordinates(text) {
     : pointOf(first, second);
 }
 
+/** The same, with null in place of a refusal. */
+export function attemptCoordinates(text) {
+  try {
+    return parseCoordinates(text);
+  } catch (error) {
+    if (error instanceof LocatorError) return null;
+    throw error;
+  }
+}
+
 /** `{lat, lon}` from two fields. An error's `details.field` is 'lat' or 'lon'. */
 export function parseCoordinateFields(latText, lonText) {
   const [lat, lon] = Object.entries({ lat: latText, lon: lonText }).map(([field, text]) => {

@@ -1,68 +1,108 @@
-import { invalidQuery } from '../errors.js';
-import { LIMITS } from '../limits.js';
-import { groupTracts } from './group/groupTracts.js';
+import { invalidQuery, LocatorError } from '../errors.js';
+import { isInCoverageBox, LIMITS } from '../limits.js';
+import { parseCoordinates } from './coordinates.js';
+import { readPhrases } from './grammar/readPhrases.js';
+import { ofKind } from './items.js';
 import { noteLeftovers } from './leftovers.js';
+import { mendText } from './mend.js';
+import { findPassages } from './passages.js';
 import { readItems } from './read/readItems.js';
 import { Report } from './report.js';
-import { settleItems } from './settle/settleItems.js';
+import { resolveItems } from './resolve/resolveItems.js';
+import { unshare } from './sharedText.js';
+import { buildTracts } from './tracts/buildTracts.js';
 import { plainTypography } from './typography.js';
 
 const EXAMPLE = 'Try a form such as “NE 14-12N-5W” or “6 12N 5W 14”.';
-const LAND = ['townshipRange', 'section', 'part', 'lots'];
-const WORD_BROKEN_AT_LINE_END = /([a-z]{2})-\r?\n *(?=[a-z]{2})/g;
+
+const namesLand = ofKind('townshipRange', 'section', 'part', 'lots', 'traverse');
+const namesSpot = ofKind('center', 'call', 'corner');
 
 /** Which of township, range and section a tract lacks. */
 export const missingFields = (tract) =>
   ['township', 'range', 'section'].filter((field) => tract[field] === null);
 
-function read(text, order) {
+/** Why a text names no land. Faulty coordinates throw their own reason. */
+function refusalOf(text, report) {
+  const point = parseCoordinates(text);
+  if (point && !isInCoverageBox(point))
+    return invalidQuery(new LocatorError('outside_coverage').message);
+  const quoted = report.quote({ start: 0, end: text.length });
+  return invalidQuery(`Found no section, township or range in ${quoted}. ${EXAMPLE}`);
+}
+
+/** Reads a text, taking three bare numbers in the given `order`. `twoWays` if the other is possible. */
+function read(text, passages, order) {
   const report = new Report(text);
-  const { items, twoWays } = settleItems(readItems(report), order, report);
-  if (!items.some((item) => LAND.includes(item.kind))) {
-    const quoted = report.quote({ start: 0, end: text.length });
-    throw invalidQuery(`Found no section, township or range in ${quoted}. ${EXAMPLE}`);
+  const { items, twoWays } = resolveItems(readItems(report, passages), order, report);
+  if (!items.some(namesLand)) throw refusalOf(text, report);
+  const { phrases, unused } = readPhrases(items, report);
+  noteLeftovers(items, unused, report);
+  const reading = buildTracts(phrases, items.some(namesSpot), report);
+  reading.twoWays = twoWays && report.quote(...twoWays);
+  return reading;
+}
+
+/** The tract that words inside a traverse refer to, or null. */
+function referenceOf(phrase) {
+  try {
+    return read(phrase, [], 'section').tracts[0];
+  } catch (error) {
+    if (error instanceof LocatorError) return null;
+    throw error;
   }
-  const tracts = groupTracts(items, report);
-  noteLeftovers(items, report);
-  const unusual = tracts.find((tract) => tract.section > LIMITS.section.max && !tract.meridian);
-  if (unusual)
-    report.notice(`Check Section ${unusual.section}: nearly all sections are numbered 1 to 36.`);
-  if (twoWays && tracts.length > 1) {
+}
+
+const sameAddress = (one, other) =>
+  one.section === other.section && one.township === other.township;
+
+/** The other reading of bare numbers such as "12-5-14", or null if it names the same land. */
+function rivalOf({ tracts, twoWays }, text, passages) {
+  if (tracts.some((tract) => !sameAddress(tract, tracts[0]))) {
     throw invalidQuery(
-      `${report.quote(...twoWays)} may start with the section or the township. Add letters, as in 14-12N-5W.`,
+      `${twoWays} may start with the section or the township. Add letters, as in 14-12N-5W.`,
     );
   }
-  const counties = items.filter((item) => item.kind === 'county').map((item) => item.value.name);
-  return {
-    tracts,
-    notices: report.notices,
-    counties: counties.length > 1 ? [...new Set(counties)] : counties,
-    alternatives: twoWays !== null,
-  };
+  const rival = read(text, passages, 'township').tracts;
+  if (sameAddress(rival[0], tracts[0])) return null;
+  if (tracts.length === 1) return rival[0];
+  throw invalidQuery(
+    `${twoWays} may start with the section or the township. Add letters, as in 14-12N-5W.`,
+  );
+}
+
+function gather(tracts, field, more = []) {
+  if (more.length === 0 && !tracts.some((tract) => tract[field])) return [];
+  return [...new Set([...tracts.flatMap((tract) => tract[field] ?? []), ...more])];
 }
 
 /**
- * Reads a land description into `{tracts, notices, counties, alternatives}`. What the text does not
- * say is null in its tracts. `alternatives` is true when they are rival readings of one tract.
+ * Reads a land description into `{tracts, notices, counties, alternatives, generalNotices,
+ * statedAcres}`. What the text does not say is null in its tracts. `notices` and `counties` gather
+ * those of every tract, and `generalNotices` are the ones that belong to none. `statedAcres` is the
+ * text's own total. `alternatives` is true when the tracts are rival readings of one.
  * Throws only `invalid_query`.
  */
 export function parseDescription(input) {
   const typed = typeof input === 'string' ? input : '';
-  if (typed.length > LIMITS.descriptionLength) {
+  if (typed.length > LIMITS.textLength) {
     throw invalidQuery(
-      `The description is over ${LIMITS.descriptionLength} characters long. Keep only the part that names the land.`,
+      `The description is over ${LIMITS.textLength} characters long. Keep only the part that names the land.`,
     );
   }
-  let text = plainTypography(typed).trim();
+  const text = mendText(unshare(plainTypography(typed).trim()));
   if (text === '') throw invalidQuery(`Enter a land description. ${EXAMPLE}`);
-  if (text.includes('\n')) text = text.replace(WORD_BROKEN_AT_LINE_END, '$1');
 
-  const result = read(text, 'section');
-  if (!result.alternatives) return result;
-  const [rival] = read(text, 'township').tracts;
-  const [tract] = result.tracts;
-  if (rival.section === tract.section && rival.township === tract.township) {
-    return { ...result, alternatives: false };
-  }
-  return { ...result, tracts: [tract, rival] };
+  const passages = findPassages(text, referenceOf);
+  const reading = read(text, passages, 'section');
+  const rival = reading.twoWays && rivalOf(reading, text, passages);
+  const { tracts, generalNotices, statedAcres } = reading;
+  return {
+    tracts: rival ? [tracts[0], rival] : tracts,
+    notices: gather(tracts, 'notices', generalNotices),
+    counties: gather(tracts, 'counties'),
+    alternatives: Boolean(rival),
+    generalNotices,
+    statedAcres,
+  };
 }

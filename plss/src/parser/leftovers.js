@@ -1,104 +1,109 @@
-import { joinWithAnd } from '../wording.js';
-import { BREAK, COMMA, IN, linked, OF } from './links.js';
-import { list } from './words/dictionary.js';
+import { isSection, isTownshipRange, ofKind } from './items.js';
+import { APART, IN, linked, linkedByOf, NEW_LINE, OF, startsAfresh } from './links.js';
+import { nearKeyword } from './mend.js';
 
-const MOST_QUOTES = 3;
-const LAND = ['part', 'lots', 'section', 'townshipRange'];
-const KEYWORDS =
-  list(`north, south, east, west, northeast, northwest, southeast, southwest, quarter,
-  half, except, excepting, excluding, less, part, portion, section, corner, block, wyoming`);
+// A run with this many words is a sentence about something else, not a slip in the description.
+const SHORTEST_PROSE = 3;
 
-const isLand = (item) => LAND.includes(item?.kind);
+const isLand = ofKind('part', 'strip', 'lots', 'section', 'townshipRange');
+const isWord = ofKind('word', 'aside', 'ground', 'rights', 'relation', 'portion', 'exclusion');
+const leadsIntoLand = (after) => isLand(after) && !linked(after, APART | IN | NEW_LINE);
+const isSetApart = (item) => item === undefined || startsAfresh(item);
 
-/** Whether a word is one slip of the finger away from a keyword. */
-function isNearKeyword(word) {
-  return KEYWORDS.some((keyword) => {
-    if (Math.abs(keyword.length - word.length) > 1) return false;
-    let head = 0;
-    while (head < word.length && word[head] === keyword[head]) head += 1;
-    const [typed, meant] = [word.slice(head), keyword.slice(head)];
-    const swapped = typed[1] + typed[0] + typed.slice(2);
-    return (
-      [typed, typed.slice(1)].some((rest) => rest === meant || rest === meant.slice(1)) ||
-      swapped === meant
-    );
-  });
-}
-
-/** A capitalised name before or after the description, such as an owner, a well or a town. */
+/** A capitalized name before or after the description, such as an owner, a well or a town. */
 function isPassingName(item, after, report) {
   const word = report.source(item);
-  const ownsLand = isLand(after) && linked(after, OF) && !linked(after, IN);
   return (
     /^[A-Z][a-z'][A-Za-z' .]+$/.test(word) &&
-    !ownsLand &&
-    !/^[nsew]+$/i.test(word) &&
-    !isNearKeyword(word.toLowerCase())
+    !(isLand(after) && linkedByOf(after)) &&
+    !/^[nsew]+$/i.test(word)
   );
 }
 
-/** Which notice an item that no tract used deserves: 'portion', 'subdivision', 'unread' or none. */
-function concernOf(items, index, isInside, report) {
-  const [item, after] = [items[index], items[index + 1]];
-  const leadsIntoLand = isLand(after) && !linked(after, COMMA | BREAK | IN);
+/** Whether an unused item, in a `run` of them, could change the land. */
+function mayChangeLand(items, index, run, report) {
+  const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
   switch (item.kind) {
-    case 'portion':
-    case 'subdivision':
-    case 'corner':
-    case 'unknownCounty':
-      return item.kind;
     case 'number':
-    case 'unread':
-      return 'unread';
-    case 'travel':
-      return leadsIntoLand && linked(after, OF) ? 'unread' : null;
-    case 'region':
-      return leadsIntoLand || !after ? 'unread' : null;
-    case 'center':
-      return leadsIntoLand || after?.kind === 'part' || items[index - 1]?.kind === 'part' || !after
-        ? null
-        : 'unread';
-    case 'word':
+      // "… Sec 13. 042N 24W 13" gives the section again.
       if (
-        after?.kind === 'townshipWord' ||
-        (items[index - 1]?.kind === 'travel' && linked(item, OF))
+        isTownshipRange(before) &&
+        isSection(items[index - 2]) &&
+        items[index - 2].value[0] === item.value
       )
-        return null;
-      return !isInside && isPassingName(item, after, report) ? null : 'unread';
+        return false;
+      return !run.isProse || leadsIntoLand(after);
+    case 'fraction':
+    case 'unread':
+    case 'square':
+      return (!run.isProse && (run.touchesLand || !after)) || leadsIntoLand(after);
+    case 'travel':
+      return leadsIntoLand(after) && linked(after, OF);
+    case 'direction':
+      return (
+        leadsIntoLand(after) || (!run.isProse && !linked(after, OF) && before?.kind !== 'travel')
+      );
+    case 'relation':
+      return isLand(after) && !linked(after, APART | IN);
+    case 'region':
+      return leadsIntoLand(after) || !after;
+    case 'center':
+      return !(run.isProse || isLand(after) || before?.kind === 'part' || !after);
+    case 'word':
+      if (nearKeyword(report.source(item).toLowerCase()) && !run.isProse) return true;
+      if (run.isProse || after?.kind === 'townshipWord' || run.hasBearing || !run.touchesLand)
+        return false;
+      return run.isInside || !isPassingName(item, after, report);
     default:
-      return null;
+      return false;
   }
 }
 
-const SENTENCES = {
-  portion: (quotes) => `Only some of this land is meant (${quotes}); showing all of it.`,
-  subdivision: (quotes) =>
-    `Plats are not in the survey data (${quotes}); showing the land around them.`,
-  corner: (quotes) => `Showing the land, not its corner (${quotes}).`,
-  unknownCounty: (quotes) => `${quotes} is not a county of the nine supported states.`,
-  unread: (quotes) => `Did not use ${quotes}. Check that this is the land you mean.`,
-};
+/** Runs of unused items that follow one another, as `{from, to}`. */
+function runsOf(unused) {
+  const runs = [];
+  for (const index of unused) {
+    if (runs.at(-1)?.to === index) runs.at(-1).to += 1;
+    else runs.push({ from: index, to: index + 1 });
+  }
+  return runs;
+}
 
-/** Gives a notice for the words that no tract used and that could change the land. */
-export function noteLeftovers(items, report) {
-  if (items.every((item) => isLand(item) || item.kind === 'meridian')) return;
-  const landFlags = items.map(isLand);
-  const [firstLand, lastLand] = [landFlags.indexOf(true), landFlags.lastIndexOf(true)];
-  const spans = {};
-  let open = null;
-  items.forEach((item, index) => {
-    const concern = concernOf(items, index, index > firstLand && index < lastLand, report);
-    const extendsName = open?.concern === 'subdivision' && item.kind === 'word';
-    if (open && (concern === open.concern || extendsName)) {
-      open.last = item;
-    } else {
-      open = concern && { concern, first: item, last: item };
-      if (open) (spans[concern] ??= []).push(open);
+function describeRun(items, { from, to }) {
+  const run = items.slice(from, to);
+  const isInside =
+    [from - 1, to].every((at) => isLand(items[at])) &&
+    !isSetApart(items[from]) &&
+    !isSetApart(items[to]) &&
+    !linked(items[to], IN);
+  return {
+    isProse: run.filter(isWord).length >= SHORTEST_PROSE,
+    hasBearing: run.some(
+      ({ kind }) => kind === 'travel' || kind === 'direction' || kind === 'relation',
+    ),
+    touchesLand:
+      (isLand(items[from - 1]) && !linked(items[from], APART | NEW_LINE)) ||
+      leadsIntoLand(items[to]) ||
+      isInside,
+    isInside,
+  };
+}
+
+/** Gives a notice for the words that no phrase used and that could change the land. */
+export function noteLeftovers(items, unused, report) {
+  for (const { from, to } of runsOf(unused)) {
+    const run = describeRun(items, { from, to });
+    const doubtful = [];
+    for (let index = from; index < to; index += 1) {
+      const item = items[index];
+      if (item.kind === 'unknownCounty') {
+        report.notice(item, `${report.quote(item)} is not a county of the nine supported states.`);
+      } else if (mayChangeLand(items, index, run, report)) doubtful.push(item);
     }
-  });
-  for (const [concern, found] of Object.entries(spans)) {
-    const quotes = found.slice(0, MOST_QUOTES).map(({ first, last }) => report.quote(first, last));
-    if (found.length > MOST_QUOTES) quotes.push(`${found.length - MOST_QUOTES} more`);
-    report.notice(SENTENCES[concern](joinWithAnd([...new Set(quotes)])));
+    if (doubtful.length === 0) continue;
+    // Words that lead into a tract are that tract's.
+    const owner = leadsIntoLand(items[to]) ? items[to] : doubtful[0];
+    const quoted = report.quote(doubtful[0], doubtful.at(-1));
+    report.notice(owner, `Did not use ${quoted}. Check that this is the land you mean.`);
   }
 }

@@ -1,9 +1,18 @@
 import { invalidQuery } from '../errors.js';
+import { LIMITS } from '../limits.js';
 
 const LONGEST_QUOTE = 70;
-const MOST_NOTICES = 8;
+const LONGEST_WORDS = 1000;
 
-/** Collects notices, and quotes the user's own words in them and in errors. */
+const shorten = (words, length) =>
+  words.length > length ? `${words.slice(0, length - 1)}…` : words;
+
+export const quoteWords = (words) => `“${shorten(words, LONGEST_QUOTE)}”`;
+
+export const tooManyTracts = () =>
+  invalidQuery(`The text names more than ${LIMITS.tracts} tracts. Search for fewer at a time.`);
+
+/** Collects notices with where they arose, and quotes the user's own words in them and in errors. */
 export class Report {
   constructor(text) {
     this.text = text;
@@ -15,16 +24,21 @@ export class Report {
     return this.text.slice(first.start, last.end);
   }
 
-  quote(first, last = first) {
-    let words = this.source(first, last).replace(/\s+/g, ' ');
-    if (words.lastIndexOf('(') > words.lastIndexOf(')') && this.text[last.end] === ')')
-      words += ')';
-    return `“${words.length > LONGEST_QUOTE ? `${words.slice(0, LONGEST_QUOTE - 1)}…` : words}”`;
+  /** The same on one line, with a bracket that it opens closed. */
+  words(first, last = first) {
+    const end = Math.min(last.end, first.start + 2 * LONGEST_WORDS);
+    const words = this.text.slice(first.start, end).replace(/\s+/g, ' ');
+    const isOpen = words.lastIndexOf('(') > words.lastIndexOf(')') && this.text[end] === ')';
+    return shorten(isOpen ? `${words})` : words, LONGEST_WORDS);
   }
 
-  notice(sentence) {
-    if (this.notices.length < MOST_NOTICES && !this.notices.includes(sentence))
-      this.notices.push(sentence);
+  quote(first, last = first) {
+    return quoteWords(this.words(first, last));
+  }
+
+  /** `where` is a token or an item, by which the notice finds its tract. */
+  notice(where, sentence) {
+    this.notices.push({ start: where.start, sentence });
   }
 
   disagreement(quoted) {

@@ -1,4 +1,7 @@
+import { NEW_LINE, STOP } from './links.js';
+import { mendWord } from './mend.js';
 import { splitGluedWords } from './words/gluedWords.js';
+import { VOCABULARY } from './words/vocabulary.js';
 
 const FRACTION_SIGNS = { '¼': 0.25, '½': 0.5, '¾': 0.75 };
 const SIGNS_AS_WORDS = { '&': 'and', '+': 'and', '§': 'sec' };
@@ -14,22 +17,42 @@ const isLetter = (code) =>
 // Full stops are dropped, so "N.E." and "N E" are alike. Backslashes are Federal Register markup.
 const isBlank = (code) => code <= 32 || code === 46 || code === 92;
 
+const SENTENCE_OPENER = /(?:The|THE|All|ALL|An?|Also|ALSO|That|THAT|Said|This)\b/y;
+
+/** Whether the blank between two tokens ends a sentence, and not just an abbreviation. */
+function endsSentence(text, before, start) {
+  const blank = text.slice(before.end, start);
+  if (/\n[^\n]*\n/.test(blank)) return true;
+  if (!/^\.\s/.test(blank) || !/[A-Z]/.test(text[start])) return false;
+  SENTENCE_OPENER.lastIndex = start;
+  const isWhole =
+    before.kind !== 'word' ||
+    before.text.length > 5 ||
+    /^[a-z]{4}/.test(text.slice(before.start, before.end));
+  return (isWhole && before.text !== "'") || SENTENCE_OPENER.test(text);
+}
+
 /**
- * Cuts text into numbers, fractions, words (in lower case) and marks. A token is `glued` when it
- * touches the one before, and `dotted` when only a full stop lies between them.
+ * Cuts text into numbers, fractions, words (in lower case) and marks; each of the `passages` is one
+ * token. A token is `glued` when it touches the one before, and `dotted` when only a full stop lies
+ * between them. Its `link` says whether a line or a sentence ends there.
  */
-export function tokenize(text) {
+export function tokenize(text, passages) {
   const tokens = [];
+  const unknownWords = [];
   let position = 0;
   let lastEnd = -2;
-  let newLine = false;
+  let link = 0;
 
   function push(kind, tokenText, end, value = 0) {
     const glued = position === lastEnd;
     const dotted = position === lastEnd + 1 && text[lastEnd] === '.';
-    tokens.push({ kind, text: tokenText, value, start: position, end, glued, dotted, newLine });
+    if (position > lastEnd + 1 && lastEnd > 0 && endsSentence(text, tokens.at(-1), position)) {
+      link |= STOP;
+    }
+    tokens.push({ kind, text: tokenText, value, start: position, end, glued, dotted, link });
     position = lastEnd = end;
-    newLine = false;
+    link = 0;
   }
 
   function pushNumber() {
@@ -57,15 +80,20 @@ export function tokenize(text) {
     if (word.includes("'")) return push('word', word.replace(/'/g, ''), end);
     const besideDigit = isNumeric(text.charCodeAt(position - 1)) || isNumeric(text.charCodeAt(end));
     const pieces = splitGluedWords(word, besideDigit);
-    if (!pieces) return push('word', word, end);
-    return pieces.forEach((piece) => push('word', piece, position + piece.length));
+    if (pieces) return pieces.forEach((piece) => push('word', piece, position + piece.length));
+    if (word.length > 3 && !VOCABULARY.knows(word)) unknownWords.push(tokens.length);
+    return push('word', word, end);
   }
 
+  let passed = 0;
   while (position < text.length) {
     const code = text.charCodeAt(position);
     const sign = text[position];
-    if (isBlank(code)) {
-      newLine = newLine || code === 10 || code === 13;
+    if (passed < passages.length && position >= passages[passed].start) {
+      push('passage', '', passages[passed].end, passages[passed]);
+      passed += 1;
+    } else if (isBlank(code)) {
+      if (code === 10 || code === 13) link = NEW_LINE;
       position += 1;
     } else if (isDigit(code)) pushNumber();
     else if (isLetter(code)) pushWords();
@@ -74,5 +102,6 @@ export function tokenize(text) {
     else if (SIGNS_AS_WORDS[sign]) push('word', SIGNS_AS_WORDS[sign], position + 1);
     else push('mark', BRACKETS[sign] ?? sign, position + 1);
   }
+  for (const at of unknownWords) tokens[at].text = mendWord(tokens, at) ?? tokens[at].text;
   return tokens;
 }

@@ -1,9 +1,18 @@
-import { SEMICOLON } from '../links.js';
-import { readAmount } from './numerals.js';
+import { readAmount, skipOrdinalEnding } from './numerals.js';
 
 const MONTH = /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
 const NUMERIC_DATE =
   /\d{1,2}([-/])\d{1,2}\1(?:19|20)\d\d(?![\dnsew])|(?:19|20)\d\d-\d\d-\d\d(?![\dnsew])/iy;
+
+const STREET = String.raw`(?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|ct|court|way|hwy|highway|trail|pkwy)\b`;
+const HEADING = String.raw`(?:[ns]\.?[ew]|[nsew]|north|south|east|west)\b\.?`;
+const STREET_NAME = String.raw`(?:\d{1,4}(?:st|nd|rd|th)?|(?!ex|less|ac|feet|ft)[a-z]{2,}(?: (?!ex|less|of)[a-z]{2,})?)`;
+const CONTACT = new RegExp(
+  String.raw`\d{3}\)?[-. ]{1,2}\d{3}[-. ]\d{4}\b(?!-)|\d{3,6} (?:${HEADING} )?${STREET_NAME} ${STREET}(?:\.? [ns][ew]\b(?=,|$))?`,
+  'iy',
+);
+const RAILWAY =
+  /(?:[A-Z]\.?,? ?){1,4}(?:(?:&|and) ?(?:St\.? ?)?(?:[A-Z]\.? ?){1,3})?(?<=[. ])(?<!, |\b[NSEW]\.? )(?:[Rr]ail(?:road|way)|RAIL(?:ROAD|WAY)|R\.? ?R\b|R[Yy]\b)|(?:[A-Z]\.?,? ?){1,4}& ?(?:St\.? ?)?(?:[A-Z]\.? ?){1,3}(?:[Rr]ail|RAIL|R\.? ?R\b|R[Yy]\b)/y;
 
 /** The index after a run of touching figures, letters and dashes, such as "35-073-12345" or "1-14H". */
 function skipCode(scan, at) {
@@ -24,7 +33,7 @@ function holdsLand(scan, from, to) {
 }
 
 /** The index after the code at `at`, or 0 if none is there. */
-function skipReferenceCode(scan, at) {
+export function skipReferenceCode(scan, at) {
   if (scan.token(at).kind !== 'number') return 0;
   const next = skipCode(scan, at);
   return holdsLand(scan, at, next) ? 0 : next;
@@ -40,39 +49,43 @@ export function readReference(scan, at, term) {
   return scan.take('aside', at, next);
 }
 
-/** "Tract 1:" heads an entry of a list; any other tract or parcel is only some of the land named. */
-export function readPortion(scan, at, term) {
-  const numberAt = scan.skipMark(scan.skipFiller(term.next), '#');
-  const canBeNumbered = /^(tract|tr|parcel)$/.test(scan.text(at));
-  const lettered = /^[b-d]$/.test(scan.text(numberAt)) ? numberAt + 1 : 0;
-  const next = canBeNumbered && (skipReferenceCode(scan, numberAt) || lettered);
-  if (!next) return scan.take('portion', at, term.next);
-  if (!/^[:-]$/.test(scan.text(next))) return scan.take('portion', at, next);
-  scan.link |= SEMICOLON;
-  return scan.take('entry', at, next + 1);
+/** "Highway 6", "County Road No. 219": the number is the road's. */
+export function readGround(scan, at, term) {
+  const isRoad = /^(road|rd|highway|hwy|route|cr|interstate)$/.test(scan.text(term.next - 1));
+  const next = isRoad && skipReferenceCode(scan, scan.skipMark(scan.skipFiller(term.next), '#'));
+  // In "EX RD 14-12-5" the numbers are the land's.
+  const isLand = next && scan.text(next - 2) === '-' && scan.text(next - 4) === '-';
+  return scan.take('ground', at, next && !isLand ? next : term.next, term.value);
 }
 
 /** "Block 2", "Outlot 3", "Addition". */
-export function readSubdivision(scan, at, term) {
+export function readPlat(scan, at, term) {
   const numbered = /^(bl|out|filing|c)/.test(scan.text(at));
   const next = numbered && skipReferenceCode(scan, scan.skipFiller(term.next));
-  return scan.take('subdivision', at, next || term.next);
+  return scan.take('plat', at, next || term.next);
 }
 
-/** The "1." or "2)" that numbers an entry of a list. Entries count up from 1. */
-export function readEntryNumber(scan, at) {
-  const token = scan.token(at);
-  if (token.value !== scan.entries + 1 || (scan.entries === 0 && at > 0 && !token.newLine))
-    return 0;
-  if (!/^[.)]\s/.test(scan.report.text.slice(token.end, token.end + 2))) return 0;
-  if (scan.term(at + 1).type === 'township' && scan.items.length === 0) return 0;
-  scan.entries += 1;
-  scan.link |= SEMICOLON;
-  return scan.take('entry', at, scan.skipMark(at + 1, ')'));
+/** A street address, a telephone number or a ZIP code. */
+export function readContact(scan, at) {
+  const { text } = scan.token(at);
+  if (text.length < 3) return 0;
+  const isZip = text.length === 5 && scan.lastItem?.kind === 'state';
+  const next = isZip ? skipCode(scan, at) : scan.skipPattern(at, CONTACT);
+  return next && scan.take('aside', at, next);
 }
 
-/** A date, a horizontal well's number ("1-14H"), or a share ("1/2 interest"). */
+/** "C.M. & St. P. Ry": initials that would pass for a meridian, a state or a direction. */
+export function readRailway(scan, at) {
+  if (scan.text(at).length > 1 || scan.lastItem?.kind === 'range') return 0;
+  const next = scan.skipPattern(at, RAILWAY);
+  return next && scan.take('ground', at, next);
+}
+
+/** A date, a well's number ("1-14H"), or a share ("1/2 interest", "undivided 3/320th"). */
 export function readNumericAside(scan, at) {
+  if (scan.text(at - 1) === 'undivided' && scan.text(at + 1) === '/') {
+    return scan.take('aside', at, skipCode(scan, at));
+  }
   const following = scan.token(at + 1);
   if (following.kind === 'mark' || following.text[0] === 'h' || following.text[0] === 'i') {
     NUMERIC_DATE.lastIndex = scan.token(at).start;
@@ -81,7 +94,12 @@ export function readNumericAside(scan, at) {
       scan.token(at + 2).kind === 'number' && /^[-/]$/.test(following.text) ? at + 3 : at + 1;
     const isWell =
       scan.token(last).glued && /^[a-z]{0,2}hx?$/.test(scan.text(last)) && scan.text(last) !== 'th';
-    if (isWell || scan.text(last) === 'interest') return scan.take('aside', at, last + 1);
+    if (isWell) return scan.take('aside', at, last + 1);
+    const shareEnd = skipOrdinalEnding(scan, last);
+    if (scan.text(shareEnd) === 'interest') return scan.take('aside', at, shareEnd);
+    // "Prairie 41-16," is a well's name.
+    const endsAName = ['word', 'name'].includes(scan.lastItem?.kind) && scan.link === 0;
+    if (endsAName && last > at + 1 && scan.text(last) === ',') return scan.take('aside', at, last);
   }
   return 0;
 }

@@ -6,10 +6,11 @@ import { unknownMeridian } from './meridians.js';
 import { addPart } from './parts.js';
 
 const ID_CHARACTERS = /[0-9A-Z]+/iy;
-const SUBDIVISION = /^(?:A((?:[NS][EW]|[NSEW]2)+)|L(\d+)|([BOUVZ][0-9A-Z]+))?$/;
+const SUBDIVISION = /^(?:A((?:[NS][EW]|[NSEW]2)*)|L(\d+)|([BOUVZ][0-9A-Z]+))?$/;
 
 // "SN040L2" is section 04 with duplicate code 0, never section 40.
-const startsWithDuplicate = (rest, digits) => digits.length === 2 && !SUBDIVISION.test(rest);
+const startsWithDuplicate = (rest, digits) =>
+  digits.length === 2 && (rest === 'A' || !SUBDIVISION.test(rest));
 
 const divisionOf = (tail) =>
   tail.length > 1
@@ -49,9 +50,7 @@ export function readBlmId(scan, at) {
   for (const part of parts?.match(/../g) ?? []) addPart(scan, at, next, part);
   if (lot) add('lots', [Number(lot)], { government: true });
   if (otherDivision) {
-    scan.report.notice(
-      `“${otherDivision}” in the id is not a forty or a lot; showing the section.`,
-    );
+    scan.notice(at, `“${otherDivision}” in the id is not a forty or a lot; showing the section.`);
   }
   return next;
 }

@@ -1,16 +1,23 @@
+import { OPPOSITE } from '../../layout.js';
 import { LIMITS } from '../../limits.js';
 import { readAmount } from './numerals.js';
 
-const OPPOSITE = { N: 'S', S: 'N', E: 'W', W: 'E' };
+const METER = 1 / 0.3048;
 const UNITS = ['length', 'miles', 'acres', 'fromLine'];
 
 const cardinalAt = (scan, at) => {
   const term = scan.term(at);
-  return term.type === 'compass' && term.value.length === 1 ? term : null;
+  return (term.type === 'compass' || term.type === 'heading') && term.value.length === 1
+    ? term
+    : null;
 };
 
-/** An amount and its unit, as `{amount, unit, scale, next}`, or null. */
-export function readMeasure(scan, at) {
+const isAcreLetter = (scan, amountAt, at) =>
+  scan.report.text[scan.token(at).start] === 'A' &&
+  (scan.token(at - 1).dotted ||
+    (/^(of|in)$/.test(scan.text(at + 1)) && scan.token(amountAt).kind === 'number'));
+
+function readPlainMeasure(scan, at) {
   const amount = readAmount(scan, at);
   if (!amount) return null;
   const unitAt = scan.skipMark(amount.next, '-±');
@@ -18,6 +25,9 @@ export function readMeasure(scan, at) {
   if (scan.text(unitAt) === "'" && scan.token(unitAt).glued)
     return measure('length', 1, unitAt + 1);
   const { type, value, next } = scan.term(unitAt);
+  // Tax rolls write "5 A" and "2.5A".
+  if (scan.text(unitAt) === 'a' && isAcreLetter(scan, at, unitAt))
+    return measure('acres', 'land', unitAt + 1);
   if (type === 'fromLine') return measure(type, 1, unitAt);
   if (UNITS.includes(type)) return measure(type, value, next);
   // Well records leave out the unit ("2310 North, 330 West"); no township is that large.
@@ -28,6 +38,30 @@ export function readMeasure(scan, at) {
       scan.text(unitAt + 1) !== '2' &&
       scan.text(at)[0] !== '0');
   return unitless && amount.value > LIMITS.township.max ? measure('length', 1, unitAt) : null;
+}
+
+/** An amount and its unit, as `{amount, unit, scale, next}`, or null. A length is given in feet. */
+export function readMeasure(scan, at) {
+  const measure = readPlainMeasure(scan, at);
+  if (measure?.unit !== 'length') return measure;
+  const inFeet = (amount, next) => ({
+    amount: Math.round(amount * 100) / 100,
+    unit: 'length',
+    scale: 1,
+    next,
+  });
+  const feet = measure.amount * measure.scale;
+  const bracketed = scan.text(measure.next) === '(';
+  const joined = bracketed || scan.text(measure.next) === 'and';
+  const more = readPlainMeasure(scan, joined ? measure.next + 1 : measure.next);
+  if (more?.unit !== 'length') return inFeet(feet, measure.next);
+  // "91 meters (300 feet)" says it twice, and the feet were measured.
+  if (bracketed && scan.text(more.next) === ')') {
+    return inFeet(more.scale === 1 ? more.amount : feet, more.next + 1);
+  }
+  // "2 rods and 5 links" adds up.
+  const isRest = !bracketed && more.scale < measure.scale && measure.scale !== METER;
+  return isRest ? inFeet(feet + more.amount * more.scale, more.next) : inFeet(feet, measure.next);
 }
 
 /** "from the north line", "FNL", "south of the north line": the line, as `{from, next}`. */
@@ -45,9 +79,18 @@ function readLine(scan, at) {
   return unnamed && line.type !== 'corner' ? { from: side.value, next: side.next } : null;
 }
 
-function addCall(scan, from, to, feet, line, isOffset) {
-  scan.add('call', from, to, { feet: Math.round(feet * 100) / 100, from: line }).isOffset =
-    isOffset;
+function addCall(scan, from, to, typed, line, isOffset) {
+  const hasStopForComma =
+    /(?<![\d,])[1-5]\.\d{3} ?(?:'|f)/i.test(scan.quote(from, to)) && typed < 6;
+  const feet = hasStopForComma ? Number(scan.quote(from, to).replace(/\D/g, '')) : typed;
+  if (hasStopForComma) scan.notice(from, `Read ${scan.quote(from, to)} as ${feet} feet.`);
+  scan.add('call', from, to, { feet, from: line }).isOffset = isOffset;
+  return to;
+}
+
+function addAcreage(scan, from, to, acres) {
+  const isTotal = scan.items.slice(-3).some((item) => item.value === 'total');
+  scan.add('acreage', from, to, acres).isTotal = isTotal;
   return to;
 }
 
@@ -64,8 +107,14 @@ export function readMeasuredPhrase(scan, at) {
   const measure = readMeasure(scan, at);
   if (!measure) return 0;
   const { amount, unit, scale, next } = measure;
-  if (unit === 'acres') return scan.take(scale === 'land' ? 'acreage' : 'aside', at, next, amount);
+  if (unit === 'acres') {
+    const isShare = scale !== 'land' || /^undivided$/.test(scan.text(at - 1));
+    return isShare ? scan.take('aside', at, next) : addAcreage(scan, at, next, amount);
+  }
   const heading = scan.term(next);
+  if (unit === 'length' && heading.type === 'square') {
+    return scan.take('square', at, heading.next, amount);
+  }
   if (unit === 'miles') {
     return scan.take('travel', at, heading.type === 'compass' ? heading.next : next);
   }
@@ -86,7 +135,7 @@ export function readAcresFirst(scan, at, term) {
   const endsAName = scan.lastItem?.kind === 'word' && scan.link === 0;
   if (!amount || endsAName || scan.text(amount.next) === '-')
     return scan.take('word', at, term.next);
-  return scan.take('acreage', at, amount.next, amount.value);
+  return addAcreage(scan, at, amount.next, amount.value);
 }
 
 /** "FNL 1350", "FWL: 1280 ft". */

@@ -61,7 +61,7 @@ export function readNamedMeridian(scan, at) {
   const alsoAState = scan.term(at).type !== null;
   const startsAName =
     scan.isUnknownWord(name.next) ||
-    ['feature', 'harmless', 'township'].includes(scan.term(name.next).type);
+    ['ground', 'rights', 'harmless', 'township'].includes(scan.term(name.next).type);
   if (name.entry === 'other' || alsoAState || (startsAName && scan.text(name.next) !== 't'))
     return 0;
   return scan.take('meridian', at, name.next, name.entry);
@@ -77,7 +77,9 @@ export function readMeridianWord(scan, at, term) {
     return addNumbered(scan, at, skipMeridianWord(scan, next) || next, number.value);
   }
   const before = scan.lastItem;
-  if (before?.kind === 'word' && scan.link === 0 && scan.token(at - 1).end === before.end) {
+  const isMontanas = scan.term(scan.skipMark(term.next, ',')).value === 'MT';
+  const followsName = before?.kind === 'word' && (scan.link | scan.token(at).link) === 0;
+  if (followsName && !isMontanas && scan.token(at - 1).end === before.end) {
     throw unknownMeridian(scan.quote(at - 1, term.next));
   }
   return scan.take(term.value === 'plain' ? 'aside' : 'principal', at, term.next, term.value);

@@ -1,4 +1,5 @@
 import { invalidQuery } from '../../errors.js';
+import { DENOMINATORS } from '../words/vocabulary.js';
 
 const KEYWORDS = ['section', 'township', 'range', 'lot'];
 
@@ -93,12 +94,12 @@ function readDamagedWords(scan, at) {
   const damaged = scan.skipMark(readable, '-');
   const repeat = scan.isUnknownWord(damaged) && numberInBrackets(scan, damaged + 1);
   if (!repeat) return null;
-  scan.report.notice(`Read ${scan.quote(at, repeat.next)} as ${repeat.value}.`);
+  scan.notice(at, `Read ${scan.quote(at, repeat.next)} as ${repeat.value}.`);
   return repeat;
 }
 
 /** Refuses "2lE", "1O" and "l4": a scanned or mistyped letter where a digit belongs. */
-export function refuseLetterAsDigit(scan, at) {
+function refuseLetterAsDigit(scan, at) {
   const [first, second] = [scan.token(at), scan.token(at + 1)];
   const damaged =
     second.glued &&
@@ -116,7 +117,7 @@ const isLot = (scan, at) =>
 
 /** The number after a keyword such as "Section", "Twp. No." or "R:", or null. */
 export function readLabelledNumber(scan, afterKeyword, withFraction = false) {
-  const at = scan.skipMark(scan.skipFiller(scan.skipMark(afterKeyword, ':=-/,"')), '#:"');
+  const at = scan.skipMark(scan.skipFiller(scan.skipMark(afterKeyword, ':=-/,"`')), '#:"');
   refuseLetterAsDigit(scan, at);
   if (scan.token(at).kind === 'number') return readNumeral(scan, at, withFraction);
   return (
@@ -124,21 +125,50 @@ export function readLabelledNumber(scan, afterKeyword, withFraction = false) {
   );
 }
 
-/** A measured amount: "1,320", "77.68", "2½", "½", "forty (40)". */
-export function readAmount(scan, at) {
+/** "forty (40)", "six and one-half", "eight and forty one-hundredths (8.40)". */
+function readAmountInWords(scan, at) {
+  const whole = plainNumber(scan, at);
+  if (!whole) return null;
+  let amount = addFraction(scan, whole);
+  const upper = scan.text(whole.next) === 'and' && numberInWords(scan, whole.next + 1);
+  const lowerAt = upper && scan.skipMark(upper.next, '-');
+  if (upper && amount === whole) {
+    const oneAt = scan.text(lowerAt) === 'one' ? scan.skipMark(lowerAt + 1, '-') : lowerAt;
+    const lower = scan.text(oneAt) === 'hundredths' ? 100 : DENOMINATORS.get(scan.text(oneAt));
+    if (lower) amount = numeral(whole.value + upper.value / lower, oneAt + 1, 0);
+  }
+  const figures = scan.text(amount.next) === '(' && readAmountInFigures(scan, amount.next + 1);
+  if (!figures || scan.text(figures.next) !== ')') return amount;
+  // Words with hundredths run together ("forty one-hundredths"), so only whole ones are compared.
+  if (Math.trunc(figures.value) !== Math.trunc(amount.value) && Number.isInteger(figures.value)) {
+    throw scan.report.disagreement(scan.quote(at, figures.next + 1));
+  }
+  return numeral(figures.value, figures.next + 1, figures.digits);
+}
+
+/** A measured amount, in words or figures. */
+export const readAmount = (scan, at) =>
+  scan.token(at).kind === 'word' ? readAmountInWords(scan, at) : readAmountInFigures(scan, at);
+
+/** "1,320", "77.68", ".625", "2½", "2-1/2", "½". */
+function readAmountInFigures(scan, at) {
   const first = scan.token(at);
   if (first.kind === 'fraction') return numeral(first.value, at + 1, 1);
-  if (first.kind !== 'number') return readNumeral(scan, at, true);
+  if (first.kind !== 'number') return null;
+  if (!first.dotted && scan.report.text[first.start - 1] === '.') {
+    return numeral(Number(`0.${first.text}`), at + 1, 0);
+  }
   let text = first.text;
   let next = at + 1;
   const group = scan.token(next + 1);
-  if (scan.text(next) === ',' && text.length === 1 && group.glued && /^\d{3}$/.test(group.text)) {
+  if (scan.text(next) === ',' && text.length <= 2 && group.glued && /^\d{3}$/.test(group.text)) {
     text += group.text;
     next += 2;
   }
   if (scan.token(next).kind === 'number' && scan.token(next).dotted) {
     return numeral(Number(`${text}.${scan.text(next)}`), next + 1, text.length);
   }
-  const fraction = scan.token(next).kind === 'fraction' ? scan.token(next).value : 0;
-  return numeral(Number(text) + fraction, fraction ? next + 1 : next, text.length);
+  const fractionAt = scan.skipMark(next, '-');
+  const fraction = scan.token(fractionAt).kind === 'fraction' ? scan.token(fractionAt).value : 0;
+  return numeral(Number(text) + fraction, fraction ? fractionAt + 1 : next, text.length);
 }

@@ -1,9 +1,7 @@
 import { LIMITS } from '../../limits.js';
-import { readMeasure } from './measures.js';
 import { readAmount } from './numerals.js';
 import { readSection } from './sectionsAndLots.js';
-
-const WELL_LOG_QUARTERS = { a: 'NE', b: 'NW', c: 'SW', d: 'SE' };
+import { readStrip } from './strips.js';
 
 export function addPart(scan, from, to, part, { signed = true, worded = false } = {}) {
   const item = scan.add('part', from, to, part);
@@ -22,7 +20,9 @@ const opensDashedDescription = (scan, at) =>
 
 /** The sign after a compass word: "¼", "/4", "4", "quarter", "one-half (1/2)". */
 function readSign(scan, at, letters) {
-  const signAt = scan.skipFiller(scan.skipMark(at, '-'));
+  // A scanner leaves strays in "northeast, quarter" and "northeast (quarter".
+  const isStray = scan.text(at + 1) === 'quarter' && !/^[:)]$/.test(scan.text(at + 2));
+  const signAt = scan.skipFiller(scan.skipMark(at, isStray ? '-,(' : '-'));
   const fraction = scan.fraction(signAt);
   if (fraction) {
     const repeat = scan.text(fraction.next) === '(' && scan.fraction(fraction.next + 1);
@@ -72,8 +72,8 @@ export function readCompassPhrase(scan, at, term) {
   if (letters.length === 1) {
     const bearingEnd = skipBearing(scan, term.next);
     if (bearingEnd) return scan.take('unread', at, bearingEnd);
-    const strip = readMeasure(scan, term.next);
-    if (strip && strip.unit !== 'fromLine') return scan.take('portion', at, strip.next);
+    const stripEnd = readStrip(scan, at, term);
+    if (stripEnd) return stripEnd;
   }
 
   const afterWord = skipRepeatedCompass(scan, at, term);
@@ -83,13 +83,14 @@ export function readCompassPhrase(scan, at, term) {
     scan.term(next).type === 'corner' ||
     (scan.text(next) === '/' && scan.text(next + 1) === 'c')
   ) {
-    const end = scan.skipMark(next, '/') + 1;
-    return scan.take('corner', at, end, sign ? null : letters);
+    const end = scan.term(next).next || next + 2;
+    return scan.take('corner', at, end, letters);
   }
 
   if (letters.length === 2) {
     if (sign && sign.value !== 0.25) {
-      scan.report.notice(
+      scan.notice(
+        at,
         `${scan.quote(at, next)} is not a half or a quarter; read it as ${letters}¼.`,
       );
     }
@@ -101,19 +102,25 @@ export function readCompassPhrase(scan, at, term) {
       scan.text(at) === 's' && next === at + 2 && scan.text(at + 1) === '2';
     return next;
   }
-  if (sign) return scan.take('portion', at, next);
-  return (scan.text(at) === 's' && readSection(scan, at, term)) || scan.take('unread', at, next);
+  if (sign && scan.text(next) !== 'of') {
+    scan.notice(
+      at,
+      `Read ${scan.quote(at, next)} as a strip along that side. For the quarter corner, add “corner”.`,
+    );
+  }
+  if (sign) return scan.take('strip', at, next, { side: letters, size: { share: sign.value } });
+  const sectionEnd = scan.text(at) === 's' && readSection(scan, at, term);
+  return sectionEnd || scan.take('direction', at, next, letters);
 }
 
-/** The ABCD code of well logs, which runs largest first: "AB" is the NW¼ of the NE¼. */
-export function readWellLogCode(scan, at) {
-  const code = scan.text(at);
-  if (!/^[a-d]{2,4}$/.test(code) || !['section', 'number', 'range'].includes(scan.lastItem?.kind))
-    return 0;
-  const parts = [...code].reverse().map((letter) => WELL_LOG_QUARTERS[letter]);
-  for (const part of parts) addPart(scan, at, at + 1, part);
-  scan.report.notice(
-    `Read ${scan.quote(at, at + 1)} as a well-log code (A = NE, B = NW, C = SW, D = SE, largest first).`,
-  );
-  return at + 1;
+/** "the northerly 40 feet", "the eastern half", or only a direction or a region. */
+export function readSideWord(scan, at, term) {
+  const side = term.value ?? (/^\w{4,5}ern$/.test(scan.text(at)) && scan.text(at)[0].toUpperCase());
+  if (side?.length === 1) {
+    const half = scan.fraction(term.next);
+    const end = readStrip(scan, at, { value: side, next: term.next });
+    if (end) return end;
+    if (half?.value === 0.5) return addPart(scan, at, half.next, `${side}2`, { worded: true });
+  }
+  return scan.take(term.type === 'region' ? 'region' : 'direction', at, term.next, term.value);
 }

@@ -1,3 +1,4 @@
+import { readAs } from '../items.js';
 import { COMMA } from '../links.js';
 import { COUNTIES } from '../words/counties.js';
 import { WORDLIKE_STATE_CODES } from '../words/placeWords.js';
@@ -10,7 +11,12 @@ export function readNamedCounty(scan, at) {
   const name = COUNTIES.match(scan.tokens, introduced ? at + 2 : at);
   if (!name || (!introduced && !COUNTY_WORD.test(scan.text(name.next)))) return 0;
   if (introduced) return scan.take('county', at, name.next, name.entry);
-  if (scan.term(name.next).type === 'reference' || scan.text(name.next + 1) === ':') return 0;
+  if (
+    scan.term(name.next).type === 'ground' ||
+    /^(rd|road|hwy|highway)$/.test(scan.text(name.next + 1)) ||
+    scan.text(name.next + 1) === ':'
+  )
+    return 0;
   // "Weld CO" says Colorado whichever way it is read.
   const saysColorado = scan.text(name.next) === 'co' && name.entry.states.join() === 'CO';
   const capitals = scan.report.source(scan.token(name.next)) === 'CO';
@@ -32,11 +38,14 @@ export function readState(scan, at, term) {
     scan.text(at) === 'mt' &&
     scan.isUnknownWord(term.next) &&
     !COUNTIES.match(scan.tokens, term.next);
-  if (isMount || scan.term(term.next).type === 'feature') return scan.take('word', at, term.next);
+  if (isMount || scan.term(term.next).type === 'ground') return scan.take('word', at, term.next);
   if (term.type === 'state') return scan.take('state', at, term.next, term.value);
   // A final "Ca" or "Mo" is more likely the start of Canadian or Morton than a state's code.
   const halfTyped =
     at === scan.tokens.length - 1 && /^[A-Z][a-z]$/.test(scan.report.source(scan.token(at)));
+  const isLowerCode =
+    /^[a-z]{2,3}$/.test(scan.report.source(scan.token(at))) && term.next < scan.tokens.length;
+  if (isLowerCode) return scan.take('word', at, term.next);
   if (halfTyped) return scan.take('unread', at, term.next);
   return scan.take('otherState', at, term.next, COUNTIES.match(scan.tokens, at)?.entry);
 }
@@ -44,6 +53,8 @@ export function readState(scan, at, term) {
 /** After a name that is no county of ours, "County" is a doubt, and "Co" may be Colorado. */
 export function readCountyWord(scan, at, term) {
   if (!COUNTY_WORD.test(scan.text(at))) return 0;
+  if (scan.text(at) === 'co' && /^(rd|road|hwy)$/.test(scan.text(at + 1)))
+    return scan.take('ground', at, at + 1);
   const before = scan.lastItem;
   const followsName = before?.kind === 'word' && scan.link === 0;
   const postalCode =
@@ -51,9 +62,11 @@ export function readCountyWord(scan, at, term) {
     (!followsName ||
       (scan.report.source(scan.token(at)) === 'CO' && /[a-z]/.test(scan.report.source(before))));
   if (postalCode) return scan.take('state', at, at + 1, 'CO');
-  if (!followsName || term.type === 'reference') return 0;
-  before.kind = 'unknownCounty';
-  before.end = scan.token(at).end;
+  if (!followsName || term.type === 'ground') return 0;
+  scan.items[scan.items.length - 1] = {
+    ...readAs(before, 'unknownCounty'),
+    end: scan.token(at).end,
+  };
   return at + 1;
 }
 

@@ -1,14 +1,15 @@
-import { CLOSE, COLON, COMMA, DASH, NEW_LINE, OPEN, SEMICOLON, SLASH, AND } from '../links.js';
-import { REGION_WORD } from '../words/proseWords.js';
+import { CLOSE, COLON, COMMA, DASH, OF, OPEN, SAID, SEMICOLON, SLASH } from '../links.js';
 import {
-  readEntryNumber,
+  readContact,
+  readGround,
   readNumericAside,
-  readPortion,
+  readPlat,
+  readRailway,
   readReference,
-  readSubdivision,
   skipBracketedAcreage,
 } from './asides.js';
 import { readBlmId } from './blmId.js';
+import { readEntryMark, readEntryNumber, readPortion } from './entries.js';
 import { readAcresFirst, readLineFirstCall, readMeasuredPhrase } from './measures.js';
 import {
   readMeridianWord,
@@ -16,8 +17,8 @@ import {
   readNumberedMeridian,
   unknownMeridian,
 } from './meridians.js';
-import { readAmount, readNumeral, refuseLetterAsDigit } from './numerals.js';
-import { readCompassPhrase, readWellLogCode } from './parts.js';
+import { readAmount, readLabelledNumber, readNumeral } from './numerals.js';
+import { readCompassPhrase, readSideWord } from './parts.js';
 import {
   readBareCounty,
   readCountyWord,
@@ -28,6 +29,7 @@ import {
 import { Scanner } from './scanner.js';
 import { readDuplicateCode, readLot, readSection } from './sectionsAndLots.js';
 import { readBareDivision, readHeading, readLabelledDivision } from './townshipRange.js';
+import { readWellLocation, readWellLogCode } from './wellLogs.js';
 
 const MARK_LINKS = {
   ',': COMMA,
@@ -45,15 +47,15 @@ const MARK_LINKS = {
 const DECORATION = `"'\`*!@±<>…·#`;
 
 function passOver(scan, at, next, link = 0) {
-  scan.link |= scan.token(at).newLine ? link | NEW_LINE : link;
+  scan.link |= scan.token(at).link | link;
   return next;
 }
 
 const asItem = (kind) => (scan, at, term) => scan.take(kind, at, term.next, term.value);
 const asNothing = (scan, at, term) => passOver(scan, at, term.next);
+const asLink = (scan, at, term) => passOver(scan, at, term.next, term.value);
 
 function readBareNumber(scan, at) {
-  refuseLetterAsDigit(scan, at);
   const amount = readAmount(scan, at);
   const following = scan.token(at + 1);
   // "47.5" is no section, though the stops in "14.12N.5W" and "12.5.14" only part the numbers.
@@ -63,7 +65,8 @@ function readBareNumber(scan, at) {
     !scan.token(at).dotted &&
     !scan.token(at + 2).dotted &&
     !scan.token(at + 2).glued;
-  if (isDecimal) return scan.take('unread', at, amount.next);
+  if (isDecimal || (amount.value < 1 && amount.value > 0))
+    return scan.take('unread', at, amount.next);
   const number = readNumeral(scan, at);
   if (!number) return scan.take('unread', at, at + 1);
   scan.add('number', at, number.next, number.value).digits = number.digits;
@@ -71,6 +74,7 @@ function readBareNumber(scan, at) {
 }
 
 const readNumberPhrase = (scan, at) =>
+  readWellLocation(scan, at) ||
   readNumericAside(scan, at) ||
   readMeasuredPhrase(scan, at) ||
   readBareDivision(scan, at) ||
@@ -82,7 +86,12 @@ function readFigures(scan, at) {
   // Most numbers of a canonical string are followed by nothing that could be a unit or a direction.
   const standsAlone =
     following.kind === 'end' || (following.kind === 'number' && !following.dotted);
-  return readEntryNumber(scan, at) || (standsAlone ? readBareNumber : readNumberPhrase)(scan, at);
+  const isLong = scan.text(at).length > 2;
+  return (
+    readEntryNumber(scan, at) ||
+    readContact(scan, at) ||
+    (standsAlone && !isLong ? readBareNumber : readNumberPhrase)(scan, at)
+  );
 }
 
 /** A fraction on its own is harmless only as a label ("Quarter:") or a repeat ("NE¼ quarter"). */
@@ -91,7 +100,7 @@ function readLoneFraction(scan, at) {
   if (scan.token(at).kind === 'word' && scan.text(next) === ':') return next;
   const before = scan.lastItem;
   const repeats = before?.kind === 'part' && before.value.endsWith('2') === (value === 0.5);
-  return repeats && (scan.link & ~CLOSE) === 0 ? next : scan.take('unread', at, next);
+  return repeats && (scan.link & ~CLOSE) === 0 ? next : scan.take('fraction', at, next);
 }
 
 const readDivision = (scan, at, term) =>
@@ -99,26 +108,43 @@ const readDivision = (scan, at, term) =>
   readLabelledDivision(scan, at, term) ||
   scan.take(term.type === 'township' ? 'townshipWord' : 'aside', at, term.next);
 
+/** "thereof", "of said tract". With a number, "of said Section 9" is read as any other section. */
+function readBackReference(scan, at, term) {
+  const noun = scan.text(term.next - 1);
+  if (!/^(section|sec|lot)$/.test(noun) || !readLabelledNumber(scan, term.next)) {
+    scan.link |= OF;
+    return scan.take('thereof', at, term.next, term.value);
+  }
+  const lastAt = term.next - 1;
+  return passOver(scan, at, lastAt, scan.text(at + 1) === 'the' ? OF : OF | SAID);
+}
+
 const WORD_READERS = {
   // The letter of "Sec 14A" is not the word "a".
   skipped: (scan, at, term) =>
     scan.text(at) === 'a' && scan.token(at).glued && scan.token(at - 1).kind === 'number'
       ? 0
-      : asNothing(scan, at, term),
-  link: (scan, at, term) => passOver(scan, at, term.next, term.value),
-  or: (scan, at, term) => passOver(scan, at, scan.take('unread', at, term.next), AND),
-  harmless: (scan, at, term) =>
-    scan.take(REGION_WORD.test(scan.text(term.next - 1)) ? 'region' : 'aside', at, term.next),
+      : asLink(scan, at, term),
+  link: asLink,
+  harmless: asItem('aside'),
+  region: readSideWord,
+  heading: readSideWord,
   reference: (scan, at, term) => readReference(scan, at, term) || scan.take('aside', at, term.next),
-  feature: asItem('word'),
+  ground: readGround,
+  rights: asItem('rights'),
+  relation: asItem('relation'),
+  line: asItem('relation'),
   portion: readPortion,
-  subdivision: readSubdivision,
+  plat: readPlat,
   exclusion: asItem('exclusion'),
-  start: asItem('start'),
-  course: asItem('course'),
+  proviso: asItem('proviso'),
+  courses: asItem('courses'),
+  thereof: readBackReference,
+  following: asItem('following'),
+  square: asItem('square'),
   all: asItem('all'),
   center: asItem('center'),
-  corner: asItem('corner'),
+  corner: (scan, at, term) => scan.take('portion', at, term.next, 'parcel'),
   namedCorner: asItem('corner'),
   order: asItem('heading'),
   acres: readAcresFirst,
@@ -150,15 +176,29 @@ function readWord(scan, at) {
     readNamedMeridian(scan, at) ||
     readCountyWord(scan, at, term) ||
     readWordlikeState(scan, at) ||
-    readBareCounty(scan, at, term);
+    readBareCounty(scan, at, term) ||
+    readRailway(scan, at) ||
+    readWellLogCode(scan, at, term);
   if (next) return next;
-  if (term.type === null) return readWellLogCode(scan, at) || scan.take('word', at, at + 1);
+  if (term.type === null) {
+    scan.add('word', at, at + 1).isCapitalized = scan.report.text[scan.token(at).start] < 'a';
+    return at + 1;
+  }
   return WORD_READERS[term.type]?.(scan, at, term) || scan.take('unread', at, term.next);
 }
 
+/** The semicolons of "151N;96W;22" only part its fields. */
+const partsFields = (scan, at) =>
+  scan.token(at).glued &&
+  scan.token(at + 1).glued &&
+  scan.token(at + 1).kind === 'number' &&
+  ['township', 'range', 'number'].includes(scan.lastItem?.kind);
+
 function readMark(scan, at) {
   const mark = scan.text(at);
+  if (mark === ';' && partsFields(scan, at)) return passOver(scan, at, at + 1, COMMA);
   const next =
+    (mark === '(' && readEntryMark(scan, at)) ||
     (mark === '(' && skipBracketedAcreage(scan, at)) ||
     (mark === '#' && readReference(scan, at, { next: at + 1 }));
   if (next) return next;
@@ -169,7 +209,13 @@ function readMark(scan, at) {
   return scan.take('unread', at, at + 1);
 }
 
+function readPassage(scan, at) {
+  const { kind, value } = scan.token(at).value;
+  return scan.take(kind, at, at + 1, value);
+}
+
 const TOKEN_READERS = {
+  passage: readPassage,
   word: readWord,
   mark: readMark,
   number: readFigures,
@@ -178,11 +224,11 @@ const TOKEN_READERS = {
 };
 
 /**
- * Reads a text from left to right into items: `{kind, value, link, start, end}`. Each reader looks
- * only a few tokens ahead. What depends on the wider context is left to `settle/`.
+ * Reads a text from left to right into the items of items.js. Each reader looks only a few tokens
+ * ahead. What depends on the wider context is left to `resolve/`.
  */
-export function readItems(report) {
-  const scan = new Scanner(report);
+export function readItems(report, passages) {
+  const scan = new Scanner(report, passages);
   let at = 0;
   while (at < scan.tokens.length) at = TOKEN_READERS[scan.tokens[at].kind](scan, at);
   return scan.items;

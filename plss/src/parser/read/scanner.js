@@ -1,8 +1,16 @@
-import { NEW_LINE } from '../links.js';
 import { tokenize } from '../tokens.js';
 import { VOCABULARY } from '../words/vocabulary.js';
 
-const END = { kind: 'end', text: '', value: 0, start: 0, end: 0, glued: false, dotted: false };
+const END = {
+  kind: 'end',
+  text: '',
+  value: 0,
+  start: 0,
+  end: 0,
+  glued: false,
+  dotted: false,
+  link: 0,
+};
 const NO_TERM = { type: null, value: null, next: 0 };
 
 /**
@@ -10,9 +18,9 @@ const NO_TERM = { type: null, value: null, next: 0 };
  * index, adds what it finds, and returns the index after it, or 0 if nothing of its kind is there.
  */
 export class Scanner {
-  constructor(report) {
+  constructor(report, passages) {
     this.report = report;
-    this.tokens = tokenize(report.text);
+    this.tokens = tokenize(report.text, passages);
     this.terms = new Array(this.tokens.length);
     this.items = [];
     this.link = 0;
@@ -70,11 +78,23 @@ export class Scanner {
     return this.report.quote(this.tokens[from], this.tokens[to - 1]);
   }
 
+  notice(at, sentence) {
+    this.report.notice(this.tokens[at], sentence);
+  }
+
+  /** The index after what a sticky pattern matches in the text from a token on; otherwise 0. */
+  skipPattern(at, pattern) {
+    pattern.lastIndex = this.tokens[at].start;
+    if (!pattern.test(this.report.text)) return 0;
+    let next = at + 1;
+    while (next < this.tokens.length && this.tokens[next].start < pattern.lastIndex) next += 1;
+    return next;
+  }
+
   /** Adds an item made of the tokens from `from` up to `to`, and returns it. */
   add(kind, from, to, value = null) {
-    const { start, newLine } = this.tokens[from];
-    const link = newLine ? this.link | NEW_LINE : this.link;
-    const item = { kind, value, link, start, end: this.tokens[to - 1].end };
+    const { start, link } = this.tokens[from];
+    const item = { kind, value, link: link | this.link, start, end: this.tokens[to - 1].end };
     this.items.push(item);
     this.link = 0;
     return item;

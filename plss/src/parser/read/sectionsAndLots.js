@@ -22,10 +22,13 @@ export function readLot(scan, at, term) {
   const letter = scan.token(letterAt);
   const lettered = number
     ? letter.glued && /^[a-dr]$/.test(letter.text)
-    : /^[a-z]$/.test(letter.text) && scan.text(at) !== 'l';
+    : /^[a-z]{1,2}$/.test(letter.text) &&
+      !/^(of|in|to|is|on|at|as|or|by)$/.test(letter.text) &&
+      scan.text(at) !== 'l';
   if (lettered) {
-    const numbered = scan.token(letterAt + 1).kind === 'number' && scan.token(letterAt + 1).glued;
-    return scan.take('subdivision', at, letterAt + (numbered ? 2 : 1));
+    const numberAt = scan.skipMark(letterAt + 1, '-');
+    const numbered = scan.token(numberAt).kind === 'number' && scan.token(numberAt).glued;
+    return scan.take('plat', at, (numbered ? numberAt : letterAt) + 1);
   }
   if (!number) return 0;
   scan.add('lots', at, number.next, [number.value]).government = term.value === 'government';

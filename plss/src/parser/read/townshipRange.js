@@ -100,6 +100,16 @@ export function readBareDivision(scan, at) {
   const wordAt = scan.skipMark(number.next, '-');
   const direction = scan.text(wordAt) === 'no' ? null : cardinal(scan, wordAt);
   if (!direction) return 0;
+  // In "22-151-96 north of the tanks" the numbers are complete.
+  const endsRun =
+    scan.text(at - 1) === '-' && scan.text(at - 3) === '-' && scan.lastItem?.kind === 'number';
+  if (
+    endsRun &&
+    !scan.token(wordAt).glued &&
+    scan.text(wordAt + 1) === 'of' &&
+    AXES[direction] === 'township'
+  )
+    return 0;
   const afterRange = scan.lastItem?.kind === 'range';
   // "6 12N 5W 14 N" is on its way to a quarter, not to a second township.
   const townshipKnown = scan.items[scan.items.length - 2]?.kind === 'township';

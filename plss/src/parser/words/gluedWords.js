@@ -11,7 +11,7 @@ const WORDS = [
 ];
 // These would cut ordinary words apart ("news", "send"), so they count only next to a digit.
 const LETTERS = list(
-  `n, s, e, w, t, r, l, i, th, ft, fnl, fsl, fel, fwl, co, ia, ks, mn, mt, nd, ok, sd`,
+  `n, s, e, w, t, r, l, i, p, th, ft, fnl, fsl, fel, fwl, co, ia, ks, mn, mt, nd, ok, sd`,
 );
 
 function byFirstLetter(pieces) {

@@ -1,60 +1,100 @@
 /** Words that are read as if they were not there. */
 export const SKIPPED_WORDS = `
-  the, a, an, said, that, those, certain, fractional, frac, fract, frl, fr, inclusive, incl, inc, both, each,
-  more or less, m or l, m o l, m l, about, approximately, approx, app, apx, being, lying, located, situated, situate,
-  no, nos, number, numbers, numbered, num, aliquot, aliq, thereof, state of, of land, entire, whole`;
+  the, a, an, that, those, certain, fractional, frac, fract, frl, fr, inclusive, incl, inc, both, each,
+  more or less, m or l, m o l, m l, about, approximately, approx, app, apx, located, situated, situate,
+  no, nos, number, numbers, numbered, num, aliquot, aliq, state of, of land, of ground, entire, whole,
+  therefrom, however, hereby, expressly, specifically, wholly, entirely, not more than, not to exceed,
+  not exceeding, sic`;
+
+export const NAMELY_WORDS = `
+  being, namely, to wit, viz, described as, desc as, described as follows, as follows, consisting of,
+  comprised of, composed of, that is, in other words, or in other words`;
 
 /** Words of deeds, records and messages that never change which land is meant. */
 export const HARMLESS_WORDS = `
-  according, acreage, address, also known as, a k a, america, are, area, as, at, be, bought, by, can,
-  called, comprising, consisting, contain, containing, contains, cont, coordinates, county, counties,
-  cnty, cty, covering, covers, deed, desc, described, description, directions, drilling, elevation,
-  estate, farm, farmland, field, filed, find, following, follows, for, go, got, government, govt, gps,
-  gross, has, have, hello, hi, hunt, hunting, i, id, interest, interests, is, it, its, known, land,
-  lands, lease, leased, leases, legal, legals, loc, locate, location, looking, map, me, meet, mineral,
-  minerals, mtrs, my, namely, need, office, official, oil and gas, on, our, own, owned, owns,
+  according, acreage, address, america, are, area, areas, as, at, be, bought, by, can,
+  called, comprising, consisting, contain, containing, contains, cont, leaving, coordinates, county,
+  counties, cnty, cty, covering, covers, deed, desc, described, description, directions, drilling,
+  elevation, estate, farm, farmland, field, filed, find, following, follows, for, go, got, government,
+  govt, gps, gross, has, have, hello, hi, hunt, hunting, i, id, is, it, its, known, land,
+  lands, lease, leased, leases, legal, legals, loc, locate, location, looking, map, me, meet,
+  mtrs, my, need, office, official, our, own, owned, owns, more, fully,
   particularly, pasture, pedon, plat, please, plss, premises, property, qq, qtr qtr, quadrangle, ranch,
-  real, record, recorded, records, rights, royalty, shl, site, spacing, spot, state, surface, survey,
-  take, thank, thanks, there, these, this, to wit, total, totaling, type, undivided, unit,
-  united states, u s, u s a, usgs, was, we, well, wells, what, where, which, with, you, your,
-  subject to, easements, restrictions, reservations, covenants, appurtenances, improvements,
+  real, record, recorded, records, shl, spacing, spot, state, surface, survey,
+  take, thank, thanks, there, these, this, type, unit, united states, u s, u s a, usgs, was, we, well,
+  wells, what, where, which, with, you, your, unto, grantor, grantors, grantee, lessor, lessee, herein,
+  hereto, hereof, therein, thereon, thereto, first part, second part, part hereof, any, only, further,
+  national forest, national grassland, acres not shown, from, state park, distance, cropland, irrigated, dryland, tillable, crp`;
+
+/** After these, an acreage is that of everything named. */
+export const TOTAL_WORDS = `
+  total, totals, totaling, totalling, aggregate, aggregates, aggregating, altogether`;
+
+/** These may name a region of a state, but no piece of a section. */
+export const REGION_WORDS = `
   northern, southern, eastern, western, central, north central, south central, east central,
   west central, northeastern, northwestern, southeastern, southwestern`;
 
-/** Of the harmless words, those that may name a region of a state but never a piece of a section. */
-export const REGION_WORD = /(ern|central)$/;
-
 /** Words that say the land is only some of what is named. */
-export const PORTION_WORDS = `
-  part, parts, pt, pts, prt, portion, portions, por, ptn, partial, piece, strip, remainder, rest,
-  balance, bal, tract, tracts, tr, trct, parcel, parcels, pcl`;
+export const PART_WORDS =
+  'part, pt, prt, portion, por, ptn, partial, partly, fraction, so much, as much';
+export const PARTS_WORDS = 'parts, pts, portions';
+
+/** The same, but only before "of" or "in": a "tract" by itself is just the land. */
+export const PARCEL_WORDS = `
+  piece, strip, remainder, rest, balance, bal, tract, tracts, tr, trct, parcel, parcels, pcl, plot,
+  edge, end, side, upper, lower, top, bottom, back, front, triangle`;
 
 export const EXCLUSION_WORDS = `
-  except, excepting, excepted, exception, exc, ex, exct, excpt, excl, exclude, excludes, excluding,
-  exclusive of, less, save, saving, minus, but, not, without, w o, other than, reserving, apart from,
-  aside from, outside, omitting, exept, excpet, execpt, excet, expect, accept`;
+  except, excepting, excepted, exception, exceptions, exc, ex, exct, excpt, excl, exclude, excludes,
+  excluding, exclusive of, less, saving, minus, other than, reserving, apart from, aside from, omitting,
+  not including, but not including, l and e, excet`;
+
+/** Everyday words, which leave land out only when they stand right before it. */
+export const WEAK_EXCLUSION_WORDS = 'save, but, not, without, w o, outside, expect, accept';
+
+/** What follows these is only mentioned. */
+export const BURDEN_WORDS = `
+  subject to, subj to, sub to, s t e, subject however to, subject, subj, including, according to`;
+export const ALIAS_WORDS = `
+  also known as, a k a, a d a, also described as, otherwise described as, otherwise known as,
+  sometimes described as, commonly known as, f k a, formerly known as`;
+
+/** Things that may be kept back from a sale without changing its outline. */
+export const RIGHTS_WORDS = `
+  mineral, minerals, oil, gas, coal, ores, gravel, sand, timber, hydrocarbons, royalty, royalties,
+  interest, interests, int, undivided, und, undiv, rights, right title, right to, life estate, restrictions,
+  reservations, covenants, appurtenances, improvements, building, buildings, bldgs, bins, fences,
+  fixtures, crops, taxes, liens, mortgage, mortgages, encumbrances, warranty, wellbore, formation,
+  formations, depths, surface only, personal property`;
+export const EASEMENT_WORDS = 'easement, easements, esmt, esmts, ease, ingress, egress';
+
+/** Things on the ground that may bound land, or be left out of it. */
+export const GROUND_WORDS = `
+  road, roads, rd, roadway, highway, highways, hwy, county road, cr, interstate, route, street, avenue,
+  ave, lane, trail, right of way, rights of way, row, r o w, r w, railroad, railway, rr, r r, ry, rwy,
+  tracks, river, creek, crk, stream, ditch, canal, lateral, slough, lake, reservoir, shore, bank,
+  centerline, center line, fence, levee, dike, bluff, ravine, draw, coulee, channel, city, springs,
+  national, reservation, hills, cemetery, cem, church, school,
+  conveyed, sold, deeded, taken, condemned, dedicated`;
+export const SITE_WORDS = 'site, sites, pit, station, plant, farmstead, homestead, farmyard';
 
 /** Words that put the land somewhere other than what is named. */
 export const RELATION_WORDS = `
-  above, across, adjacent, adjoining, adjoins, abutting, along, around, behind, below, beside, between,
-  beyond, bordering, bounded, edge, end, from, near, next, off, opposite, past, side, boundary,
-  northerly, southerly, easterly, westerly, nly, sly, ely, wly, upper, lower, top, bottom, left, right,
-  back, front, maybe, perhaps, possibly, probably, formerly, bhl, right of way, row, easement`;
+  above, adjacent, adjoining, adjoins, abutting, along, around, behind, below, beside, between,
+  beyond, bordering, bounded, near, next, off, opposite, past, boundary, left, right,
+  boundary line`;
 
-export const SUBDIVISION_WORDS = `
+export const PLAT_WORDS = `
   block, blocks, blk, blks, addition, addn, add, subdivision, subdiv, subd, sub, estates, filing,
   replat, townsite, original town, out lot, out lots, auditors, condominium, minor plat,
   c o s, certificate of survey`;
 
-/** Words whose number belongs to a document or a road, not to the land. */
+/** Words whose number belongs to a document, not to the land. */
 export const REFERENCE_WORDS = `
   book, bk, page, pages, pg, volume, vol, document, doc, instrument, reception, file, case, cause, cd,
   order, docket, permit, api, serial, patent, pin, pid, apn, parcel id, parcel number, tax id, account,
-  well no, well number, unit no, lease no,
-  zip, box, phone, ticket, job, exhibit, highway, hwy, route, county road, cr, interstate, dated, date,
+  well no, well number, unit no, lease no, id number, property id,
+  zip, box, phone, ticket, job, exhibit, dated, date,
   january, february, march, april, may, june, july, august, september, october, november, december,
   jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec`;
-
-/** After a state's or county's name, these make it the name of something else. */
-export const FEATURE_WORDS = `
-  river, creek, city, street, avenue, ave, road, rd, springs, national, reservation, hills`;

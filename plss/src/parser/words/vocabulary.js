@@ -1,4 +1,4 @@
-import { AND, IN, OF, THROUGH } from '../links.js';
+import { ALSO, AND, IN, LYING, NAMELY, OF, ON, OR, SAID, THROUGH } from '../links.js';
 import { Dictionary, list } from './dictionary.js';
 import * as places from './placeWords.js';
 import * as prose from './proseWords.js';
@@ -16,21 +16,58 @@ function defineEach(type, phrasesByValue, convert = String) {
   }
 }
 
-define('skipped', prose.SKIPPED_WORDS);
+define('skipped', prose.SKIPPED_WORDS, 0);
+define('skipped', 'said, aforesaid', SAID);
+define('skipped', 'lying, laying, lies, lie, lyg, which lies, which lie, as lies', LYING);
+define('skipped', prose.NAMELY_WORDS, NAMELY);
 define('harmless', prose.HARMLESS_WORDS);
-define('portion', prose.PORTION_WORDS);
-define('exclusion', prose.EXCLUSION_WORDS);
+define('harmless', prose.TOTAL_WORDS, 'total');
+define('region', prose.REGION_WORDS);
+define('portion', prose.PART_WORDS, 'part');
+define('portion', prose.PARTS_WORDS, 'parts');
+define('portion', prose.PARCEL_WORDS, 'parcel');
+define('exclusion', prose.EXCLUSION_WORDS, 'firm');
+define('exclusion', prose.WEAK_EXCLUSION_WORDS, 'weak');
+define('proviso', prose.BURDEN_WORDS, 'burden');
+define('proviso', prose.ALIAS_WORDS, 'alias');
+define('rights', prose.RIGHTS_WORDS);
+define('rights', prose.EASEMENT_WORDS, 'easement');
+define('ground', prose.GROUND_WORDS);
+define('ground', prose.SITE_WORDS, 'site');
 define('relation', prose.RELATION_WORDS);
-define('subdivision', prose.SUBDIVISION_WORDS);
+define('unsure', 'maybe, perhaps, possibly, probably');
+define('plat', prose.PLAT_WORDS);
 define('reference', prose.REFERENCE_WORDS);
-define('feature', prose.FEATURE_WORDS);
 
-define('link', 'and, also, plus, together with, as well as', AND);
-define('link', 'of, out of', OF);
-define('link', 'in, within, inside, all in, all being in, all lying in', IN | OF);
+define('link', 'and, plus, as well as', AND);
+define('link', 'also, together with, along with', AND | ALSO);
+define('link', 'or, either', AND | OR);
+define('link', 'of, out of, off of, off the', OF);
+define('link', 'in, within, inside, all in, all being in, all lying in, all within', IN | OF);
+define(
+  'link',
+  'all located in, all situated in, all being located in, all of which is in',
+  IN | OF,
+);
 define('link', 'through, thru, to', THROUGH);
-define('or', 'or, either');
-define('all', 'all');
+define('link', 'on, upon, over, across, under, underlying', ON);
+define('all', 'all, everything');
+
+define('thereof', 'thereof, therof, of same, of the same, of it', 'land');
+for (const which of list('said, the said, that, this, such, the above, the above described')) {
+  for (const noun of list('tract, parcel, land, lands, premises, property, lot, forty')) {
+    define('thereof', `of ${which} ${noun}`, 'land');
+  }
+}
+for (const which of list('said, the said, that, this, such, the, the same')) {
+  define('thereof', `of ${which} quarter, of ${which} quarter section`, 'quarter');
+  define('thereof', `of ${which} section, of ${which} sec`, 'section');
+}
+define('following', 'of the following, of the following described, of the land next described');
+define(
+  'square',
+  'square, sq, in a square, in the form of a square, in square form, in a square form',
+);
 
 define('section', 'section, sec, sect, sctn, scn, secton, seciton, sction', 'one');
 define('section', 'sections, secs, sects', 'several');
@@ -58,26 +95,36 @@ defineEach('compass', {
 });
 define('fraction', 'quarter, quarters, quater, qtr, qtrs, qrtr, qr, q, one quarter', 0.25);
 define('fraction', 'one fourth, quarter quarter', 0.25);
+defineEach('heading', {
+  N: 'northerly, nly, northernmost, northmost',
+  S: 'southerly, sly, southernmost, southmost',
+  E: 'easterly, ely, easternmost, eastmost',
+  W: 'westerly, wly, westernmost, westmost',
+  NE: 'northeasterly, nely',
+  NW: 'northwesterly, nwly',
+  SE: 'southeasterly, sely',
+  SW: 'southwesterly, swly',
+});
 define('fraction', 'half, halves, hlf, hf, h, one half', 0.5);
-define('corner', 'corner, cor, crnr, corners');
+define('corner', 'corner, cor, crnr, corners, corner post');
 defineEach('namedCorner', { NE: 'nec', NW: 'nwc', SW: 'swc' });
 define('center', 'c, center, centre, ctr, cen, middle');
 define('line', 'line, lines, section line, section lines, sec line');
 defineEach('fromLine', { N: 'f n l', S: 'f s l', E: 'f e l', W: 'f w l' });
-define(
-  'start',
-  'beginning, begin, beg, commencing, commence, comm, com, starting, metes and bounds',
-);
-define('course', 'thence, th');
+define('courses', 'thence, metes and bounds, m and b, beginning at, beg at, commencing at, com at');
 define('degrees', 'degrees, degree, deg');
 
 define('length', 'feet, foot, ft', 1);
 define('length', 'yards, yard, yds, yd', 3);
-define('length', 'rods, rod, rds', 16.5);
+define('length', 'rods, rod, rds, poles, perches', 16.5);
 define('length', 'chains, chain, chs', 66);
+define('length', 'links, link, lks', 0.66);
+define('length', 'inches, inch', 1 / 12);
 define('length', 'meters, metres, meter, metre, m', 1 / 0.3048);
 define('miles', 'miles, mile, mi, km, kilometers, kilometres');
 define('acres', 'acres, acre, ac, acs, gross acres, surface acres, deeded acres', 'land');
+define('acres', 'acre interest, acres interest, acre mineral interest', 'share');
+define('acres', 'square feet, sq ft, square rods', 'share');
 define('acres', 'net acres, net mineral acres, mineral acres, nma, royalty acres', 'share');
 
 defineEach('state', places.STATE_WORDS);
@@ -105,6 +152,13 @@ define('multiplier', 'hundred', 100);
 define('multiplier', 'thousand', 1000);
 list('first, second, third, fourth, fifth, sixth').forEach((word, index) =>
   define('ordinal', word, index + 1),
+);
+
+/** The words for a fraction's lower number, beyond halves and quarters. */
+export const DENOMINATORS = new Map(
+  list('half, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth')
+    .flatMap((word, index) => [word, `${word}s`].map((form) => [form, index + 2]))
+    .concat([['quarters', 4]]),
 );
 
 /** Names that may precede "Meridian". The entry is BLM's code, or 'other' outside the nine states. */

@@ -1,6 +1,7 @@
-import { BREAK, COLON, OF, separation } from '../links.js';
+import { ALSO, APART, BREAK, COLON, NEW_LINE, OF, separation, STOP } from '../links.js';
 
-const LEVELS = { lots: 'part', all: 'part' };
+// What the link of another phrase in between says about a child and its parent.
+const PARTING = APART | ALSO | NEW_LINE;
 
 /**
  * Where a run of children between two parents divides: those before the cut go to the earlier one.
@@ -13,7 +14,8 @@ function findCut(links, earlier, later) {
   const closesApart = links[last] & BREAK && !(links[last] & OF);
   if (closesApart || later.introduces) return { cut: last, sure: true };
   if (earlier.hasChildrenBefore) return { cut: 0, sure: true };
-  if (later.hasChildrenAfter && !(links[last] & OF)) return { cut: last, sure: true };
+  const opensLine = links[0] & (NEW_LINE | STOP) && !(links[0] & COLON) && !(links[last] & PARTING);
+  if (later.hasChildrenAfter && !(links[last] & OF) && !opensLine) return { cut: last, sure: true };
   const separations = links.map(separation);
   const widest = Math.max(...separations);
   const cut = separations.lastIndexOf(widest);
@@ -21,7 +23,7 @@ function findCut(links, earlier, later) {
 }
 
 /**
- * Gives each child (a part, a section, a township) to the parent (its section, township or meridian)
+ * Gives each child (a piece, a section, a township) to the parent (its section, township or meridian)
  * that it is written before or after. Returns `{parent, children}` for every parent, or one family
  * with a null parent if there is none. `onDoubt` gets a run of children that could go either way.
  */
@@ -35,8 +37,9 @@ export function attach(items, isChild, isParent, onDoubt) {
   let passed = null;
   for (const item of items) {
     // An "and" inside a list of something else does not part these children from their parent.
-    const level = isChild(item) || isParent(item) ? null : (LEVELS[item.kind] ?? item.kind);
-    if (level === null || level !== passed) link |= item.link;
+    const level = isChild(item) || isParent(item) ? null : item.kind;
+    if (level === null) link |= link & STOP ? item.link & ~OF : item.link;
+    else if (level !== passed) link |= item.link & PARTING;
     passed = level;
     const run = runs[runs.length - 1];
     if (isChild(item)) {

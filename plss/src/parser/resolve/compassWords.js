@@ -1,7 +1,8 @@
-import { BREAK, COMMA, IN, linked, OF } from '../links.js';
+import { readAs } from '../items.js';
+import { BREAK, COMMA, IN, linked, LYING, OF } from '../links.js';
 
 const LAST_NEBRASKA_TOWNSHIP = 35;
-const PLACES = ['word', 'name', 'county', 'unknownCounty', 'state', 'otherState', 'townshipWord'];
+const PLACES = ['word', 'name', 'county', 'unknownCounty', 'state', 'ground', 'townshipWord'];
 const LAND = ['part', 'section', 'lots'];
 
 const isBare = (item) => item.kind === 'part' && !item.signed;
@@ -41,38 +42,45 @@ function readingOfNe(items, index, hasParts) {
   return hasParts ? 'state?' : 'quarter?';
 }
 
-function settleNebraska(items, index, hasParts, report) {
+function resolveNebraska(items, index, hasParts, report) {
+  const item = items[index];
   const reading = readingOfNe(items, index, hasParts);
   if (reading === 'state?') {
-    report.notice('Read “NE” as Nebraska. If it is the quarter, write “NE/4”.');
+    report.notice(item, 'Read “NE” as Nebraska. If it is the quarter, write “NE/4”.');
   } else if (reading === 'quarter?') {
-    report.notice('Read “NE” as the northeast quarter. If it is the state, write “Nebraska”.');
+    report.notice(
+      item,
+      'Read “NE” as the northeast quarter. If it is the state, write “Nebraska”.',
+    );
   }
-  if (reading.startsWith('state')) Object.assign(items[index], { kind: 'state', value: 'NE' });
+  if (reading.startsWith('state')) items[index] = readAs(item, 'state', 'NE');
 }
 
 /** "NW of Hays" and "in southwest Kansas" point the way; they are not quarters. */
-function settlePointer(items, index, report) {
+function resolvePointer(items, index, report) {
   const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
   const beforePlace = PLACES.includes(after?.kind) && !linked(after, COMMA | BREAK | IN);
   const besideLand = ['part', 'section', 'townshipRange'].includes(before?.kind);
   const namesAPortion =
-    ['portion', 'unread'].includes(after?.kind) && after.link === 0 && linked(items[index + 2], OF);
-  if (namesAPortion && before?.kind !== 'part') {
-    item.kind = after.kind;
+    ['portion', 'unread', 'relation'].includes(after?.kind) &&
+    after.link === 0 &&
+    linked(items[index + 2], OF);
+  if ((namesAPortion && before?.kind !== 'part') || (linked(item, LYING) && !linked(item, OF))) {
+    items[index] = readAs(item, 'direction', item.value);
   } else if (beforePlace && (linked(after, OF) || linked(item, IN) || item.worded || !besideLand)) {
-    item.kind = after.kind === 'word' && !linked(after, OF) ? 'unread' : 'region';
+    const isRegion = after.kind !== 'word' && after.kind !== 'ground';
+    items[index] = readAs(item, isRegion ? 'region' : 'direction', item.value);
   } else if (
     item.worded ||
     (beforePlace && after.kind === 'state' && before?.kind === 'townshipRange')
   ) {
     const chained = before?.kind === 'part' || after?.kind === 'part';
-    if (!chained) report.notice(`Read ${report.quote(item)} as the ${item.value}¼.`);
+    if (!chained) report.notice(item, `Read ${report.quote(item)} as the ${item.value}¼.`);
   }
 }
 
-/** Settles quarters written without a sign, which may be a state or a mere direction. */
-export function settleCompassWords(items, report) {
+/** Resolves quarters written without a sign, which may be a state or a mere direction. */
+export function resolveCompassWords(items, report) {
   let nebraskaFits;
   const firstLand = items.find((item) => LAND.includes(item.kind));
   const piecesComeFirst =
@@ -85,10 +93,14 @@ export function settleCompassWords(items, report) {
         ['county', 'region'].includes(items[index - 1]?.kind) &&
         linked(item, COMMA) &&
         !items[index + 1];
-      if (nebraskaFits) settleNebraska(items, index, piecesComeFirst && firstLand !== item, report);
+      if (nebraskaFits)
+        resolveNebraska(items, index, piecesComeFirst && firstLand !== item, report);
       else if (closesAddress)
-        report.notice('Read “NE” as the northeast quarter, since the rest does not fit Nebraska.');
+        report.notice(
+          item,
+          'Read “NE” as the northeast quarter, since the rest does not fit Nebraska.',
+        );
     }
-    if (item.kind === 'part') settlePointer(items, index, report);
+    if (items[index].kind === 'part') resolvePointer(items, index, report);
   });
 }

@@ -1,10 +1,10 @@
 import { invalidQuery } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import { BREAK, CLOSE, COMMA, linked, OPEN, THROUGH, TIE } from '../links.js';
+import { asSection, isFigure } from '../items.js';
+import { BREAK, CLOSE, COMMA, linked, OPEN, DASH, THROUGH, TIE } from '../links.js';
 import { meridianCode } from '../../states.js';
-import { becomeDivision } from './townships.js';
+import { asDivision } from './townships.js';
 
-const isFigure = (item) => item?.kind === 'number' && item.digits > 0;
 const couldBeSection = (item) => item.value <= LIMITS.section.max;
 
 function runsOf(items, from, to, holds) {
@@ -12,34 +12,53 @@ function runsOf(items, from, to, holds) {
   for (let index = from; index < to; index += 1) {
     if (!isFigure(items[index])) continue;
     const last = runs[runs.length - 1];
-    if (last?.to === index && holds(items[index])) last.to += 1;
+    if (last?.to === index && holds(items[index], index)) last.to += 1;
     else runs.push({ from: index, to: index + 1 });
   }
   return runs;
 }
 
-/** Runs of bare numbers as `{from, to}`. Where a run has dashes, only they hold it together. */
-function numberRuns(items) {
-  const isTied = (item) => linked(item, TIE);
-  const isNear = (item) => !linked(item, BREAK | THROUGH | OPEN | CLOSE);
-  return runsOf(items, 0, items.length, isNear).flatMap((run) =>
-    items.slice(run.from + 1, run.to).some(isTied) ? runsOf(items, run.from, run.to, isTied) : run,
-  );
+/** Cuts a run where its dashes do: "41-16, 16, 153, 98" is two runs, and so is "14, 15-154-97". */
+function cutAtTies(items, run) {
+  const isTied = (index) => index > run.from && index < run.to && linked(items[index], TIE);
+  const isLoose = (index) => !isTied(index) && !isTied(index + 1);
+  const holds = (item, index) => isTied(index) || (isLoose(index) && isLoose(index - 1));
+  return runsOf(items, run.from, run.to, holds);
 }
 
-function label(township, range, section) {
-  becomeDivision(township, 'township');
-  if (range) becomeDivision(range, 'range');
-  if (section) Object.assign(section, { kind: 'section', value: [section.value] });
+/** Runs of bare numbers as `{from, to}`. */
+function numberRuns(items) {
+  const isNear = (item) => !linked(item, BREAK | THROUGH | OPEN | CLOSE);
+  return runsOf(items, 0, items.length, isNear).flatMap((run) => cutAtTies(items, run));
 }
+
+/** Reads the numbers from `from` on as the fields named. */
+function label(items, from, fields) {
+  fields.forEach((field, offset) => {
+    const number = items[from + offset];
+    items[from + offset] = field === 'section' ? asSection(number) : asDivision(number, field);
+  });
+}
+
+const ORDERS = {
+  section: ['section', 'township', 'range'],
+  township: ['township', 'range', 'section'],
+};
+
+/** "14/23/26-153-94": sections parted by slashes, and then township and range by dashes. */
+const endsWithTownship = (numbers) =>
+  numbers.length > 2 &&
+  numbers.every(
+    (number, index) => index === 0 || linked(number, DASH) === index >= numbers.length - 2,
+  );
 
 /** "Section 14-12" is on its way to "Section 14-12N-5W". */
 const opensTownship = (before, numbers, atEnd) =>
   atEnd && numbers.length === 1 && before?.kind === 'section' && linked(numbers[0], TIE);
 
 /** Labels three numbers, and says whether the other order is possible too. */
-function labelThree(numbers, order, preferred, report) {
-  const [first, second, third] = numbers;
+function labelThree(items, from, order, preferred, report) {
+  const [first, , third] = items.slice(from, from + 3);
   const orders = [couldBeSection(first) && 'section', couldBeSection(third) && 'township'].filter(
     Boolean,
   );
@@ -49,8 +68,7 @@ function labelThree(numbers, order, preferred, report) {
     );
   }
   const chosen = order ?? (orders.length === 1 ? orders[0] : preferred);
-  if (chosen === 'section') label(second, third, first);
-  else label(first, second, third);
+  label(items, from, ORDERS[chosen]);
   return !order && orders.length === 2;
 }
 
@@ -75,16 +93,21 @@ export function labelLetterless(items, preferred, report) {
     const listsLots =
       before?.kind === 'lots' && first.link !== 0 && (linked(first, TIE) || !linked(second, TIE));
     if (listsSections || listsLots) continue;
-    if (numbers.length === 4 && meridianCode(first.value) && !hasSection) {
-      label(...numbers.slice(1));
+    if (
+      endsWithTownship(numbers) &&
+      (numbers.length > 3 || (before?.kind === 'section' && linked(first, TIE)))
+    ) {
+      label(items, to - 2, ['township', 'range']);
+    } else if (numbers.length === 4 && meridianCode(first.value) && !hasSection) {
+      label(items, from + 1, ORDERS.township);
     } else if (numbers.length === 3 && (!hasSection || linked(second, TIE))) {
       const order = before?.kind === 'section' ? 'section' : heading;
-      if (labelThree(numbers, order, preferred, report)) twoWays = [first, numbers[2]];
+      if (labelThree(items, from, order, preferred, report)) twoWays = [first, numbers[2]];
     } else if (
       hasSection &&
       (numbers.length === 2 || opensTownship(before, numbers, to === items.length))
     ) {
-      label(first, second);
+      label(items, from, ORDERS.township.slice(0, numbers.length));
     } else if (
       numbers.length <= 2 &&
       to === items.length &&
@@ -92,9 +115,8 @@ export function labelLetterless(items, preferred, report) {
       items.slice(0, from).every((item) => item.kind === 'part')
     ) {
       // Still being typed.
-      if (!couldBeSection(first)) label(first, second);
-      else if (second) label(second, null, first);
-      else Object.assign(first, { kind: 'section', value: [first.value] });
+      const order = couldBeSection(first) ? ORDERS.section : ORDERS.township;
+      label(items, from, order.slice(0, numbers.length));
     }
   }
   return twoWays;

@@ -1,3 +1,4 @@
+import { readAs } from '../items.js';
 import { AND, BREAK, COMMA, linked, OF } from '../links.js';
 
 const isPiece = (item) => item?.kind === 'part' || item?.kind === 'lots';
@@ -34,7 +35,7 @@ function isSectionTwo(items, index, left, right, report) {
     (isShortSection(before) && linked(item, COMMA)) ||
     (isShortSection(after) && linked(after, COMMA))
   ) {
-    report.notice('Read “S2” as the south half. If it is a section, write “Sec 2”.');
+    report.notice(item, 'Read “S2” as the south half. If it is a section, write “Sec 2”.');
     return false;
   }
   if (after?.kind === 'part' && after.start === item.end) return false;
@@ -47,13 +48,13 @@ function isSectionTwo(items, index, left, right, report) {
   // Of "S2 S2 T35N R21W", the one beside the township is the section.
   if (!left[0] && after?.maybeSection) return false;
   if (isPiece(after) && before?.kind !== 'townshipRange') {
-    report.notice('Read “S2” as Section 2. If it is the south half, add the section.');
+    report.notice(item, 'Read “S2” as Section 2. If it is the south half, add the section.');
   }
   return true;
 }
 
 /** "S2" is Section 2 where its township would otherwise have no section, and else the south half. */
-export function settleSouthHalves(items, report) {
+export function resolveSouthHalves(items, report) {
   if (!items.some((item) => item.maybeSection)) return;
   const anchors = findAnchors(items);
   const ahead = anchors.filter(({ item }) => !item.maybeSection).reverse();
@@ -64,9 +65,9 @@ export function settleSouthHalves(items, report) {
     if (anchors[passed]?.item !== item) return;
     if (!item.maybeSection) ahead.pop();
     else if (isSectionTwo(items, index, nearestThree(behind), nearestThree(ahead), report)) {
-      Object.assign(item, { kind: 'section', value: [2], short: true, maybeSection: false });
+      items[index] = anchors[passed].item = { ...readAs(item, 'section', [2]), short: true };
     }
-    if (isAnchor(item)) behind.push(anchors[passed]);
+    if (isAnchor(items[index])) behind.push(anchors[passed]);
     passed += 1;
   });
 }

@@ -1,0 +1,116 @@
+import { OPPOSITE } from '../../layout.js';
+import { isPart, isSection, ofKind } from '../items.js';
+import {
+  AND,
+  APART,
+  BREAK,
+  COLON,
+  COMMA,
+  IN,
+  STOP,
+  linked,
+  linkedByOf,
+  LYING,
+  startsAfresh,
+} from '../links.js';
+import { atTraverse, isBeyond, openClause, skipMentions } from './mentions.js';
+import { isAnotherCut } from './ownership.js';
+import { completeSaid } from './pieces.js';
+import { termAt } from './terms.js';
+
+const NEAREST_GROUND = 7;
+const isGround = ofKind('ground');
+
+/** "subject to …", "also known as …", "an easement over …": they change no land. */
+export function readProviso(cursor) {
+  if (!cursor.context.hasSubject) return cursor.passOver();
+  const clause = openClause(cursor);
+  const isAlias = cursor.take().value === 'alias';
+  for (let isListed = true; isListed;) {
+    const from = cursor.at;
+    const { hasMention } = skipMentions(cursor, clause, () => false);
+    const item = cursor.peek();
+    const mayBeListed =
+      hasMention &&
+      !isAlias &&
+      cursor.at > from &&
+      !isBeyond(item, clause) &&
+      linked(item, AND | COMMA) &&
+      !startsAfresh(item);
+    const term = mayBeListed && termAt(cursor.items, cursor.at);
+    isListed = term && isAnotherCut(cursor, term, []);
+  }
+  return undefined;
+}
+
+/** Whether a bare direction bounds the land by something on the ground: "W of Hwy 286". */
+function bordersGround({ items, at }) {
+  let next = at + 1;
+  while (items[next]?.kind === 'direction' && next < at + 3) next += 1;
+  if (!linkedByOf(items[next])) return false;
+  const words = items.slice(next, next + NEAREST_GROUND);
+  const end = words.findIndex((item, index) => index > 0 && linked(item, APART));
+  return words.slice(0, end < 0 ? undefined : end).some(isGround);
+}
+
+/** "adjoining the NW/4", "on the south line of Section 9": other land, named to place the land in hand. */
+function pointsAtLand({ items, at, carried }) {
+  const [item, after] = [items[at], items[at + 1]];
+  const isLand = isSection(after) || isPart(after) || after?.kind === 'lots';
+  return (
+    item.kind === 'relation' &&
+    isLand &&
+    !linked(after, APART | COLON | IN) &&
+    !((item.link | carried) & (BREAK | STOP))
+  );
+}
+
+/** "lying north of the south 40 acres thereof" is the land less that strip. */
+function readRemainder(cursor) {
+  const { items, context } = cursor;
+  const [direction, strip] = [cursor.peek(), cursor.peek(1)];
+  if (
+    strip?.kind !== 'strip' ||
+    !linkedByOf(strip) ||
+    strip.value.side !== OPPOSITE[direction.value]
+  )
+    return false;
+  const term = termAt(items, cursor.at + 1);
+  const steps = completeSaid(term.steps, context);
+  if (steps.filter((step) => step.kind === 'strip').length > 1) return false;
+  cursor.emit({
+    kind: 'cut',
+    link: direction.link,
+    start: direction.start,
+    end: steps.at(-1).end,
+    steps,
+    fixesPortion: true,
+  });
+  cursor.moveTo(term.next);
+  return true;
+}
+
+/** "lying north of the creek": only some of the land in hand is meant. */
+export function readLimit(cursor) {
+  const item = cursor.peek();
+  const isLimit =
+    item.kind === 'courses' ||
+    (cursor.context.hasSubject &&
+      (linked(item, LYING) || (item.kind === 'direction' && bordersGround(cursor))));
+  if (!isLimit) return pointsAtLand(cursor) ? readProviso(cursor) : cursor.passOver();
+  if (readRemainder(cursor)) return undefined;
+  const clause = openClause(cursor);
+  const { text } = cursor.report;
+  const lying = /\b(?:lying|laying)\s+(?:\w+\s+){0,2}$/i.exec(
+    text.slice(Math.max(item.start - 24, 0), item.start),
+  );
+  const limit = cursor.emit({
+    kind: 'limit',
+    steps: null,
+    link: item.link,
+    start: item.start - (lying?.[0].length ?? 0),
+  });
+  cursor.take();
+  limit.end = skipMentions(cursor, clause, atTraverse, true).end;
+  return undefined;
+}

@@ -1,0 +1,125 @@
+import { isPlace, isSection, isTownshipRange, ofKind } from '../items.js';
+import * as link from '../links.js';
+import { termAt } from './terms.js';
+
+const { AND, APART, COLON, COMMA, linked, LYING, NAMELY, NEW_LINE, OF, ON, startsAfresh, THROUGH } =
+  link;
+const LONGEST_BRACKET = 2000;
+
+const governsNext = ofKind('relation', 'direction', 'proviso');
+const isLimiting = ofKind('direction', 'relation', 'ground', 'region');
+
+/** Where the bracket that a clause opens with closes; Infinity if it has none. */
+function bracketEnd(opener, text) {
+  if (!linked(opener, link.OPEN)) return Infinity;
+  let depth = 1;
+  for (let at = opener.start; at < Math.min(text.length, opener.start + LONGEST_BRACKET); at += 1) {
+    if ('(['.includes(text[at])) depth += 1;
+    if (')]'.includes(text[at])) depth -= 1;
+    if (depth === 0) return at;
+  }
+  return Infinity;
+}
+
+export const openClause = (cursor) => ({
+  opener: cursor.peek(),
+  limit: bracketEnd(cursor.peek(), cursor.report.text),
+});
+
+export const isException = (item) => item?.kind === 'exclusion' && item.value === 'firm';
+
+/** Whether an item lies beyond a clause, whatever the words in it are. */
+export const isBeyond = (item, clause) =>
+  !item || item.start > clause.limit || item.kind === 'entry' || isException(item);
+
+/** "Sec 15: N/2", or a section at the start of a line. */
+export const isHeading = (items, at) =>
+  !linked(items[at], OF | ON) &&
+  (linked(items[at + 1], COLON) || (linked(items[at], NEW_LINE) && !linked(items[at], COMMA)));
+
+/** Whether land is only referred to: "over the NE/4", "north of Section 9". */
+function isMentioned(cursor) {
+  const [before, item] = [cursor.peek(-1), cursor.peek()];
+  if (linked(item, AND)) return false;
+  return linked(item, OF | ON | THROUGH | NAMELY) || (governsNext(before) && !linked(item, APART));
+}
+
+/** Takes a section or a township, as a phrase if the land in hand still lacks it. False if it starts other land. */
+function skipAddress(cursor, followsMention) {
+  const { context, items } = cursor;
+  const item = cursor.peek();
+  const isNeeded = isSection(item) ? context.lacksSection : context.lacksTownship;
+  if (isSection(item) && isHeading(items, cursor.at) && !isNeeded) return false;
+  if (isNeeded) {
+    const { openCut } = context;
+    cursor.keep();
+    context.openCut = openCut;
+    return true;
+  }
+  const endsMention =
+    followsMention &&
+    !linked(item, AND) &&
+    (!isTownshipRange(item) || !linked(item, NEW_LINE) || isSection(cursor.peek(-1)));
+  if (!endsMention && !isMentioned(cursor)) return false;
+  cursor.take();
+  return true;
+}
+
+function noteWord(found, item) {
+  if (item.kind === 'rights') found.hasRights = true;
+  if (
+    item.kind === 'ground' ||
+    item.kind === 'plat' ||
+    item.kind === 'portion' ||
+    item.kind === 'courses'
+  )
+    found.hasGround = true;
+  if (item.kind === 'all' && linked(item, NAMELY)) found.isRestated = true;
+  if (item.value === 'site') found.hasSite = true;
+  if (item.kind === 'quoted') found.quoted = item.value;
+  if (item.kind === 'traverse') found.traverse ??= item;
+  if (item.kind === 'direction' || (linked(item, LYING) && isLimiting(item)))
+    found.isLimited = true;
+}
+
+/**
+ * Moves past the words of a clause, and the land that they only mention, up to the next tract or
+ * until `stopsAt` an item. A section, township, place or acreage that the land in hand needs is kept.
+ * Returns what was `found` in the words, and where they `end`.
+ */
+export function skipMentions(cursor, clause, stopsAt, followsLand = false) {
+  const { items, context } = cursor;
+  const found = { end: cursor.peek(-1).end, hasMention: false };
+  const from = cursor.at;
+  let followsMention = followsLand;
+  for (let item = cursor.peek(); !isBeyond(item, clause); item = cursor.peek()) {
+    const isFirst = cursor.at === from && !followsLand;
+    const isClosed = clause.limit === Infinity && startsAfresh(item);
+    if (!isFirst && (isClosed || item.kind === 'proviso' || stopsAt(item, found))) break;
+    if (isPlace(item) || item.kind === 'pin') {
+      cursor.keep();
+    } else if (isSection(item) || isTownshipRange(item)) {
+      const phraseCount = cursor.phrases.length;
+      if (!skipAddress(cursor, followsMention)) break;
+      if (cursor.phrases.length === phraseCount) found.end = item.end;
+      followsMention = true;
+    } else if (item.kind === 'acreage' && !isFirst && !linked(item, OF)) {
+      cursor.emit({ ...cursor.take(), isInClause: true });
+    } else {
+      const term = item.kind !== 'number' && item.kind !== 'fraction' && termAt(items, cursor.at);
+      const isLoneAll =
+        item.kind === 'all' && term?.steps.length === 1 && !isSection(cursor.peek(1));
+      const isLand = term && item.kind !== 'plat' && !isLoneAll;
+      if (isLand && !(context.hasSubject && (isMentioned(cursor) || isFirst))) break;
+      const next = term ? term.next : cursor.at + 1;
+      for (const each of items.slice(cursor.at, next)) noteWord(found, each);
+      found.hasMention ||= Boolean(isLand);
+      found.end = items[next - 1].end;
+      followsMention = Boolean(term);
+      cursor.moveTo(next);
+    }
+  }
+  return found;
+}
+
+export const atTraverse = (item) => item.kind === 'traverse';

@@ -1,0 +1,146 @@
+import { SECTION } from '../../land.js';
+import { isPart, isSection, isTownshipRange, ofKind, readAs } from '../items.js';
+import { AND, APART, COMMA, linked, NEW_LINE, OF, OPEN, SAID, startsAfresh } from '../links.js';
+import { aliasAt } from './lots.js';
+import { landOfSteps } from './termLand.js';
+import { leadsToAddress, namesLand, opensGroup, termAt } from './terms.js';
+
+const opensPortion = ofKind('direction', 'region');
+
+/** "said West Half" is the West Half of whatever it was named in before. */
+export function completeSaid(steps, context) {
+  const from = steps.findIndex((step) => linked(step, SAID));
+  const said = from < 0 ? [] : steps.slice(from);
+  if (said.length === 0 || !said.every(isPart)) return steps;
+  const named = context.pieces
+    .map((piece) => piece.steps.filter(isPart))
+    .findLast((parts) => said.every((part, level) => part.value === parts[level]?.value));
+  const rest = named?.slice(said.length).map((part) => readAs(said.at(-1), 'part', part.value));
+  return [...steps, ...(rest ?? [])];
+}
+
+/** A piece of a section, as a phrase. */
+export function pieceOf(steps, report, base = SECTION) {
+  const { link, start } = steps[0];
+  const { land, isVague, outer } = landOfSteps(steps, base, report);
+  return { kind: 'piece', link, start, end: steps.at(-1).end, steps, land, isVague, outer };
+}
+
+/** In "the south 140 feet and the east 315 feet of Lot 2", both strips are of the lot. */
+function shareLand(items, term) {
+  const next = items[term.next];
+  const isShared = term.steps.length === 1 && next?.kind === 'strip' && linked(next, AND);
+  const other = isShared && term.steps[0].kind === 'strip' && termAt(items, term.next);
+  return other ? { ...term, steps: [...term.steps, ...other.steps.slice(1)] } : term;
+}
+
+/** "NENE (Lot 1)" names one piece twice, and the lot is the surveyed one. */
+function preferLot(items, term) {
+  const at = term.steps.length > 1 && term.steps.every(isPart) && aliasAt(items, term.next);
+  const isAlone =
+    at &&
+    items[at]?.kind === 'lots' &&
+    !(isPart(items[at + 1]) && !linked(items[at + 1], ~(AND | COMMA)));
+  if (!isAlone) return term;
+  const { link, start } = term.steps[0];
+  const parts = term.steps.map((part) => part.value);
+  return { steps: [{ ...items[at], parts, link, start }], next: at + 1 };
+}
+
+/** Whether a term with no land of its own speaks of the land before it. */
+function refersBack(cursor, term) {
+  const { items, context } = cursor;
+  const link = term.steps[0].link | cursor.carried;
+  if (context.pieces.length === 0 || !context.hasSubject || link & AND) return false;
+  if (!leadsToAddress(items, term)) return true;
+  const address = items[term.next];
+  return context.lacksSection || isTownshipRange(address) || context.isCurrent(address);
+}
+
+/** "Part of the NE/4 and the NW/4" may be a part of both. */
+function portionReaching(piece, context, carried) {
+  const { portion } = context;
+  const link = piece.link | carried;
+  if (!portion || startsAfresh({ link }) || piece.steps[0].kind === 'all') return null;
+  const isPlural = portion.steps.some((step) => step.several);
+  const isListed = context.piecesFirst ? link & (AND | COMMA) : link & AND;
+  return isListed && (isPlural || (link & (AND | COMMA)) !== (AND | COMMA)) ? portion : null;
+}
+
+const passesOn = (piece) =>
+  piece.outer.length > 0 || (piece.isVague && piece.steps.some((step) => step.kind === 'portion'));
+
+/** "north part of": the word before a portion belongs to its words. */
+function startOfWords(cursor) {
+  const before = cursor.peek(-1);
+  const isLead =
+    opensPortion(before) && cursor.peek().link === 0 && cursor.unused.at(-1) === cursor.at - 1;
+  if (isLead) cursor.unused.pop();
+  return (isLead ? before : cursor.peek()).start;
+}
+
+/** Words after the land that say which of it is meant: "…, the north 40 acres thereof". */
+function readNarrowing(cursor, term) {
+  const { steps } = term;
+  const [first] = steps;
+  if (steps.length === 1 && first.kind === 'acreage') return cursor.keep();
+  if (steps.every((step) => step.kind === 'acreage' || step.value === 'parcel'))
+    return cursor.passOver();
+  cursor.emit({
+    kind: 'limit',
+    steps,
+    link: first.link,
+    start: first.start,
+    end: steps.at(-1).end,
+  });
+  return cursor.moveTo(term.next);
+}
+
+/** Reads the term at the cursor as a piece of a section, or passes over the item if none is there. */
+export function readPiece(cursor) {
+  const { items, context, report } = cursor;
+  const found = termAt(items, cursor.at);
+  if (!found) return false;
+  const term = preferLot(items, shareLand(items, found));
+  const [first] = term.steps;
+  // The "(All)" after a list of lots and parts sums them up.
+  if (first.kind === 'all' && linked(first, OPEN) && term.steps.length === 1) return false;
+  if (!namesLand(term) && refersBack(cursor, term)) {
+    readNarrowing(cursor, term);
+    return true;
+  }
+
+  const refersToLand = term.steps.at(-1).kind === 'thereof';
+  const base = refersToLand ? context.pieces.at(-1)?.land : SECTION;
+  const piece = pieceOf(completeSaid(term.steps, context), report, base);
+  if (piece.isVague) piece.start = startOfWords(cursor);
+  piece.portion = piece.isVague ? null : portionReaching(piece, context, cursor.carried);
+  piece.mayContinue =
+    context.last?.kind === 'piece' &&
+    cursor.carried === 0 &&
+    (first.link === NEW_LINE || opensGroup(items, cursor.at));
+  const { section } = context;
+  const emitted = cursor.emit(piece);
+  context.portion = passesOn(emitted) ? emitted : emitted.portion;
+  cursor.moveTo(term.next);
+  if (refersToLand && section && context.lacksSection && !isSection(cursor.peek())) {
+    cursor.emit({ ...section, link: OF, start: piece.end, end: piece.end });
+  }
+  return true;
+}
+
+/** A "part" with no land after it, as in "NE/4 (part)", limits the land beside it. */
+export function readLonePortion(cursor) {
+  const [item, after] = [cursor.peek(), cursor.peek(1)];
+  const { context } = cursor;
+  const isBesideLand = cursor.carried === 0 || !after;
+  if (item.value === 'part' && isBesideLand && !(linked(after, OF) && !linked(after, APART))) {
+    cursor.emit({ ...readAs(cursor.take(), 'limit'), steps: null });
+    return;
+  }
+  // "…; and a tract beginning at" announces other land than that in hand.
+  const link = item.link | cursor.carried;
+  const isFresh = startsAfresh({ link }) && !context.pieces.at(-1)?.isVague;
+  if ((link & AND || isFresh) && !linked(item, SAID) && !context.openCut) context.forgetSubject();
+  cursor.passOver();
+}

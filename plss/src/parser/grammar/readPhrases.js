@@ -1,0 +1,63 @@
+import { readLimit, readProviso } from './clauses.js';
+import { Cursor } from './cursor.js';
+import { excepts, readException } from './exceptions.js';
+import { readLonePortion, readPiece } from './pieces.js';
+import { readPoint } from './points.js';
+import { readTraverse } from './traverses.js';
+
+/*
+ * description = {entry | address | piece | rider | words}
+ * address     = section | townshipRange | meridian | county | state
+ * piece       = term | traverse
+ * rider       = exception | limit | traverse | point | pin | acreage | quoted
+ *
+ * A phrase is `{kind, link, start, end}`. An address, an entry, a pin, an acreage, quoted words and
+ * a traverse are their own items. The others are:
+ *
+ *   piece   `steps` and their `land`, `isVague` and `outer` (termLand.js); the earlier `portion`
+ *           that reaches it; its `traverse`; `mayContinue` if only a line break or a space parts it
+ *           from the piece before
+ *   cut     `steps`, or null for mere words; its own `section`, `township`, `traverse` and `quoted`
+ *           words; `isLimited` by further words; `isHarmless`; `fixesPortion`
+ *   limit   `steps` that narrow the land in hand, or null for words that cannot be drawn
+ *   point   `calls` and `corner`, of the land of `steps`, `isOfSection` or `isElsewhere`; it `leads`
+ *           if its land comes after it
+ *
+ * A rider speaks of the land before it, or of the next if there is none.
+ */
+
+const keep = (cursor) => cursor.keep();
+const passOver = (cursor) => cursor.passOver();
+const pieceOr = (otherwise) => (cursor) => readPiece(cursor) || otherwise(cursor);
+
+const PHRASE_READERS = {
+  entry: keep,
+  section: keep,
+  townshipRange: keep,
+  meridian: keep,
+  county: keep,
+  state: keep,
+  pin: keep,
+  quoted: keep,
+  acreage: pieceOr(keep),
+  portion: pieceOr(readLonePortion),
+  strip: (cursor) => readPoint(cursor) || readPiece(cursor),
+  call: (cursor) => readPoint(cursor) || passOver(cursor),
+  corner: (cursor) => readPoint(cursor) || passOver(cursor),
+  traverse: readTraverse,
+  exclusion: (cursor) => (excepts(cursor) ? readException(cursor) : readLimit(cursor)),
+  proviso: readProviso,
+  rights: (cursor) => (cursor.peek().value === 'easement' ? readProviso(cursor) : passOver(cursor)),
+  courses: readLimit,
+  direction: readLimit,
+  relation: readLimit,
+  ground: readLimit,
+};
+const readOther = pieceOr(passOver);
+
+/** Reads items into `phrases`, by recursive descent. `unused` are the indexes of the items left. */
+export function readPhrases(items, report) {
+  const cursor = new Cursor(items, report);
+  while (cursor.at < items.length) (PHRASE_READERS[cursor.peek().kind] ?? readOther)(cursor);
+  return cursor;
+}

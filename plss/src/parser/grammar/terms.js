@@ -1,0 +1,246 @@
+import { invalidQuery } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import { isPart, isPlace, isProse, isSection, isTownshipRange, ofKind, readAs } from '../items.js';
+import * as link from '../links.js';
+import { mayOverlap, SQUARE_FEET_PER_ACRE } from '../sketch.js';
+import { aliquot } from '../../land.js';
+import { isPlatLot, readLotsWithAlias } from './lots.js';
+
+/*
+ * term   = part [term] | strip [term] | "all" [term] | lots | "thereof"
+ *        | (portion | acreage | plat | "of the following") words [term]
+ *        | square corner [term]
+ *
+ * A term is `{steps, next}`: its items from the outermost in, and the index after them. Each step
+ * lies within the next. These readers only look; the caller moves the cursor.
+ */
+
+const { AND, APART, BREAK, COLON, COMMA, IN, linked, linkedByOf, NAMELY, NEW_LINE, OF } = link;
+const MOST_WORDS_BETWEEN = 16;
+const NOT_JOINED = APART | COLON | link.THROUGH | link.OPEN | link.ON | NAMELY | NEW_LINE;
+
+const isFiller = ofKind('word', 'aside', 'unread');
+const isPlatWord = ofKind('plat', 'word', 'aside', 'number', 'lots', 'ground', 'region');
+export const isAddress = (item) => isSection(item) || isTownshipRange(item);
+
+/** Whether an item is the land that the words before it are "of" or "in". */
+const isObject = (item) => linked(item, OF) && !linked(item, BREAK);
+
+const join = (step, inner, next) =>
+  inner ? { steps: [step, ...inner.steps], next: inner.next } : { steps: [step], next };
+
+/** How many parts are written with no space, from `at` on, in the direction of `step`. */
+function gluedCount(items, at, step) {
+  const touches = (index) =>
+    isPart(items[index - 1]) && isPart(items[index]) && items[index - 1].end >= items[index].start;
+  let count = 1;
+  while (count < 3 && touches(step > 0 ? at + count : at - count + 1)) count += 1;
+  return count;
+}
+
+/** Whether the space before a part lies between two groups, as in "SWNE SENW" and "SE N2SW". */
+export function opensGroup(items, at) {
+  const [before, item] = [items[at - 1], items[at]];
+  if (item.link !== 0 || !isPart(before) || !isPart(item) || before.end >= item.start) return false;
+  if (gluedCount(items, at, 1) === 1) return false;
+  const isHalf = (part) => part.value.endsWith('2');
+  return gluedCount(items, at - 1, -1) > 1 || (isHalf(item) && !isHalf(before));
+}
+
+/** A line that ends in a half which the next line's part would overlap was only wrapped. */
+const isWrapped = (before, item) =>
+  item.link === NEW_LINE &&
+  (!isPart(before) ||
+    (before.value.endsWith('2') &&
+      isPart(item) &&
+      mayOverlap(aliquot([before.value]), aliquot([item.value]))));
+
+/** The term that a part or a strip at `at` is cut from, or null. */
+function innerTerm(items, at, depth) {
+  let next = at + 1;
+  // "N/2 [sic] of the NE/4"
+  while (next < at + 3 && isFiller(items[next]) && !linked(items[next], APART | OF)) next += 1;
+  const item = items[next];
+  if (!item) return null;
+  if (isObject(item))
+    return next === at + 1 || linkedByOf(item) ? termAt(items, next, depth + 1) : null;
+  if (next > at + 1 || !(isPart(item) || item?.kind === 'strip' || items[at].kind !== 'part'))
+    return null;
+  const isJoined = !linked(item, NOT_JOINED) || isWrapped(items[at], item);
+  if (!isJoined || opensGroup(items, next) || (isPart(items[at]) && !isPart(item))) return null;
+  return item?.kind === 'acreage' ? null : termAt(items, next, depth + 1);
+}
+
+/** "the NE 10 acres of", "the NE 40 of". */
+function cornerAcresTerm(items, at, depth) {
+  const [part, size] = [items[at], items[at + 1]];
+  const isSize =
+    !part.signed && size?.link === 0 && (size.kind === 'acreage' || size.kind === 'number');
+  if (!isSize || !linkedByOf(items[at + 2])) return null;
+  const step = {
+    ...readAs(part, 'cornerAcres', { corner: part.value, acres: size.value }),
+    end: size.end,
+  };
+  return join(step, termAt(items, at + 2, depth + 1), at + 2);
+}
+
+const partTerm = (items, at, depth) =>
+  cornerAcresTerm(items, at, depth) ?? join(items[at], innerTerm(items, at, depth), at + 1);
+
+function allTerm(items, at, depth) {
+  const after = items[at + 1];
+  const isNoun =
+    isProse(after) && !linked(after, APART | COLON | NEW_LINE) && !linked(after, link.LYING);
+  if (isNoun && !isSection(items[at - 1])) return null;
+  return join(items[at], innerTerm(items, at, depth), at + 1);
+}
+
+function lotsTerm(items, at, depth) {
+  if (isPlatLot(items, at)) return platTerm(items, at, depth);
+  const { step, next } = readLotsWithAlias(items, at);
+  // The part that a lot is "in" adds nothing.
+  const holder = isObject(items[next]) && isPart(items[next]) && termAt(items, next, depth + 1);
+  return { steps: [step], next: holder ? holder.next : next };
+}
+
+/** "Lot 3, Block 2, Smith Addition": somewhere in the land named after it. */
+function platTerm(items, at, depth) {
+  let next = at + 1;
+  while (
+    next < at + MOST_WORDS_BETWEEN &&
+    isPlatWord(items[next]) &&
+    !link.startsAfresh(items[next])
+  ) {
+    if (items[next].government || (items[next].kind === 'lots' && !isPlatLot(items, next))) break;
+    next += 1;
+  }
+  const step = { ...readAs(items[at], 'plat'), end: items[next - 1].end };
+  const inner =
+    !linked(items[next], BREAK) &&
+    items[next]?.kind !== 'acreage' &&
+    termAt(items, next, depth + 1);
+  return join(step, inner, next);
+}
+
+/** The index of the first item after `at` that is not prose or a place, unless a link stops it. */
+function skipProse(items, at, stops) {
+  for (let next = at + 1; next <= at + MOST_WORDS_BETWEEN && items[next]; next += 1) {
+    if (linked(items[next], stops)) return 0;
+    if (!isProse(items[next]) && !isPlace(items[next])) return next;
+  }
+  return 0;
+}
+
+/** "part of", "a tract in", "5 acres in". Without land to lie in, they are no term. */
+function portionTerm(items, at, depth) {
+  const step = items[at];
+  const isPartOf = step.value === 'part';
+  const next = skipProse(
+    items,
+    at,
+    link.SEMICOLON | link.STOP | link.ALSO | (isPartOf ? AND : COLON | NAMELY),
+  );
+  if (!next) return null;
+  const item = items[next];
+  const isMore = ['portion', 'acreage', 'square'].includes(item.kind) && !linked(item, AND);
+  const isNext = next === at + 1 && !linked(item, APART | NEW_LINE) && step.kind === 'portion';
+  const isFrom = isPartOf && next === at + 2 && !linked(item, APART);
+  if (!isObject(item) && !isMore && !isNext && !isFrom) return null;
+  if (
+    step.kind === 'acreage' &&
+    next > at + 1 &&
+    linked(items[at + 1], APART) &&
+    !linked(items[at + 1], IN)
+  )
+    return null;
+  if (isAddress(item)) return { steps: [step], next };
+  const inner = termAt(items, next, depth + 1);
+  return inner && join(step, inner);
+}
+
+/** "of the following described land in Brown County: …". */
+function followingTerm(items, at, depth) {
+  let next = skipProse(items, at, 0);
+  if (items[next]?.value === 'parcel' && !termAt(items, next, depth + 1))
+    next = skipProse(items, next, 0);
+  const inner = depth > 0 && next > 0 && termAt(items, next, depth + 1);
+  return inner ? join(items[at], inner) : null;
+}
+
+/** A corner places a parcel. By itself it is a point. */
+const cornerTerm = (items, at, depth) =>
+  depth > 0 ? join(items[at], innerTerm(items, at, depth), at + 1) : null;
+
+/** "330 feet square in the NE corner", "one acre in a square in the NE corner": two strips. */
+function squareTerm(items, at, depth) {
+  const acres = [items[at - 1], items[at + 1]].find((item) => item?.kind === 'acreage');
+  const feet = items[at].value ?? Math.sqrt(acres?.value * SQUARE_FEET_PER_ACRE);
+  const cornerAt = acres === items[at + 1] ? at + 2 : at + 1;
+  const corner = items[cornerAt];
+  if (!feet || corner?.kind !== 'corner' || corner.value.length < 2) return null;
+  const size = { feet: Math.round(feet * 100) / 100 };
+  const strips = [...corner.value].map((side) => ({
+    ...readAs(items[at], 'strip', { side, size }),
+    end: corner.end,
+  }));
+  const inner = innerTerm(items, cornerAt, depth);
+  return { steps: [...strips, ...(inner?.steps ?? [])], next: inner?.next ?? cornerAt + 1 };
+}
+
+/** The words before a square ("a tract", "one acre") only announce it. */
+function parcelTerm(items, at, depth) {
+  const term = portionTerm(items, at, depth);
+  const isSquare = term && items[at + 1].kind === 'square' && term.steps[1]?.kind === 'strip';
+  if (!isSquare) return term;
+  const [, first, ...rest] = term.steps;
+  return {
+    steps: [{ ...first, link: items[at].link, start: items[at].start }, ...rest],
+    next: term.next,
+  };
+}
+
+/** "3/4 of", "the back forty of": a share that could not be read. */
+function shareTerm(items, at, depth) {
+  const item = items[at + 1];
+  if (!linkedByOf(item) || linked(item, APART)) return null;
+  const step = readAs(items[at], 'portion', 'part');
+  if (isSection(item)) return { steps: [step], next: at + 1 };
+  return isPart(item) || item.kind === 'lots' ? join(step, termAt(items, at + 1, depth + 1)) : null;
+}
+
+const TERM_READERS = {
+  part: partTerm,
+  strip: (items, at, depth) => join(items[at], innerTerm(items, at, depth), at + 1),
+  all: allTerm,
+  lots: lotsTerm,
+  plat: platTerm,
+  portion: parcelTerm,
+  acreage: parcelTerm,
+  following: followingTerm,
+  corner: cornerTerm,
+  square: squareTerm,
+  thereof: (items, at, depth) => (depth > 0 ? { steps: [items[at]], next: at + 1 } : null),
+  number: shareTerm,
+  fraction: shareTerm,
+};
+
+/** The term that starts at an item, or null. */
+export function termAt(items, at, depth = 0) {
+  const read = TERM_READERS[items[at]?.kind];
+  if (!read) return null;
+  if (depth < LIMITS.landDepth) return read(items, at, depth);
+  throw invalidQuery(
+    `The land is described in more than ${LIMITS.landDepth} steps, one within another. Put “and” between separate tracts.`,
+  );
+}
+
+const isGround = ofKind('part', 'lots', 'all');
+
+/** Whether a term ends in land of its own, and not in "thereof" or in nothing. */
+export const namesLand = ({ steps }) => isGround(steps.at(-1)) || steps.at(-1).value === 'section';
+
+/** Whether a section or township comes right after a term. */
+export const leadsToAddress = (items, { next }) =>
+  isAddress(items[next]) &&
+  !linked(items[next], BREAK) &&
+  !(linked(items[next + 1], COLON) && !linked(items[next], OF | COMMA));

@@ -1,0 +1,76 @@
+import { list } from './words/dictionary.js';
+import { VOCABULARY } from './words/vocabulary.js';
+
+const BROKEN_WORD = /\b([a-z]{2,})-(?: *\r?\n *| )([a-z]{2,})\b/gi;
+const MAY_BE_DAMAGED = /- |\n|\*|\d[lIO]|[lIO]\d|[Sb]th/;
+const REPAIRS = [
+  // A law report's page number.
+  [/\*\d{3,4}(?=[a-z])/g, ''],
+  [/(?<=\d)O(?=[\d\s',.;)-]|[NSEW]\b|$)/g, '0'],
+  [/(?<=\b(?:[TR]\.? ?|[Ss]ec\w*\.? |SEC\w*\.? ))[lI](?=\d)/g, '1'],
+  [/(?<=\d)l(?=[NSEW]\b|[,;-]| [A-Z])/g, '1'],
+  [/\bSth(?= P\.? ?M| Principal)/g, '5th'],
+  [/\bbth(?= P\.? ?M| Principal)/g, '6th'],
+];
+
+function joinBrokenWord(whole, head, tail) {
+  const isKnown = (word) => VOCABULARY.has(word.toLowerCase());
+  const joins = isKnown(head + tail) || (/\n *[a-z]/.test(whole) && !isKnown(tail));
+  return joins ? head + tail : whole;
+}
+
+/** Text with words rejoined over line ends, and with the scanning damage that has one reading undone. */
+export function mendText(text) {
+  if (!MAY_BE_DAMAGED.test(text)) return text;
+  return REPAIRS.reduce(
+    (mended, [damage, repair]) => mended.replace(damage, repair),
+    text.replace(BROKEN_WORD, joinBrokenWord),
+  );
+}
+
+// These are one slip from everyday words ("worth", "ranch", "best"), so their neighbors must agree.
+const BEFORE_NUMBER = list('section, sections, range, township');
+const BESIDE_NUMBER = list('north, south, east, west');
+const ANYWHERE = list(`northeast, northwest, southeast, southwest, quarter, except, excepting,
+  excluding, portion, meridian, principal`);
+const KEYWORDS = [...ANYWHERE, ...BEFORE_NUMBER, ...BESIDE_NUMBER];
+const REAL_WORDS = new Set(
+  list(`ranch, orange, grange, worth, forth, mouth, youth, best, rest, last, past, fast, vast, cast,
+  test, nest, went, wet, least, ease, easy, expert, excerpt, quartet, suction, potion, median`),
+);
+
+/** Whether a word is one letter, or one swap of neighbors, away from another. */
+function isOneSlipFrom(keyword, word) {
+  if (Math.abs(keyword.length - word.length) > 1) return false;
+  let head = 0;
+  while (head < word.length && word[head] === keyword[head]) head += 1;
+  const [typed, meant] = [word.slice(head), keyword.slice(head)];
+  return (
+    [typed, typed.slice(1)].some((rest) => rest === meant || rest === meant.slice(1)) ||
+    typed[1] + typed[0] + typed.slice(2) === meant
+  );
+}
+
+/** The keyword that an unknown word may be a slip for, or undefined. */
+export const nearKeyword = (word) =>
+  word.length < 4 || REAL_WORDS.has(word)
+    ? undefined
+    : KEYWORDS.find((keyword) => isOneSlipFrom(keyword, word));
+
+/** The keyword that the misspelt word at a token must be, or undefined. */
+export function mendWord(tokens, at) {
+  const keyword = nearKeyword(tokens[at].text);
+  if (!keyword || ANYWHERE.includes(keyword)) return keyword;
+  const [before, after] = [tokens[at - 1], tokens[at + 1]];
+  if (BEFORE_NUMBER.includes(keyword)) {
+    const numbered =
+      after?.kind === 'number' || VOCABULARY.match(tokens, at + 1)?.entry.type === 'numberWord';
+    return numbered ? keyword : undefined;
+  }
+  const fits =
+    before?.kind === 'number' ||
+    before?.text === ')' ||
+    after?.kind === 'fraction' ||
+    after?.text === 'half';
+  return fits ? keyword : undefined;
+}

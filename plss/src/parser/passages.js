@@ -1,0 +1,63 @@
+import { isInCoverageBox } from '../limits.js';
+import { QUOTE_LEAD } from '../landWording.js';
+import { attemptCoordinates } from './coordinates.js';
+import { LINK, pinOfLink } from './mapLinks.js';
+import { findTraverses } from './traverse/findTraverses.js';
+
+const DECIMAL = String.raw`\d{2,3}\.\d{3,}`;
+const SEXAGESIMAL = String.raw`\d{2,3}° ?\d{1,2}(?:\.\d+)?' ?(?:\d{1,2}(?:\.\d+)?")?`;
+const angle = (label, letters) =>
+  String.raw`(?:${label}\w*\.?:? ?)?(?:[${letters}] ?(?:${DECIMAL}°?|${SEXAGESIMAL})|-?(?:${DECIMAL}°?|${SEXAGESIMAL})(?: ?[${letters}]\b)?)`;
+const COORDINATES = String.raw`(?<![\w.])${angle('lat', 'N')}[,;/ ]{1,3}${angle('lon', 'W')}`;
+
+const ADDRESS = /\b(?:township\b|twp\b|t\W{0,2}\d)(?:(?!thence|\bth\b|\brunning\b)[^;]){0,160}/gi;
+const MOST_ADDRESSES = 2;
+
+const QUOTED = new RegExp(`${QUOTE_LEAD} "([^"]+)"`, 'g');
+const PINS = new RegExp(`(${LINK.source})|${COORDINATES}`, 'gi');
+const MAY_HOLD_A_PIN = /\.\d{3}|°|:\/\/|geo:/i;
+
+const passageOf = (match, kind, value) => ({
+  kind,
+  value,
+  start: match.index,
+  end: match.index + match[0].length,
+});
+
+function pinPassage(match) {
+  const [words, link] = match;
+  const point = attemptCoordinates(link ? pinOfLink(link) : words);
+  if (point && isInCoverageBox(point)) return passageOf(match, 'pin', point);
+  return passageOf(match, link ? 'aside' : 'unread', null);
+}
+
+/** The tracts that a traverse refers to, which may be all that places it. Its start comes first. */
+function referencesOf({ start, mentions, words }, referenceOf) {
+  const addresses = words.match(ADDRESS)?.slice(0, MOST_ADDRESSES) ?? [];
+  return [start?.of, ...mentions, ...addresses.map(referenceOf)].filter(Boolean);
+}
+
+const blank = (words) => ' '.repeat(words.length);
+
+/**
+ * The stretches of a text that are read whole, as items in order: quoted words, traverses, links and
+ * coordinates. Nothing inside them names a tract.
+ */
+export function findPassages(text, referenceOf) {
+  const quotes = text.includes(QUOTE_LEAD) ? [...text.matchAll(QUOTED)] : [];
+  const unquoted = quotes.length > 0 ? text.replace(QUOTED, blank) : text;
+  const passages = quotes.map((match) => passageOf(match, 'quoted', match[1]));
+  for (const { start, end, read } of findTraverses(unquoted)) {
+    const node = read(referenceOf);
+    const value = { node, references: referencesOf(node, referenceOf) };
+    passages.push({ kind: 'traverse', value, start, end });
+  }
+  if (MAY_HOLD_A_PIN.test(text)) passages.push(...[...unquoted.matchAll(PINS)].map(pinPassage));
+  if (passages.length < 2) return passages;
+
+  const apart = [];
+  for (const passage of passages.sort((one, other) => one.start - other.start)) {
+    if (apart.length === 0 || passage.start >= apart.at(-1).end) apart.push(passage);
+  }
+  return apart;
+}

@@ -1,0 +1,54 @@
+import { COLON, NEW_LINE, SEMICOLON, STOP } from '../links.js';
+import { skipReferenceCode } from './asides.js';
+
+const LABEL = /^(?:[a-h]|[ivx]{1,5}|\d{1,3})$/;
+
+const opensLine = (scan, at) =>
+  at === 0 || ((scan.token(at).link | scan.link) & (NEW_LINE | STOP | SEMICOLON | COLON)) !== 0;
+
+function addEntry(scan, from, to) {
+  scan.link |= SEMICOLON;
+  return scan.take('entry', from, to);
+}
+
+/** The index after the "2", "No. 2", "B", "II" or "Two" that labels a tract; otherwise 0. */
+function skipLabel(scan, at) {
+  const labelAt = scan.skipMark(scan.text(at) === 'a' ? at : scan.skipFiller(at), '#"');
+  const term = scan.term(labelAt);
+  if (scan.token(labelAt).kind === 'number') return skipReferenceCode(scan, labelAt);
+  if (term.type === 'numberWord') return term.next;
+  // Not the "E" of "Tract E/2".
+  const isLetter = LABEL.test(scan.text(labelAt)) && !/^(\/|\d.*|½)$/.test(scan.text(labelAt + 1));
+  return isLetter ? scan.skipMark(labelAt + 1, '"') : 0;
+}
+
+/** "Tract 1:" heads an entry of a list, and any other numbered tract is a plat's. */
+export function readPortion(scan, at, term) {
+  const next = /^(tract|tr|parcel)$/.test(scan.text(at)) && skipLabel(scan, term.next);
+  if (!next) {
+    scan.add('portion', at, term.next, term.value === 'parcel' ? 'parcel' : 'part').several =
+      term.value === 'parts';
+    return term.next;
+  }
+  const after = scan.text(next);
+  if (after === ':' || after === '-') return addEntry(scan, at, next + 1);
+  const isHeading = opensLine(scan, at) && !/^(of|in|,|located|lying|situated)$/.test(after);
+  const endsLine = (scan.token(next).link & (NEW_LINE | STOP)) !== 0 || after === '(';
+  return isHeading && endsLine ? addEntry(scan, at, next) : scan.take('plat', at, next);
+}
+
+/** The "1." or "2)" that numbers an entry of a list. Entries count up from 1. */
+export function readEntryNumber(scan, at) {
+  const token = scan.token(at);
+  if (token.value !== scan.entries + 1 || (scan.entries === 0 && !opensLine(scan, at))) return 0;
+  if (!/^[.)]\s/.test(scan.report.text.slice(token.end, token.end + 2))) return 0;
+  if (scan.term(at + 1).type === 'township' && scan.items.length === 0) return 0;
+  scan.entries += 1;
+  return addEntry(scan, at, scan.skipMark(at + 1, ')'));
+}
+
+/** The "(1)" or "(b)" that opens a paragraph of a statute. */
+export function readEntryMark(scan, at) {
+  const isMark = LABEL.test(scan.text(at + 1)) && scan.text(at + 2) === ')';
+  return isMark && opensLine(scan, at) ? addEntry(scan, at, at + 3) : 0;
+}

@@ -1,0 +1,54 @@
+import { DENOMINATORS } from '../words/vocabulary.js';
+import { readMeasure } from './measures.js';
+import { readAmount } from './numerals.js';
+
+const MILE = 5280;
+const USUAL_ACRES = [10, 20, 30, 40, 60, 80, 120, 160];
+
+/** "third", "two-thirds", "1/3", "3/4": a share other than a half, as `{value, next}`, or null. */
+function readShare(scan, at) {
+  const token = scan.token(at);
+  if (token.kind === 'fraction') return token.value === 0.75 ? { value: 0.75, next: at + 1 } : null;
+  if (token.kind === 'number') {
+    const lower = scan.token(at + 2);
+    const isShare =
+      scan.text(at + 1) === '/' && lower.kind === 'number' && token.value < lower.value;
+    if (!isShare || (/^([-/]|[ns])$/.test(scan.text(at + 3)) && scan.token(at + 3).glued))
+      return null;
+    const hasEnding = /^(rd|rds|th|ths)$/.test(scan.text(at + 3)) && scan.token(at + 3).glued;
+    return { value: token.value / lower.value, next: at + (hasEnding ? 4 : 3) };
+  }
+  const term = scan.term(at);
+  const counted = term.type === 'numberWord';
+  const lowerAt = counted ? scan.skipMark(term.next, '-') : at;
+  const value = (counted ? term.value : 1) / DENOMINATORS.get(scan.text(lowerAt));
+  if (!(value < 1) || scan.text(lowerAt) === 'half') return null;
+  const repeat = scan.text(lowerAt + 1) === '(' && readShare(scan, lowerAt + 2);
+  return { value, next: repeat && scan.text(repeat.next) === ')' ? repeat.next + 1 : lowerAt + 1 };
+}
+
+function sizeOf({ amount, unit, scale }, isOfLand) {
+  if (unit === 'length') return { feet: amount };
+  if (unit === 'acres' && scale === 'land') return { acres: amount };
+  return unit === 'miles' && amount < 1 && isOfLand ? { feet: amount * MILE } : null;
+}
+
+/** "north 40 acres", "W. 330 ft", "south third", "west eighty of". */
+export function readStrip(scan, at, { value: side, next }) {
+  const add = (end, size) => scan.take('strip', at, end, { side, size });
+  const measure = readMeasure(scan, next);
+  const size = measure?.amount > 0 && sizeOf(measure, scan.text(measure.next) === 'of');
+  if (size) return add(measure.next, size);
+  const share = readShare(scan, next);
+  if (share?.value > 0) return add(share.next, { share: share.value });
+
+  // "S 20 of the NE/4" may be acres, but "S20 of T12N" is a section.
+  const amount = !measure && readAmount(scan, next);
+  const isOfPart =
+    amount &&
+    scan.text(amount.next) === 'of' &&
+    ['compass', 'lot'].includes(scan.term(scan.skipFiller(amount.next + 1)).type);
+  if (!amount || !USUAL_ACRES.includes(amount.value)) return 0;
+  if (!isOfPart && (scan.text(at) === 's' || amount.value < 40)) return 0;
+  return add(amount.next, { acres: amount.value });
+}

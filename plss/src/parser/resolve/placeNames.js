@@ -1,0 +1,74 @@
+import { invalidQuery } from '../../errors.js';
+import { ofKind, readAs } from '../items.js';
+import { APART, IN, linked, NEW_LINE, OF, STOP } from '../links.js';
+
+const continuesName = ofKind(
+  'word',
+  'name',
+  'aside',
+  'ground',
+  'rights',
+  'number',
+  'plat',
+  'townshipWord',
+  'unknownCounty',
+);
+const pointsAway = ofKind('travel', 'region', 'unread', 'direction', 'relation', 'ground');
+const startsName = ofKind('word', 'unread', 'relation', 'exclusion');
+const isAddress = ofKind('townshipRange', 'section', 'meridian', 'county', 'unknownCounty');
+
+const isJoined = (item) => !linked(item, APART | IN | NEW_LINE);
+
+/** Whether a name is only part of another: "Smith farm", "Grant 1-14H", "north of Lincoln". */
+function isOtherName(items, index) {
+  const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
+  if (continuesName(after) && isJoined(after)) return true;
+  if (pointsAway(before) && linked(item, OF)) return true;
+  return startsName(before) && isJoined(item);
+}
+
+/** Whether a state is written as part of the land's address, and not of a party's or a company's. */
+const isInAddress = (items, index) =>
+  (isAddress(items[index - 1]) && !linked(items[index], STOP)) || isAddress(items[index + 1]);
+
+function resolveOtherState(items, index, named, report) {
+  const [item, after] = [items[index], items[index + 1]];
+  const county = item.value;
+  const isName = continuesName(after) && after.kind !== 'aside' && isJoined(after);
+  if (isName || (named.size > 0 && !isInAddress(items, index))) return readAs(item, 'word');
+  if (county && [...named].some((value) => county.states.includes(value))) {
+    return readAs(item, 'county', county);
+  }
+  const hint = county ? ` For the county, write “${county.name} County”.` : ' Check the state.';
+  throw invalidQuery(`${report.quote(item)} is outside the nine supported states.${hint}`);
+}
+
+/** "Principal Meridian" with no name is Montana's, unless another state or meridian is named. */
+function resolvePrincipal(item, named) {
+  const onlyMontana = [...named].every((value) => value === 'MT');
+  const isMontanas = onlyMontana && (item.value === 'principal' || named.size > 0);
+  return isMontanas ? readAs(item, 'meridian', 20) : readAs(item, 'aside');
+}
+
+/** Resolves bare county names, states, and "Principal Meridian" with no name. */
+export function resolvePlaceNames(items, report) {
+  const named = new Set();
+  let hasAddressState = false;
+  items.forEach((item, index) => {
+    if (item.kind === 'state' || item.kind === 'meridian') named.add(item.value);
+    if (item.kind === 'state' && isInAddress(items, index)) hasAddressState = true;
+  });
+  items.forEach((item, index) => {
+    if (item.kind === 'name') {
+      items[index] = readAs(item, isOtherName(items, index) ? 'word' : 'county', item.value);
+    } else if (item.kind === 'otherState') {
+      items[index] = resolveOtherState(items, index, named, report);
+    } else if (item.kind === 'principal') {
+      items[index] = resolvePrincipal(item, named);
+    } else if (item.kind === 'state' && hasAddressState && !isInAddress(items, index)) {
+      if (continuesName(items[index - 1]) || continuesName(items[index + 1])) {
+        items[index] = readAs(item, 'aside');
+      }
+    }
+  });
+}

@@ -1,0 +1,90 @@
+import { hasUsualSize, sketchAcres } from '../sketch.js';
+import { landOfDraft } from './draftLand.js';
+
+// Sections on a township's edge, and so their parts, run well over and under the standard size.
+const TOLERANCE = 1.35;
+
+export const acresAgree = (stated, usual) =>
+  stated <= usual * TOLERANCE && stated >= usual / TOLERANCE;
+
+const misfit = (stated, usual) => Math.abs(Math.log(stated / usual));
+const roundAcres = (acres) => Math.round(acres * 100) / 100;
+
+/** Gives each stated acreage to the land that it measures, as it is read. */
+export class Acreages {
+  constructor(report) {
+    this.report = report;
+    this.sizes = new Map();
+    this.total = null;
+    this.statements = [];
+    this.lastStart = -1;
+  }
+
+  sizeOf(draft) {
+    if (!this.sizes.has(draft)) {
+      const land = landOfDraft(draft, this.report);
+      this.sizes.set(draft, { acres: sketchAcres(land), isUsual: hasUsualSize(land) });
+    }
+    return this.sizes.get(draft);
+  }
+
+  /** The run of drafts that an acreage fits best: the nearest, its list, all since the last, or all. */
+  choose(acreage, { near, wide }, all) {
+    const before = all.filter((draft) => draft.start < acreage.start);
+    const since = before.filter((draft) => draft.start > this.lastStart);
+    const runs =
+      acreage.isTotal || before.length === 0 ? [all, since, wide, near] : [near, wide, since, all];
+    const sized = runs
+      .filter((drafts) => drafts.length > 0)
+      .map((drafts) => ({
+        drafts,
+        acres: drafts.reduce((sum, draft) => sum + this.sizeOf(draft).acres, 0),
+        isUsual: drafts.every((draft) => this.sizeOf(draft).isUsual),
+      }));
+    const fitting = sized.filter(({ acres }) => acresAgree(acreage.value, acres));
+    const mayHold = (run) => !run.isUsual && run.acres * TOLERANCE >= acreage.value;
+    if (sized[0] && mayHold(sized[0]) && !fitting.some((run) => run.isUsual)) return sized[0];
+    fitting.sort(
+      (one, other) => misfit(acreage.value, one.acres) - misfit(acreage.value, other.acres),
+    );
+    return fitting[0] ?? sized.find(mayHold) ?? sized[0];
+  }
+
+  apply(acreage, scope, all) {
+    const run = this.choose(acreage, scope, all);
+    if (!run) return;
+    const { drafts, acres, isUsual } = run;
+    const [first] = drafts;
+    // A small acreage after an exception is that of what is left out.
+    const isSmall = acreage.value < acres / 2 && !first.isVague && !first.traverse;
+    if (isSmall && (acreage.isInClause || first.cuts.length > 0)) return;
+    this.lastStart = acreage.start;
+    if (isUsual && !acresAgree(acreage.value, acres)) {
+      if (drafts.length === 1 && acreage.value < acres) first.doubts.push(acreage);
+      else {
+        const sentence = `The text says ${this.report.quote(acreage)}, but the land shown is about ${roundAcres(acres)} acres.`;
+        if (drafts.length === 1) first.notices.push(sentence);
+        else this.report.notice({ start: -1 }, sentence);
+      }
+    }
+    if (drafts.length === all.length) this.total ??= acreage.value;
+    if (drafts.length === 1) first.statedAcres ??= acreage.value;
+    else this.statements.push({ drafts, acres: acreage.value });
+  }
+
+  /** The text's own total: the one that it gives, or the sum of its figures if they cover every tract. */
+  totalOf(all) {
+    if (this.total !== null) return this.total;
+    const covered = new Set();
+    let sum = 0;
+    const own = all
+      .filter((draft) => draft.statedAcres)
+      .map((draft) => ({ drafts: [draft], acres: draft.statedAcres }));
+    for (const { drafts, acres } of [...this.statements, ...own]) {
+      if (drafts.some((draft) => covered.has(draft))) continue;
+      drafts.forEach((draft) => covered.add(draft));
+      sum += acres;
+    }
+    return covered.size === all.length ? Math.round(sum * 1e4) / 1e4 : null;
+  }
+}

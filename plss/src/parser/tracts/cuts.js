@@ -1,0 +1,137 @@
+import { invalidQuery } from '../../errors.js';
+import { membersOf, SECTION, union, within } from '../../land.js';
+import { LIMITS } from '../../limits.js';
+import { sameTownship } from '../grammar/ownership.js';
+import { landOfSteps } from '../grammar/termLand.js';
+import { namesLand } from '../grammar/terms.js';
+import { isPart } from '../items.js';
+import { holdsAll, isWhole, mayOverlap } from '../sketch.js';
+import { standing } from './drafts.js';
+import { drawnLand, wordsOf } from './draftLand.js';
+import { mergeDrafts } from './limits.js';
+
+function addCut(draft, land) {
+  if (draft.cuts.length >= LIMITS.exceptions) {
+    throw invalidQuery(
+      `A tract has more than ${LIMITS.exceptions} exceptions. Search for it with fewer.`,
+    );
+  }
+  draft.cuts.push(...membersOf(land));
+}
+
+/** The land of a cut that lies somewhere in `holder`: its traverse, or its words. */
+function unplaced(cut, holder, report) {
+  if (!cut.traverse) return within(holder, cut.quoted ?? wordsOf([cut], report));
+  const statedAcres = cut.steps?.find((step) => step.kind === 'acreage')?.value;
+  const isPlatted = cut.steps?.some((step) => step.kind === 'plat');
+  const land = isPlatted
+    ? within(holder, wordsOf([{ start: cut.start, end: cut.steps.at(-1).end }], report))
+    : holder;
+  return { ...cut.traverse.value.node, within: land, ...(statedAcres && { statedAcres }) };
+}
+
+function cutSomewhere(cut, drafts, report) {
+  // A traverse lies in one section.
+  const targets = cut.traverse ? drafts.filter((draft) => draft.isBeside(drafts.at(-1))) : drafts;
+  const isShared = cut.traverse && targets.length > 1;
+  for (const draft of isShared ? [mergeDrafts(targets)] : targets)
+    addCut(draft, unplaced(cut, draft.core, report));
+  return drafts;
+}
+
+/** Takes whole aliquots and lots out of a draft's own, which may leave nothing of it. */
+function cutWhole(draft, land) {
+  const kept = membersOf(draft.core).filter((member) => !holdsAll(land, member));
+  if (kept.length === 0) {
+    draft.replacement = true;
+    return;
+  }
+  const isUntouched = kept.length === membersOf(draft.core).length;
+  draft.core = union(kept);
+  if (isUntouched || mayOverlap(draft.core, land)) addCut(draft, land);
+}
+
+/** "except the north 40 feet thereof": a cut that is measured on the land in hand. */
+function cutFromSubject(cut, drafts, report) {
+  const isOneLand = drafts.every(
+    (draft) => draft.isBeside(drafts[0]) && (drafts.length === 1 || !draft.isVague),
+  );
+  if (!isOneLand) return cutSomewhere(cut, drafts, report);
+  const draft = mergeDrafts(drafts);
+  if (cut.fixesPortion && draft.isOnlyAPortion && !draft.isPlatted) draft.doubts = [];
+  const { land, isVague } = landOfSteps(cut.steps, drawnLand(draft, report), report);
+  // Where the land's own sides are unknown, only a width from the sides around it is sure to be out.
+  const isAdrift =
+    draft.isVague &&
+    !draft.traverse &&
+    !(cut.steps.filter((step) => step.kind !== 'thereof').length === 1 && land.feet);
+  const isFixed = !isVague && !cut.isLimited && !isAdrift && !cut.traverse && land !== draft.core;
+  if (isFixed) addCut(draft, land);
+  else addCut(draft, unplaced(cut, isAdrift || draft.traverse ? draft.core : land, report));
+  return [draft];
+}
+
+/** "SW/4 except the NE/4" and "NE/4 except the N/2" can only mean a part of that quarter. */
+function isPartOfSubject({ steps }, drafts) {
+  const parts = steps.filter(isPart);
+  const [{ core }] = drafts;
+  const isOblong = core.type === 'aliquot' && core.parts[0].endsWith('2');
+  return (
+    drafts.length === 1 &&
+    parts.length === 1 &&
+    parts[0] === steps.at(-1) &&
+    (parts[0].value.endsWith('2') || !isOblong)
+  );
+}
+
+function draftsNamedBy({ section, township }, drafts) {
+  return drafts.filter(
+    (draft) =>
+      section.value.includes(draft.number) &&
+      (!township || !draft.township || sameTownship(township, draft.township)),
+  );
+}
+
+/** Takes a cut out of the drafts that it lies in, and returns them. */
+export function applyCut(cut, scope, report, allDrafts) {
+  const own = standing(scope.own);
+  if (cut.isHarmless || own.length === 0) return [];
+  if (!cut.steps) return cutSomewhere(cut, own, report);
+  const isOfSubject = cut.steps.length > 0 && !namesLand(cut);
+  if (isOfSubject && (!cut.section || cut.steps.at(-1).kind === 'thereof'))
+    return cutFromSubject(cut, own, report);
+
+  const { land, isVague } = landOfSteps(cut.steps, SECTION, report);
+  const wide = standing(scope.wide);
+  const isOneSection = wide.every((draft) => draft.section === wide[0].section);
+  const candidates = cut.section
+    ? draftsNamedBy(cut, standing(allDrafts))
+    : isOneSection
+      ? wide
+      : standing(scope.near);
+  const isFixed = !isVague && !cut.isLimited && !cut.traverse;
+  const mayHoldLot = (draft) =>
+    membersOf(land).every(({ type }) => type === 'lot') &&
+    draft.core.type === 'aliquot' &&
+    own.includes(draft);
+  const overlapped = candidates.filter((draft) => mayOverlap(draft.core, land));
+  const targets = overlapped.length > 0 ? overlapped : candidates.filter(mayHoldLot);
+  const leavesNothing =
+    isFixed &&
+    isWhole(land) &&
+    standing(cut.section ? allDrafts : candidates).every(
+      (draft) => targets.includes(draft) && holdsAll(land, draft.core),
+    );
+
+  if (targets.length === 0 || leavesNothing) {
+    if (!cut.section && isPartOfSubject(cut, own)) return cutFromSubject(cut, own, report);
+    if (!cut.section || leavesNothing) return cutSomewhere(cut, own, report);
+    report.notice(cut, `${report.quote(cut)} names none of this land, so nothing is left out.`);
+    return [];
+  }
+  for (const draft of targets) {
+    if (isFixed && isWhole(land) && isWhole(draft.core)) cutWhole(draft, land);
+    else addCut(draft, isFixed ? land : unplaced(cut, land, report));
+  }
+  return targets;
+}

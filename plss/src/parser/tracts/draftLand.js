@@ -1,0 +1,57 @@
+import { less, within } from '../../land.js';
+import { landOfSteps } from '../grammar/termLand.js';
+import { quoteWords } from '../report.js';
+
+const MOST_SPANS = 8;
+
+/** The words of several spans, on one line and fit to be quoted. */
+export function wordsOf(spans, report) {
+  const joined = [];
+  for (const { start, end } of [...spans].sort((one, other) => one.start - other.start)) {
+    const last = joined.at(-1);
+    if (last && start - last.end < 8) last.end = Math.max(last.end, end);
+    else joined.push({ start, end });
+  }
+  return joined
+    .slice(0, MOST_SPANS)
+    .map((span) => report.words(span))
+    .join(' … ')
+    .replaceAll('"', "'");
+}
+
+const somewhereIn = (draft, report) =>
+  within(draft.core, draft.quoted ?? wordsOf(draft.doubts, report));
+
+/** The outline that "thereof" measures on. The corners of a plat's lot are unknown to its traverse. */
+export function drawnLand(draft, report) {
+  if (!draft.traverse) return draft.core;
+  return {
+    ...draft.traverse.node,
+    within: draft.isPlatted ? somewhereIn(draft, report) : draft.core,
+  };
+}
+
+/** A draft's whole land expression. */
+export function landOfDraft(draft, report) {
+  if (draft.isVague && !draft.traverse) return less(somewhereIn(draft, report), draft.cuts);
+  const land = less(drawnLand(draft, report), draft.cuts);
+  return draft.piece?.outer.length > 0 ? landOfSteps(draft.piece.outer, land, report).land : land;
+}
+
+/** A sentence for each of a land's words that could not be drawn. */
+export function noticesOfLand(land, isPlatted) {
+  if (land.type === 'within') {
+    const quoted = quoteWords(land.words);
+    return isPlatted
+      ? [`Plats are not in the survey data (${quoted}); showing the land around them.`]
+      : [`Only some of this land is meant (${quoted}); showing all of it.`];
+  }
+  if (land.type !== 'less') return land.type === 'strip' ? noticesOfLand(land.land, isPlatted) : [];
+  const unplaced = land.cuts.filter((cut) => cut.type === 'within');
+  return [
+    ...noticesOfLand(land.land, isPlatted),
+    ...unplaced.map(
+      (cut) => `${quoteWords(cut.words)} cannot be drawn; the land shown still includes it.`,
+    ),
+  ];
+}

@@ -1,0 +1,92 @@
+import { membersOf } from '../../land.js';
+import { linked, NAMELY, SAID } from '../links.js';
+import { holdsAll, isWhole } from '../sketch.js';
+import { standing } from './drafts.js';
+import { mergeDrafts } from './limits.js';
+
+const isPlain = (draft) =>
+  !draft.isVague &&
+  !draft.traverse &&
+  !draft.position &&
+  draft.cuts.length === 0 &&
+  isWhole(draft.core);
+
+/** Drafts by their section, each group in order. */
+function bySection(drafts) {
+  const groups = new Map();
+  for (const draft of drafts) {
+    const { township, range } = draft.township?.value ?? {};
+    const key = `${draft.number} ${township?.value} ${range?.value}`;
+    groups.get(key)?.push(draft) ?? groups.set(key, [draft]);
+  }
+  return [...groups.values()].filter((group) => group.length > 1);
+}
+
+function replace(draft, replacement) {
+  if (draft.replacement || replacement.replacement) return;
+  draft.replacement = replacement;
+  replacement.statedAcres ??= draft.statedAcres;
+  replacement.position ??= draft.position;
+}
+
+/** "A tract in Section 9, being the NE/4", "the N/2 NE/4, being part of the NE/4": one land, named twice. */
+function dropRestated(before, draft) {
+  const restates =
+    linked(draft.piece ?? undefined, NAMELY | SAID) || linked(draft.section ?? undefined, SAID);
+  if (!restates || !draft.isBeside(before) || before.replacement) return;
+  const onlyHolds = (outer, inner) =>
+    outer.isOnlyAPortion &&
+    !outer.traverse &&
+    outer.cuts.length === 0 &&
+    holdsAll(outer.core, inner.core);
+  if (onlyHolds(before, draft)) replace(before, draft);
+  else if (onlyHolds(draft, before)) replace(draft, before);
+}
+
+/** Drops a piece that is named twice, and makes one of two unplaced parts of the same land. */
+function dropTwins(group) {
+  const seen = new Map();
+  for (const draft of group) {
+    if (
+      !draft.piece ||
+      draft.traverse ||
+      draft.position ||
+      draft.cuts.length > 0 ||
+      (draft.isVague && draft.statedAcres)
+    )
+      continue;
+    const key = draft.isVague + JSON.stringify(draft.core);
+    const twin = seen.get(key);
+    if (twin?.section !== draft.section) seen.set(key, draft);
+    else mergeDrafts([twin, draft]);
+  }
+}
+
+/** Drops land that is only mentioned again: "of said Section 14". */
+export function dropMentioned(drafts) {
+  for (const group of bySection(standing(drafts))) {
+    group.slice(1).forEach((draft, index) => dropRestated(group[index], draft));
+    const named = group.find((draft) => draft.piece && !draft.replacement) ?? group[0];
+    for (const draft of group) {
+      const isBare = !draft.piece && draft.cuts.length === 0 && !draft.isVague && !draft.traverse;
+      const isOtherPoint = draft.position && named.position;
+      const isSame = draft.isBeside(named) && draft.section?.duplicate === named.section?.duplicate;
+      if (isBare && draft !== named && isSame && !isOtherPoint) replace(draft, named);
+    }
+    dropTwins(standing(group));
+  }
+}
+
+/** The lots of a section make one tract with its first part, unless they have acreages of their own. */
+export function gatherLots(drafts) {
+  for (const group of bySection(standing(drafts))) {
+    const plain = group.filter((draft) => draft.piece && isPlain(draft) && !draft.statedAcres);
+    const isLots = (draft) => membersOf(draft.core).every(({ type }) => type === 'lot');
+    const first = plain.find(isLots);
+    if (!first) continue;
+    const listed = plain.filter((draft) => draft.section === first.section);
+    const part = listed.find((draft) => draft.core.type === 'aliquot');
+    const gathered = [part, ...listed.filter(isLots)].filter(Boolean);
+    mergeDrafts(gathered);
+  }
+}
