@@ -43,7 +43,7 @@ export async function choose(field, option) {
 }
 
 export async function pullSheetUp() {
-  act(() => screen.UNSAFE_getByType(BottomSheet).props.animatedIndex.set(1));
+  act(() => screen.UNSAFE_getAllByType(BottomSheet).at(-1).props.animatedIndex.set(1));
   await settle();
 }
 

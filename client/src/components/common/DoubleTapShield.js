@@ -10,5 +10,12 @@ export default function DoubleTapShield() {
     const timer = setTimeout(() => setRaised(false), SECOND_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return raised ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return raised ? (
+    <View collapsable={false} style={[StyleSheet.absoluteFill, styles.shield]} />
+  ) : null;
 }
+
+const styles = StyleSheet.create({
+  // In a browser, a double click would select the text beneath.
+  shield: { userSelect: 'none' },
+});

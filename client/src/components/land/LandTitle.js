@@ -5,9 +5,9 @@ import { colors, typography } from '../../theme';
 import { titleLines } from '../../utils/format';
 import { tractType } from '../../utils/propTypes';
 
-// A line must not break between a number and its direction.
+// A line must not break between a number and its word, unit or direction.
 const keepTogether = (text) =>
-  text.replace(/(Township|Range) \S+( [NSEW]\w+)?|\S+ P\.M\./g, (words) =>
+  text.replace(/(Township|Range) \S+( [NSEW]\w+)?|Section \d|\d ft|\S+ P\.M\./g, (words) =>
     words.replaceAll(' ', '\u00A0'),
   );
 
@@ -21,7 +21,7 @@ export default function LandTitle({ tract, description = describeTract(tract), l
       aria-label={description}
       style={styles.title}
     >
-      <Text style={[styles.land, large && styles.large]}>{land}</Text>
+      <Text style={[styles.land, large && styles.large]}>{keepTogether(land)}</Text>
       {Boolean(township) && <Text style={styles.township}>{keepTogether(township)}</Text>}
     </View>
   );
