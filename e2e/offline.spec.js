@@ -117,6 +117,8 @@ test('with only Oklahoma, the other places of a name are still offered', async (
   await page.getByRole('button', { name: /Nebraska/ }).click();
   await expect(page.getByText("You're offline")).toBeVisible();
   await button(page, 'Close').click();
+
+  await search(page, '6 12N 5W 14');
   await button(page, 'Download Nebraska to search with no signal').click();
   await button(page, 'Download Nebraska').click();
   await expect(row(page, 'NE')).toContainText('Waiting for a signal');

@@ -11,6 +11,7 @@ import { loadShelf } from './packs/shelf';
 const OVERLAYS = ['sections', 'townships', 'counties'];
 const POSTED = ['text', 'batch'];
 const SERVER_TROUBLES = ['server_error', 'rate_limited'];
+const NOT_IN_DATA = ['section_not_found', 'survey_not_installed'];
 const SHORT_WAIT_MS = 3000;
 
 async function askServer(route, params, options) {
@@ -48,7 +49,7 @@ async function askPhoneFirst(route, params, signal) {
   if (!states) return askBeyondPacks(route, params, signal, missingState);
   const phonesAnswer = () => reply ?? Promise.reject(refusal);
   // The server may have been given the survey since the phone last asked.
-  if (reply && hasEstimate(reply)) await checkCatalog();
+  if (reply ? hasEstimate(reply) : NOT_IN_DATA.includes(refusal.code)) await checkCatalog();
   return states.some(isOutdated)
     ? preferServer(route, params, signal, phonesAnswer)
     : phonesAnswer();

@@ -18,7 +18,7 @@ function transferWords({ phase, problem, part, listed }) {
   const done =
     part && listed && `${part.size ? megabytes(part.size) : 0} of ${formatSize(listed.bytes)}`;
   if (phase) return done ?? 'Starting…';
-  return [PROBLEMS[problem] ?? 'Waiting its turn', done].filter(Boolean).join(' · ');
+  return [PROBLEMS[problem] ?? 'Waiting its turn', done].filter(Boolean).join('\n');
 }
 
 /**
