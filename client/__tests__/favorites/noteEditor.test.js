@@ -96,10 +96,11 @@ test('typed text survives the favourite being deleted, and access ending', async
 });
 
 test('deleting the note with a draft typed, and undoing, returns the saved note', async () => {
+  type('Label', 'Hay');
   type('Note', 'x'.repeat(2500));
   await press('Delete note');
   await pressText('Undo');
-  expect(saved()).toMatchObject([PASTURE]);
+  expect(saved()).toMatchObject([{ label: 'Hay', note: PASTURE.note }]);
 });
 
 test('a note added after unstarring makes one row, and fills the star', async () => {

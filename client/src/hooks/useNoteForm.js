@@ -1,7 +1,7 @@
 import { offersOf, startFavorite, TEXT_FIELDS } from '@land-locator/plss';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useEffect, useState } from 'react';
-import { saveFavorite } from '../services/favorites/edits';
+import { deleteNoteWithUndo, discardDeleted, saveFavorite } from '../services/favorites/edits';
 import { idOfPlace, removedFavorites } from '../services/favorites/places';
 import { keepDraft, useDraftStore } from '../stores/draftStore';
 import { storedFavorite, useFavoritesStore } from '../stores/favoritesStore';
@@ -24,7 +24,7 @@ function open(result, favoriteId) {
   return { id, seen, texts: { ...textsOf(seen), ...draft?.texts } };
 }
 
-/** The note editor's state. What is typed is kept as a draft until `finish` is called. */
+/** The note editor's state. What is typed is kept as a draft until it is saved or dropped. */
 export function useNoteForm(result, favoriteId) {
   const [{ id, seen, texts }] = useState(() => open(result, favoriteId));
   const [settled, setSettled] = useState([]);
@@ -35,12 +35,16 @@ export function useNoteForm(result, favoriteId) {
     setFinished(true);
   }
 
+  function save(value) {
+    const tidy = (field) => (value[field] === seen?.[field] ? value[field] : value[field].trim());
+    const typed = { note: value.note, label: tidy('label'), list: tidy('list') };
+    return saveFavorite({ id, result, ...typed }, { seen, settled });
+  }
+
   const form = useForm({
     defaultValues: texts,
     async onSubmit({ value }) {
-      const tidy = (field) => (value[field] === seen?.[field] ? value[field] : value[field].trim());
-      const typed = { note: value.note, label: tidy('label'), list: tidy('list') };
-      if (await saveFavorite({ id, result, ...typed }, { seen, settled })) finish();
+      if (await save(value)) finish();
     },
   });
   const values = useStore(form.store, (state) => state.values);
@@ -49,6 +53,20 @@ export function useNoteForm(result, favoriteId) {
   useEffect(() => {
     if (!finished) keepDraft(id, isTyped ? { result, seen, texts: values } : null);
   }, [id, result, seen, values, isTyped, finished]);
+
+  /** What is typed in the other fields is saved, so it must be fit to save. */
+  function deleteNote() {
+    if (finished || ['label', 'list'].some((name) => form.getFieldMeta(name)?.errors.length))
+      return;
+    save({ ...values, note: seen.note });
+    deleteNoteWithUndo(seen);
+    finish();
+  }
+
+  function deleteForGood() {
+    discardDeleted(id);
+    finish();
+  }
 
   const isSettled = (offer) =>
     settled.some(({ field, text }) => field === offer.field && text === offer.text);
@@ -68,6 +86,8 @@ export function useNoteForm(result, favoriteId) {
     offers: { open: (seen ? offersOf(seen) : []).filter((offer) => !isSettled(offer)), keep, drop },
     edited: isTyped || settled.length > 0,
     finished,
-    finish,
+    deleteNote,
+    deleteForGood,
+    dropDraft: () => keepDraft(id, null),
   };
 }

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import ActionButton from '../components/common/ActionButton';
 import EmptyState from '../components/common/EmptyState';
 import RoundButton from '../components/common/RoundButton';
 import ExportDialog from '../components/favorites/ExportDialog';
@@ -25,9 +26,6 @@ const idOf = ({ id }) => id;
 // Otherwise a new favourite would be added above the top of the screen.
 const KEEP_TOP_IN_VIEW = { disabled: true };
 
-const NONE_SAVED = (
-  <EmptyState icon="star-outline" message="No saved locations yet — search and tap the star." />
-);
 const NO_MATCH = (
   <EmptyState icon="search-outline" message="No saved location matches. Try fewer words." />
 );
@@ -63,6 +61,15 @@ export default function FavoritesScreen() {
     setRefreshing(false);
   }
 
+  const openImport = () => navigation.navigate('Import');
+  const noneSaved = (
+    <EmptyState icon="star-outline" message="No saved locations yet — search and tap the star.">
+      {canSearch && (
+        <ActionButton kind="outlined" label="Import" icon="download-outline" onPress={openImport} />
+      )}
+    </EmptyState>
+  );
+
   const actions = (
     <View style={styles.actions}>
       {shown.length > 0 && (
@@ -75,8 +82,8 @@ export default function FavoritesScreen() {
           <RoundButton label="Export" icon="share-outline" onPress={() => setExporting(true)} />
         </>
       )}
-      {canSearch && (
-        <RoundButton label="Import" icon="add" onPress={() => navigation.navigate('Import')} />
+      {canSearch && total > 0 && (
+        <RoundButton label="Import" icon="download-outline" onPress={openImport} />
       )}
     </View>
   );
@@ -93,7 +100,7 @@ export default function FavoritesScreen() {
           keyExtractor={idOf}
           renderItem={renderRow}
           ListHeaderComponent={UnfinishedBanner}
-          ListEmptyComponent={total > 0 ? NO_MATCH : NONE_SAVED}
+          ListEmptyComponent={total > 0 ? NO_MATCH : noneSaved}
           refreshing={refreshing}
           onRefresh={refresh}
           maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}

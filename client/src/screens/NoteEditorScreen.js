@@ -14,15 +14,14 @@ import Page from '../components/shell/Page';
 import StorageBanner from '../components/shell/StorageBanner';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useNoteForm } from '../hooks/useNoteForm';
-import { deleteNoteWithUndo, discardDeleted } from '../services/favorites/edits';
-import { keepDraft } from '../stores/draftStore';
 import { useFavoritesStore } from '../stores/favoritesStore';
 import { colors, typography } from '../theme';
 
 export default function NoteEditorScreen() {
   const navigation = useNavigation();
   const { result, favoriteId } = useRoute().params;
-  const { id, seen, form, offers, edited, finished, finish } = useNoteForm(result, favoriteId);
+  const editor = useNoteForm(result, favoriteId);
+  const { id, seen, form, offers, edited, finished } = editor;
   const { canSubmit, isSubmitting } = useStore(form.store, (state) => state);
   const stored = useFavoritesStore((favorites) => favorites[id]);
   const isOfferedBack = stored?.deleted && offersOf(stored).length > 0;
@@ -32,13 +31,8 @@ export default function NoteEditorScreen() {
     if (finished) navigation.goBack();
   }, [finished, navigation]);
 
-  const finishWith = (action) => () => {
-    if (!finished) action();
-    finish();
-  };
-
   function discard() {
-    keepDraft(id, null);
+    editor.dropDraft();
     guard.leave();
   }
 
@@ -89,7 +83,7 @@ export default function NoteEditorScreen() {
           kind="text"
           label="Delete for good"
           icon="trash-outline"
-          onPress={finishWith(() => discardDeleted(id))}
+          onPress={editor.deleteForGood}
         />
       )}
       {Boolean(seen?.note && stored?.note) && (
@@ -97,7 +91,7 @@ export default function NoteEditorScreen() {
           kind="text"
           label="Delete note"
           icon="trash-outline"
-          onPress={finishWith(() => deleteNoteWithUndo(seen))}
+          onPress={editor.deleteNote}
         />
       )}
       {guard.asking && (

@@ -1,4 +1,13 @@
-import { earlier, justAfter, later, latestStamp, pack, restamp, unpack } from './history.js';
+import {
+  earlier,
+  justAfter,
+  later,
+  latestStamp,
+  pack,
+  restamp,
+  TEXT_FIELDS,
+  unpack,
+} from './history.js';
 
 function joinEdits(edits) {
   const byId = new Map();
@@ -43,5 +52,11 @@ export function mergeFavorites(stored, incoming) {
 export function acceptFavorite(stored, incoming, now) {
   const latest = stored ? later(now, justAfter(latestStamp(stored))) : now;
   const inThePresent = restamp(incoming, (time) => earlier(time, latest));
-  return stored ? mergeFavorites(stored, inThePresent) : inThePresent;
+  if (!stored) return inThePresent;
+  const merged = mergeFavorites(stored, inThePresent);
+  // A client that only compares `updatedAt` must still notice an earlier edit that arrives late.
+  const isUnnoticed =
+    merged.updatedAt === stored.updatedAt &&
+    TEXT_FIELDS.some((field) => (merged[field] ?? '') !== (stored[field] ?? ''));
+  return isUnnoticed ? { ...merged, updatedAt: justAfter(merged.updatedAt) } : merged;
 }

@@ -22,7 +22,8 @@ test('changes to one favourite merge by field, and only those who ask get its hi
   await post([type(saved, { note: 'Later', list: 'Farm' }, 3)]);
   const { body } = await post([type(saved, { note: 'Earlier', label: 'Hay' }, 2)]);
   const [{ history: _history, ...merged }] = body.favorites;
-  expect(merged).toMatchObject({ label: 'Hay', note: 'Later', list: 'Farm', updatedAt: day(3) });
+  expect(merged).toMatchObject({ label: 'Hay', note: 'Later', list: 'Farm' });
+  expect(Date.parse(merged.updatedAt)).toBe(Date.parse(day(3)) + 1);
   expect(offersOf(body.favorites[0])).toEqual([{ field: 'note', text: 'Earlier' }]);
   expect((await user.pull()).favorites).toEqual([merged]);
   expect((await user.get('/favorites?history=true')).body.favorites).toEqual(body.favorites);

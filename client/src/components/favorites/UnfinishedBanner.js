@@ -1,7 +1,9 @@
 import { offersOf } from '@land-locator/plss';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useDraftStore } from '../../stores/draftStore';
 import { useFavoritesStore } from '../../stores/favoritesStore';
+import { spacing } from '../../theme';
 import { titleOf } from '../../utils/favoriteList';
 import { memoized } from '../../utils/memoized';
 import Banner from '../common/Banner';
@@ -23,7 +25,10 @@ export default function UnfinishedBanner() {
   if (draftId) {
     const { result, seen } = useDraftStore.getState()[draftId];
     return (
-      <Banner action={{ label: 'Continue', onPress: openEditor(draftId, result) }}>
+      <Banner
+        style={styles.banner}
+        action={{ label: 'Continue', onPress: openEditor(draftId, result) }}
+      >
         {`Your note on “${titleOf(seen ?? { result })}” is not saved yet.`}
       </Banner>
     );
@@ -32,8 +37,15 @@ export default function UnfinishedBanner() {
   const { result, edits } = deleted.history;
   const label = edits.find(({ field }) => field === 'label')?.text;
   return (
-    <Banner action={{ label: 'Review', onPress: openEditor(deleted.id, result) }}>
+    <Banner
+      style={styles.banner}
+      action={{ label: 'Review', onPress: openEditor(deleted.id, result) }}
+    >
       {`“${titleOf({ label, result })}” was deleted, but another device had changed its text.`}
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.md },
+});

@@ -22,7 +22,8 @@ export async function saveMany(entries, { list } = {}) {
   const added = new Map();
   // One time for all, so that they are listed by title.
   const clock = readClock();
-  for (const { result, createdAt, ...entry } of entries) {
+  for (const { result, ...entry } of entries) {
+    const createdAt = new Date(entry.createdAt ?? NaN).toJSON() ?? undefined;
     const label = cutTo(LIMITS.labelLength, entry.label ?? '');
     const note = cutTo(LIMITS.noteLength, entry.note ?? '');
     const texts = { label, note, list: cutTo(LIMITS.labelLength, entry.list || list || '') };

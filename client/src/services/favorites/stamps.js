@@ -4,7 +4,7 @@ import { serverNow, useClockStore } from '../../stores/clockStore';
 export const toIso = (time) => new Date(time).toISOString();
 
 /** A changed `favorite` as it waits to be sent, with the provisional stamps of its `sources`. */
-export function asPending(favorite, ...sources) {
+export function asPending({ syncError: _error, ...favorite }, ...sources) {
   const editClocks = Object.assign({}, ...sources.map((source) => source?.editClocks));
   const isProvisional = Object.keys(editClocks).length > 0;
   return { ...favorite, ...(isProvisional && { editClocks }), syncState: 'pending' };
