@@ -114,11 +114,11 @@ test('a note added after unstarring makes one row, and fills the star', async ()
 });
 
 test.each([
-  ['being signed out', () => act(signOut).then(() => act(() => signIn('login')))],
-  ['a relaunch', () => act(launch)],
-])('a draft is there after %s, until it is discarded', async (_event, interrupt) => {
+  ['being signed out', [signOut, () => signIn('login')]],
+  ['a relaunch', [launch]],
+])('a draft is there after %s, until it is discarded', async (_event, steps) => {
   type('Note', 'Half a thought');
-  await interrupt();
+  for (const step of steps) await act(step);
   await press('Favourites');
   await pressText('Continue');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');

@@ -37,11 +37,13 @@ function withWholeTexts(favorite, version) {
 }
 
 function withWholeResult(favorite, { result, updatedAt }) {
+  const held = favorite.result;
+  const isSamePlace = placeKey(held) === placeKey(result);
   // A sender that missed a better position still holds the one that it replaced.
-  const staysAsItIs =
-    (isBetterPosition(favorite.result, result) && placeKey(favorite.result) === placeKey(result)) ||
-    JSON.stringify(favorite.result) === JSON.stringify(result);
-  return staysAsItIs ? favorite : relocate(favorite, { result, at: updatedAt });
+  if (isSamePlace && isBetterPosition(held, result)) return favorite;
+  const isUnmoved =
+    isSamePlace && held.centerLat === result.centerLat && held.centerLon === result.centerLon;
+  return isUnmoved ? { ...favorite, result } : relocate(favorite, { result, at: updatedAt });
 }
 
 /** Only the fields that differ count as edits. */

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import express from 'express';
 import { PAGE_LIMITS } from '../services/favorites.js';
 import {
@@ -9,7 +10,19 @@ import {
 } from './favoriteInputs.js';
 import { readInput } from './inputs.js';
 
-const batch = batchOf(PAGE_LIMITS.count);
+const BATCH_COUNT = 250;
+const LARGE_BODY_BYTES = 50_000;
+
+const batch = batchOf(BATCH_COUNT);
+
+/** Parsing, checking and storing a large body are each slow, so others are served in between. */
+async function checkApart(req, check) {
+  if (Number(req.headers['content-length']) < LARGE_BODY_BYTES) return check();
+  await setTimeout();
+  const checked = check();
+  await setTimeout();
+  return checked;
+}
 
 /** `favorites` are JSON texts already. */
 const sendList = (res, { favorites, ...rest }) =>
@@ -37,7 +50,7 @@ export function favoriteRoutes({ favorites, signedIn, inTurn }) {
 
   async function merge(req, res) {
     const { since, favorites: sent } = readInput(batch, req.body);
-    const { valid, invalid } = sortOut(sent);
+    const { valid, invalid } = await checkApart(req, () => sortOut(sent));
     const outcome = await favorites.merge(res.locals.userId, valid, since);
     const refused = [...invalid, ...outcome.refused].map(({ id, error }) => ({
       id,
@@ -46,12 +59,14 @@ export function favoriteRoutes({ favorites, signedIn, inTurn }) {
     sendList(res, { ...outcome, refused });
   }
 
-  async function save(req, res, body) {
-    const version = { ...readWholeVersion(body), ...readInput(address, req.params) };
+  async function save(req, res, fields) {
+    const version = { ...fields, ...readInput(address, req.params) };
     res.type('json').send(await favorites.save(res.locals.userId, version));
   }
-  const put = (req, res) => save(req, res, req.body);
-  const remove = (req, res) => save(req, res, { updatedAt: req.query.updatedAt, deleted: true });
+  const put = async (req, res) =>
+    save(req, res, await checkApart(req, () => readWholeVersion(req.body)));
+  const remove = (req, res) =>
+    save(req, res, readWholeVersion({ updatedAt: req.query.updatedAt, deleted: true }));
 
   return express
     .Router()
