@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { launch, signIn, signOut } from '../../src/services/account';
+import { signIn, signOut } from '../../src/services/account';
 import { EMAIL } from '../support/fakeServer';
 import { openFavorites, pressText } from '../support/favoriteScreens';
 import { phone } from '../support/phone';
-import { press, setOnline, settle } from '../support/renderApp';
+import { press, renderApp, setOnline, settle } from '../support/renderApp';
 import { KANSAS_SECTION } from '../support/sections';
 
 const PASTURE = { label: 'North pasture', note: 'Gate code 4417', result: KANSAS_SECTION };
@@ -114,11 +114,11 @@ test('a note added after unstarring makes one row, and fills the star', async ()
 });
 
 test.each([
-  ['being signed out', [signOut, () => signIn('login')]],
-  ['a relaunch', [launch]],
+  ['being signed out', [() => act(signOut), () => act(() => signIn('login'))]],
+  ['a relaunch', [() => screen.unmount(), () => renderApp({ server, signedIn: false })]],
 ])('a draft is there after %s, until it is discarded', async (_event, steps) => {
   type('Note', 'Half a thought');
-  for (const step of steps) await act(step);
+  for (const step of steps) await step();
   await press('Favourites');
   await pressText('Continue');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
