@@ -1,5 +1,16 @@
-import { aliquot, landFields, less, lot, makeTract, SECTION, strip, union, within } from '#plss';
-import { measure } from '../../src/geometry/measure.js';
+import {
+  aliquot,
+  containsPoint,
+  landFields,
+  less,
+  lot,
+  makeTract,
+  SECTION,
+  strip,
+  union,
+  within,
+} from '#plss';
+import { centerOf, measure } from '../../src/geometry/measure.js';
 import { sketchLand } from '../../src/land/sketchLand.js';
 import { draw, feetOf, plat, SQUARE_MILE } from './plats.js';
 
@@ -39,6 +50,15 @@ describe('land that the words fix', () => {
   test('a strip follows a bent line, and is as wide all along it', () => {
     const bent = [[0, 0], [5280, 0], [5280, 5280], [2640, 5380], [0, 5280]]; // prettier-ignore
     expectLand(draw(plat(bent), strip('N', { feet: 33 }, SECTION)), 4, [2640, 5313.5]);
+  });
+
+  test('a thin rim has its center on the land', () => {
+    const { polygons } = draw(
+      plat(),
+      less(SECTION, [strip('S', { feet: 5277 }, strip('E', { feet: 5277 }, SECTION))]),
+    );
+    const { lon, lat } = centerOf(polygons);
+    expect(containsPoint(polygons, lon, lat)).toBe(true);
   });
 
   test("half of a lot is half of the survey's lot", () => {

@@ -1,5 +1,5 @@
 import polylabel from 'polylabel';
-import { containsPoint, metresPerDegree } from '#plss';
+import { boundsOf, containsPoint, metresPerDegree } from '#plss';
 
 const SQUARE_METRES_PER_ACRE = 4046.8564224;
 
@@ -43,6 +43,31 @@ export function measure(polygons) {
 
 export const acresOf = (polygons) => (polygons.length === 0 ? 0 : measure(polygons).acres);
 
+/** The middle of the widest stretch of land along a parallel. */
+function middleAcross(rings, lat) {
+  const crossings = rings
+    .flatMap((ring) => ring.slice(1).map((to, index) => [ring[index], to]))
+    .filter(([from, to]) => from[1] > lat !== to[1] > lat)
+    .map(([from, to]) => from[0] + ((to[0] - from[0]) * (lat - from[1])) / (to[1] - from[1]))
+    .sort((a, b) => a - b);
+  let widest = 0;
+  const widthAt = (index) => crossings[index + 1] - crossings[index];
+  for (let index = 2; index < crossings.length; index += 2) {
+    if (widthAt(index) > widthAt(widest)) widest = index;
+  }
+  return crossings[widest] + widthAt(widest) / 2;
+}
+
+/** A point about as far inside a polygon as any, with that `distance` in degrees. */
+function deepPointOf(rings) {
+  const [west, south, east, north] = boundsOf([rings]);
+  // A finer search would crawl along a band of even width, and this one can miss a thin band.
+  const found = polylabel(rings, Math.max(east - west, north - south) / 100);
+  if (found.distance > 0) return { lon: found[0], lat: found[1], distance: found.distance };
+  const lat = (south + north) / 2;
+  return { lon: middleAcross(rings, lat), lat, distance: 0 };
+}
+
 /** The centroid to six decimals or, where that is off the land, the point deepest inside it. */
 export function centerOf(polygons) {
   const centroid = measure(polygons);
@@ -52,13 +77,13 @@ export function centerOf(polygons) {
   if (containsPoint(polygons, lon, lat)) return { lon, lat, acres, isCentroid: true };
 
   const deepest = polygons
-    .map((rings) => polylabel(rings, Math.sqrt(acres) * 1e-7))
+    .map(deepPointOf)
     .reduce((best, next) => (next.distance > best.distance ? next : best));
   // A sliver can be thinner than the sixth decimal.
   const decimals = deepest.distance > 1e-6 ? 6 : 9;
   return {
-    lon: roundTo(decimals, deepest[0]),
-    lat: roundTo(decimals, deepest[1]),
+    lon: roundTo(decimals, deepest.lon),
+    lat: roundTo(decimals, deepest.lat),
     acres,
     isCentroid: false,
   };

@@ -45,8 +45,11 @@ export function drawTract(division, asked, divisionOf) {
 
   const draft = new Draft(division, divisionOf, asked);
   const drawn = draft.draw(landOf(asked));
+  const { polygons, basis, isExact = false } = drawn.polygons.length > 0 ? drawn : division.whole();
   const land = {
-    ...(drawn.polygons.length > 0 ? drawn : { ...division.whole(), isExact: false }),
+    polygons,
+    basis,
+    isExact,
     tract: tractIn(section, asked),
     statedAcres: statedAcres ?? undefined,
     traverse: draft.traverse,

@@ -34,19 +34,15 @@ export function readText(text) {
   const section = readCanonicalSection(text);
   if (section) return { tracts: [[section]], notices: [], statedAcres: null };
 
-  const parsed = parseDescription(text);
-  const statedAcres = parsed.statedAcres ?? null;
-  if (parsed.tracts.length === 1 || parsed.alternatives) {
-    for (const reading of parsed.tracts) {
-      reading.notices = parsed.notices;
-      reading.counties ??= parsed.counties;
-      reading.statedAcres ??= statedAcres;
-    }
-    return { tracts: [parsed.tracts], notices: [], statedAcres };
+  const { tracts, alternatives, notices, generalNotices, statedAcres } = parseDescription(text);
+  if (tracts.length > 1 && !alternatives) {
+    return { tracts: tracts.map((tract) => [tract]), notices: generalNotices, statedAcres };
   }
-  if (!parsed.generalNotices) for (const tract of parsed.tracts) tract.counties = parsed.counties;
-  const notices = parsed.generalNotices ?? parsed.notices;
-  return { tracts: parsed.tracts.map((tract) => [tract]), notices, statedAcres };
+  for (const reading of tracts) {
+    reading.notices = notices;
+    reading.statedAcres ??= statedAcres;
+  }
+  return { tracts: [tracts], notices: [], statedAcres };
 }
 
 /** A reading that is whole enough to look for, in the state that the caller chose. */

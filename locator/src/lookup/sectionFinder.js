@@ -61,16 +61,16 @@ function surveyedSections(records) {
 function addressesOf(tract) {
   if (tract.meridian && tract.townshipDir && tract.rangeDir) return [tract];
   const meridians = tract.state ? STATES[tract.state].meridians : ALL_MERIDIANS;
-  return (tract.meridian ? [tract.meridian] : meridians).flatMap((meridian) =>
-    [...(tract.townshipDir ?? 'NS')].flatMap((townshipDir) =>
-      [...(tract.rangeDir ?? 'EW')].map((rangeDir) => ({
-        ...tract,
-        meridian,
-        townshipDir,
-        rangeDir,
-      })),
-    ),
-  );
+  const { township, range, section } = tract;
+  const addresses = [];
+  for (const meridian of tract.meridian ? [tract.meridian] : meridians) {
+    for (const townshipDir of tract.townshipDir ?? 'NS') {
+      for (const rangeDir of tract.rangeDir ?? 'EW') {
+        addresses.push({ meridian, township, townshipDir, range, rangeDir, section });
+      }
+    }
+  }
+  return addresses;
 }
 
 /** Finds sections in the survey first, and in the grid where the survey cannot say. */

@@ -1,4 +1,5 @@
 import { createApp } from '../../src/app.js';
+import { createRateLimits } from '../../src/middleware/rateLimits.js';
 import { checkAgainstOpenApi, openApi } from '../support/openApi.js';
 import { serverForAllTests } from '../support/testServer.js';
 
@@ -96,11 +97,17 @@ test('every operation that is documented as needing a token refuses to go withou
 
 test('openapi.yaml lists exactly the routes that are not pages', () => {
   const settings = { ...server.settings, subscriptionSecret: 'set' };
-  const app = createApp({ settings, origins: [], services: server.services, lookup: {} });
+  const { services } = server;
+  const limits = createRateLimits(settings.rateLimits, services.attempts);
+  const app = createApp({ settings, origins: [], services, limits, lookup: {}, mail: {} });
   const routes = app.router.stack
     .flatMap((layer) => layer.handle.stack ?? [])
     .map(({ route }) => route)
-    .filter((route) => typeof route?.path === 'string' && !/^\/(account\/|auth$)/.test(route.path))
+    .filter(
+      (route) =>
+        typeof route?.path === 'string' &&
+        !/^\/(account\/|(auth|privacy|support)$)/.test(route.path),
+    )
     .map(({ path, stack }) => `${stack[0].method.toUpperCase()} ${path.replace(/:(\w+)/, '{$1}')}`);
   expect(routes.sort()).toEqual(operations.map(({ method, path }) => `${method} ${path}`).sort());
 });
