@@ -37,7 +37,8 @@ export const lookupProgressStyles = StyleSheet.create({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    marginBottom: spacing.md,
+    // Clear of Navigate, which a stray tap on the map must not take away.
+    marginBottom: 80,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,
