@@ -12,6 +12,9 @@ const SLICE_MS = 10;
 const LONGEST_REST_MS = 500;
 const COMPANY_MS = 5000;
 
+// Waiting for the database or the network costs other callers nothing.
+const busyClock = () => performance.now() - performance.nodeTiming.idleTime;
+
 /** A queue for each caller that has requests under way. `use(caller, work)` lends it out. */
 export function callerQueues(createQueue) {
   const queues = new Map();
@@ -53,13 +56,12 @@ export function createTurns() {
       await lane.rest;
       lane.rest = null;
     }
-    const startedAt = performance.now();
+    const startedAt = busyClock();
     try {
       await work();
     } finally {
-      const now = performance.now();
-      const isShared = hasCompany(caller, now);
-      lane.spentMs += now - startedAt;
+      const isShared = hasCompany(caller, performance.now());
+      lane.spentMs += busyClock() - startedAt;
       if (lane.spentMs > SLICE_MS) {
         lane.rest = isShared ? setTimeout(Math.min(lane.spentMs, LONGEST_REST_MS)) : setImmediate();
         lane.spentMs = 0;
