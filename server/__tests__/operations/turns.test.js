@@ -60,7 +60,7 @@ test('bodies are read four at a time, and a caller that has left is skipped', as
 });
 
 test('past 1,000 waiting, only that caller is refused', async () => {
-  const route = newTurns()(() => {});
+  const route = newTurns()(async () => {});
   const callers = [...Array(1001).fill('a'), 'b'];
   const outcomes = await Promise.allSettled(callers.map((caller) => route({ caller }, reply())));
   expect(outcomes.map(({ reason }) => reason?.code).slice(999)).toEqual([

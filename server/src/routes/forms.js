@@ -1,7 +1,7 @@
 import express from 'express';
 import pLimit from 'p-limit';
+import { callerQueues } from '../middleware/callerQueues.js';
 import { addressKey } from '../middleware/rateLimits.js';
-import { callerQueues } from '../middleware/turns.js';
 import { accountForms } from './accountForms.js';
 import { smallJsonBody } from './inputs.js';
 import { linkForms } from './linkForms.js';
@@ -12,7 +12,7 @@ const AT_ONCE = 2;
 /** What the hosted pages post to. Each answers `{url}`: where the browser goes next, if anywhere. */
 export function formRoutes(context) {
   const router = express.Router();
-  const useQueue = callerQueues(() => pLimit(AT_ONCE));
+  const queues = callerQueues(() => pLimit(AT_ONCE));
 
   for (const [endpoint, handle] of Object.entries({
     ...accountForms(context),
@@ -21,7 +21,7 @@ export function formRoutes(context) {
     router.post(`/api/auth/${endpoint}`, smallJsonBody, async (req, res) => {
       const address = addressKey(req.ip);
       if (endpoint !== 'sign-up/email') await context.limits.signIn.take(address);
-      const url = await useQueue(address, (queue) =>
+      const url = await queues.use(address, (queue) =>
         queue(() => (res.destroyed ? null : handle(req, address))),
       );
       res.json({ url: url ?? null });
