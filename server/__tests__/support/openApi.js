@@ -17,9 +17,14 @@ function validatorOf(schema) {
   return validators.get(schema);
 }
 
+const documentedPath = (pathname) =>
+  Object.keys(openApi.paths).find((path) =>
+    new RegExp(`^${path.replace(/\{\w+\}/, '.+')}$`).test(pathname),
+  ) ?? pathname;
+
 /** Throws unless docs/openapi.yaml describes this reply to this request. */
 export function checkAgainstOpenApi(method, url, { status, body }) {
-  const path = new URL(url).pathname.replace(/^\/favorites\/.+/, '/favorites/{id}');
+  const path = documentedPath(new URL(url).pathname);
   const listed = openApi.paths[path]?.[method.toLowerCase()]?.responses[status];
   const request = `${method} ${path} ${status}`;
   if (!listed) throw new Error(`openapi.yaml does not list ${request}: ${JSON.stringify(body)}`);
