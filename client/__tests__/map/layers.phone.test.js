@@ -78,6 +78,14 @@ describe('one result', () => {
     );
   });
 
+  test('the pin gives way where it would hide the point of beginning', async () => {
+    const beginning = { ...CENTER, lat: CENTER.lat + 0.001 };
+    await show(<LandLayer result={{ ...KANSAS_SECTION, traverse: { beginning } }} />);
+    expect(screen.queryByText('Centre')).toBeNull();
+    await lookAt(CENTER, 0.004);
+    expect(screen.getByText('Centre')).toBeOnTheScreen();
+  });
+
   test('the pin takes the name of a new destination, long after its snapshot', async () => {
     const point = { lat: 39.005, lon: -97.85 };
     const result = { ...KANSAS_SECTION, point };

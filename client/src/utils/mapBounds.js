@@ -14,6 +14,8 @@ import { centerOf } from './destination';
 
 // Enough to show where a small parcel lies in its section.
 const LEAST_MARGIN_M = 700;
+// A traverse is read by its own shape instead.
+const LEAST_TRAVERSE_MARGIN_M = 100;
 
 export const COVERAGE_BOUNDS = [LIMITS.lon.min, LIMITS.lat.min, LIMITS.lon.max, LIMITS.lat.max];
 
@@ -88,7 +90,8 @@ export function sectionAt(sections, point) {
 export function frameLand(result) {
   const bounds = boundsOfLand(result);
   const margin = Math.max(...sizeInMetres(bounds)) * 0.6;
-  return padBounds(bounds, Math.max(margin, result.accuracyM ?? 0, LEAST_MARGIN_M));
+  const least = result.traverse ? LEAST_TRAVERSE_MARGIN_M : LEAST_MARGIN_M;
+  return padBounds(bounds, Math.max(margin, result.accuracyM ?? 0, least));
 }
 
 /** All the tracts of a deed. Those that failed have no place. */

@@ -1,36 +1,50 @@
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { markStyles as styles } from '../../styles/map.styles';
 import { looks } from '../../theme';
 import { destinationOf, isEstimate } from '../../utils/destination';
+import { thoseWithRoom } from '../../utils/mapRoom';
 import { landResultType, pointType } from '../../utils/propTypes';
 import LandOutline from './LandOutline';
 import { MapCircle, MapMark } from './mapKit';
-import MapPin from './MapPin';
+import MapPin, { boxOfPin } from './MapPin';
+import { useMapScene } from './mapScene';
+
+const BEGINNING_BOX = [-18, -10, 18, 10];
 
 /** A result: its outline, its destination, its other points, and the radius of an estimate. */
 export default function LandLayer({ result, destination = destinationOf(result) }) {
-  const { point, traverse, accuracyM } = result;
+  const scene = useMapScene();
+  const { fontScale } = useWindowDimensions();
+  const { point, accuracyM } = result;
+  const beginning = result.traverse?.beginning;
   const estimated = isEstimate(result);
   const pointIsApart = point && (point.lat !== destination.lat || point.lon !== destination.lon);
+  const pinBox = () => boxOfPin({ label: destination.name, estimated }, fontScale);
+  const pinHidesBeginning =
+    beginning &&
+    thoseWithRoom([destination], scene, pinBox, [{ point: beginning, box: BEGINNING_BOX }])
+      .length === 0;
   return (
     <>
       <LandOutline result={result} />
       {estimated && accuracyM > 0 && (
         <MapCircle center={destination} radiusM={accuracyM} look={looks.estimate} />
       )}
-      {traverse?.beginning && (
-        <MapMark point={traverse.beginning} level={1} label="Point of beginning">
+      {beginning && (
+        <MapMark point={beginning} level={1} label="Point of beginning">
           <Text style={styles.beginning}>POB</Text>
         </MapMark>
       )}
-      <MapMark
-        key={`${destination.name} ${estimated}`}
-        point={destination}
-        anchor="bottom"
-        level={2}
-      >
-        <MapPin label={destination.name} estimated={estimated} />
-      </MapMark>
+      {!pinHidesBeginning && (
+        <MapMark
+          key={`${destination.name} ${estimated}`}
+          point={destination}
+          anchor="bottom"
+          level={2}
+        >
+          <MapPin label={destination.name} estimated={estimated} />
+        </MapMark>
+      )}
       <MapMark point={destination} level={3}>
         <View style={[styles.dot, styles.destination]} />
       </MapMark>
