@@ -61,3 +61,28 @@ test('a footage call exports its called point, where Navigate goes', () => {
   const result = { ...KANSAS_SECTION, tract, point: { lat: 39.015, lon: -97.85 } };
   expect(csvRowOf({ ...WELL, result })).toMatchObject({ latitude: '39.015', longitude: '-97.85' });
 });
+
+describe.each(Object.keys(EXPORT_FORMATS))('%s', (format) => {
+  const render = (favorite) => EXPORT_FORMATS[format].render([{ ...WELL, ...favorite }]);
+
+  test('says when land is estimated, or only held by its outline', () => {
+    const text = render({ result: { ...NEBRASKA_QUARTER, extent: 'within' } });
+    expect(text).toMatch(
+      'Estimated position, usually within 180 m. The land lies somewhere inside',
+    );
+    expect(render({ result: KANSAS_SECTION })).not.toMatch(/Estimated|somewhere/);
+  });
+
+  test('holds a place that was stored with only its centre', () => {
+    const result = { description: 'Old', centerLat: 39.25, centerLon: -97.75 };
+    expect(render({ result })).toMatch('-97.75');
+  });
+});
+
+test("users' text stays text in KML and GPX", () => {
+  const favorite = { ...WELL, label: 'A & <b>\u0007', note: '<img src=x>' };
+  const [kml, gpx] = ['kml', 'gpx'].map((format) => EXPORT_FORMATS[format].render([favorite]));
+  expect(kml).toMatch('<name>A &#x26; &#x3C;b></name>');
+  expect(kml).toMatch('&#x26;lt;img src=x></description>');
+  expect(gpx).toMatch('<name>A &amp; &lt;b&gt;</name>');
+});
