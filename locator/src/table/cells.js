@@ -114,9 +114,11 @@ export const readCounty = remembered(
   (text) => readText(`Sec 1, ${countyWords(text)} County`)?.counties[0] ?? null,
 );
 
-/** `{lat, lon}`. Tables often leave out the minus sign, which all nine states have. */
+/** `{lat, lon}`. All nine states have a minus sign, which tables leave out or write as brackets. */
 export function readPoint(latText, lonText) {
-  const [lat, lon] = [latText, lonText].map((text) => text.replace(/^(-?\d+),(\d+)$/, '$1.$2'));
+  const [lat, lon] = [latText, lonText].map((text) =>
+    text.replace(/^\((.*)\)$|-$/, '$1').replace(/^(-?\d+),(\d+)$/, '$1.$2'),
+  );
   if (isNumber(lat) && isNumber(lon)) {
     const point = { lat: Number(lat), lon: -Math.abs(lon) };
     return Math.abs(point.lat) <= 90 && point.lon >= -180 ? point : null;

@@ -1,9 +1,8 @@
-import { ApiError } from '../apiError';
+import { ApiError, isUnanswered } from '../apiError';
 import { saveMany } from '../favorites/edits';
 import { ask } from '../locating';
 
 const PREVIEW_ROWS = 3;
-const UNANSWERED = ['offline', 'unreachable', 'timeout', 'server_error'];
 
 // The reader and its libraries are loaded when a table is first opened, not at launch.
 const reader = () => require('@land-locator/locator/src/table/index');
@@ -11,7 +10,7 @@ const reader = () => require('@land-locator/locator/src/table/index');
 const lookUpWith = (signal) => async (queries) => {
   const { answers } = await ask('batch', { queries }, signal);
   // Downloaded states answer what they can. A batch that they cannot help with waits for Retry.
-  if (answers.every(({ error }) => UNANSWERED.includes(error?.code))) {
+  if (answers.every(({ error }) => isUnanswered(error))) {
     throw new ApiError(answers[0].error.code, answers[0].error);
   }
   return answers;
