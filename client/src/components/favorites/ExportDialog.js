@@ -1,5 +1,4 @@
 import PropTypes from 'prop-types';
-import { useFavoriteList } from '../../hooks/useFavoriteList';
 import { useTask } from '../../hooks/useTask';
 import { exportFavorites } from '../../services/favorites/export';
 import { countOf } from '../../utils/importWording';
@@ -15,9 +14,7 @@ const FORMATS = [
 ];
 
 /** Exports the favorites that are showing. `list` names the file. */
-export default function ExportDialog({ favorites: shown, list, onClose }) {
-  const all = useFavoriteList();
-  const favorites = shown ?? all;
+export default function ExportDialog({ favorites, list, onClose }) {
   const exporting = useTask(async (format) => {
     await exportFavorites(favorites, { format, list });
     onClose();
@@ -43,7 +40,7 @@ export default function ExportDialog({ favorites: shown, list, onClose }) {
 }
 
 ExportDialog.propTypes = {
-  favorites: PropTypes.array,
+  favorites: PropTypes.array.isRequired,
   list: PropTypes.string,
   onClose: PropTypes.func.isRequired,
 };

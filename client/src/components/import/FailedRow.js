@@ -22,7 +22,7 @@ export default function FailedRow({ row, onFix }) {
         hideLabel
         multiline
         label={`Description in row ${row.number}`}
-        placeholder="NE 14-12S-5W"
+        placeholder="Type its description"
         value={text}
         onChangeText={setText}
         maxLength={LIMITS.descriptionLength}

@@ -1,7 +1,6 @@
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { Text } from 'react-native';
-import { useSingleTap } from '../../hooks/useSingleTap';
 import { importStyles as styles } from '../../styles/import.styles';
 import { countOf, errorOf, noticesOf } from '../../utils/importWording';
 import ActionButton from '../common/ActionButton';
@@ -41,7 +40,6 @@ RowGroup.propTypes = {
 
 export default function ImportReport({ rows, added, skipped, onFix, onUndo, onDone }) {
   const [shownAt] = useState(() => performance.now());
-  const done = useSingleTap(onDone);
   const [failed, flagged] = useMemo(
     () => [rows.filter(errorOf), rows.filter((row) => !errorOf(row) && noticesOf(row).length > 0)],
     [rows],
@@ -53,7 +51,7 @@ export default function ImportReport({ rows, added, skipped, onFix, onUndo, onDo
         <ActionButton
           label="Done"
           icon="checkmark"
-          onPress={() => performance.now() - shownAt > DEAF_MS && done()}
+          onPress={() => performance.now() - shownAt > DEAF_MS && onDone()}
         />
       }
     >
