@@ -13,6 +13,14 @@ import { press, settle } from '../support/renderApp';
 const LEASES = 'Lease,Sec,Twp,Rng,St\nA,14,12S,5W,KS\nB,15,12S,5W,KS';
 const BATCH = /POST \/lookup\/batch/;
 
+// As on a phone, the decoder must not see Node's Buffer, or it trusts Expo's UTF-8-only TextDecoder.
+beforeAll(() => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  require('@land-locator/locator/src/table/decode');
+  globalThis.Buffer = Buffer;
+});
+
 const saved = () => listFavorites(useFavoritesStore.getState());
 const savedAs = (read) => saved().map(read).sort();
 const manyRows = (count) =>
