@@ -43,7 +43,7 @@ test('150 wells come in from a workbook, show on the map, and go out as that lis
   await expect(favoriteRows(page).first()).toContainText('Well');
 
   await button(page, 'Show all on a map').click();
-  await expect(page.locator('.leaflet-marker-icon').first()).toBeVisible();
+  await expect(page.locator('.leaflet-marker-icon [role="button"]').first()).toBeVisible();
   await button(page, 'Back').click();
 
   const csv = await exportAs(page, 'CSV');
@@ -86,4 +86,6 @@ test('an import waits out a lost signal, and a failed row is fixed in place', as
   await expect(page.getByText('2 places added')).toBeVisible();
   await finish(page);
   await expect(favoriteRows(page)).toHaveCount(2);
+  await button(page, 'Undo').click();
+  await expect(favoriteRows(page)).toHaveCount(0);
 });

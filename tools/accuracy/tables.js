@@ -6,6 +6,7 @@ import { filesIn, share, withImported } from './reference.js';
 
 const COORDINATE = /^(x|y|utm[xy]|lat.*|long.*)$/i;
 const ACRES = /^(acres|acreage)$/i;
+const NO_SECTION = /names no land|^Add the/;
 // Beyond this the land is another, not the same land badly estimated or a point badly recorded.
 const OFF_LAND_M = 400;
 
@@ -42,7 +43,7 @@ async function measure(file, lookup) {
   const rows = [];
   const plan = await planTable(table, {}, lookUp);
   for await (const batch of locateRows(table, plan, lookUp)) rows.push(...batch);
-  const named = rows.filter(({ query }) => /T\d.*R\d.*Sec|\d[NS]/.test(query.text));
+  const named = rows.filter(({ answer }) => !NO_SECTION.test(answer.error?.message));
   const located = rows.filter(({ answer }) => !answer.error);
   const silent = rows.flatMap(({ answer, number, query }, at) => {
     if (answer.error || isFlagged(answer)) return [];

@@ -1,3 +1,4 @@
+import { legalWording } from '@land-locator/plss';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { getDocumentAsync, picker } from 'expo-document-picker';
@@ -145,7 +146,7 @@ describe('our own CSV', () => {
     note,
     list,
     createdAt,
-    result: JSON.parse(JSON.stringify(result)),
+    result: { ...result, tract: legalWording({ ...result.tract, point: undefined }) },
   });
   const byLabel = (favorites) => favorites.map(kept).sort((a, b) => (a.label < b.label ? -1 : 1));
 

@@ -161,6 +161,31 @@ const LAYOUTS = {
     ['MN 46 30N 22W 5 SESW', 'MN 5 111N 37W 27 NWNE'],
     ['1', '2'],
   ],
+  'the section inside the legal, and the township apart': [
+    lines`
+      Lease,Twp,Rge,Legal,State
+      L-1,12S,5W,NE/4 Sec 14,KS
+      L-2,11S,17W,Section 3: W2NW,KS`,
+    ['KS 6 12S 5W 14 NE', 'KS 6 11S 17W 3 W2NW'],
+    ['L-1', 'L-2'],
+  ],
+  'measurements whose headers look like parts of an address': [
+    lines`
+      Right No,Discharge,Gal per sec,Priority,Use,TOWN,RANG,SECT,Q SEC,State
+      1,12,3,1950,Stock,8N,3W,14,ACD,MT
+      2,40,7,1962,Stock,35N,56E,22,B,MT`,
+    ['MT 20 8N 3W 14 SESWNE', 'MT 20 35N 56E 22 NW'],
+    ['1', '2'],
+  ],
+  'qualifiers that run from the fourth to the first': [
+    lines`
+      wr_num,twp,twp_dir,rng,rng_dir,sect,qual4,qual3,qual2,qual1,county,state
+      501,12,S,5,W,14,,NE,SW,NW,OT,KS
+      502,11,S,17,W,3,,,NC,SE,EL,KS
+      503,11,S,17,W,4,,,,SE,EL,KS`,
+    ['KS 6 12S 5W 14 NESWNW', 'KS 6 11S 17W 3 SE', 'KS 6 11S 17W 4 SE'],
+    ['501', '502', '503'],
+  ],
   'a civil township beside the numbered one': [
     lines`
       Parcel,Township Name,Twp,Rng,Sec,Tax Description,Acres,County

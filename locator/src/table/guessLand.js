@@ -29,8 +29,11 @@ const depthOfColumns = (columns) =>
     0,
   );
 
-function descriptionColumns(free) {
-  return free.filter((column) => {
+function descriptionColumns({ free, has }) {
+  const lacksOnlySection = has('township') && has('range') && !has('section');
+  const namesSection = (text) => !isNumber(text) && readText(text)?.tracts[0].section;
+  return free().filter((column) => {
+    if (lacksOnlySection && shareOf(column.values, namesSection) >= 0.6) return true;
     const share = shareOf(column.values, isDescription);
     if (hasHeader('description', column)) return share >= 0.3;
     return share >= 0.6 && shareOf(column.values, (text) => LETTERED.test(text)) >= 0.3;
@@ -91,7 +94,7 @@ function letterColumns({ free, beside }) {
  */
 export function guessLand(guess) {
   const { columns, free, take, has, byHeader } = guess;
-  const descriptions = descriptionColumns(free());
+  const descriptions = descriptionColumns(guess);
   const others = {
     ...guess,
     free: () => free().filter((column) => !descriptions.includes(column)),

@@ -52,10 +52,17 @@ function createGuess({ header, rows }) {
   const fitting = (test, where, share) =>
     free().filter((column) => where(column) && shareOf(column.values, test) >= share);
 
+  /** Of several columns that fit, one that is mostly filled and nearest to the township's is best. */
+  function best(found) {
+    const township = columns.find(({ role }) => role === 'township');
+    const cost = ({ at, fill }) =>
+      (fill < 0.5 ? columns.length : 0) + (township ? Math.abs(at - township.at) : 0);
+    return [...found].sort((a, b) => cost(a) - cost(b)).slice(0, 1);
+  }
+
   function take(role, found) {
     if (!ROLES[role].many && columns.some((column) => column.role === role)) return;
-    const chosen = ROLES[role].many ? found : [found.find(({ fill }) => fill >= 0.5) ?? found[0]];
-    for (const column of chosen.filter(Boolean)) column.role = role;
+    for (const column of ROLES[role].many ? found : best(found)) column.role = role;
   }
 
   return {
@@ -83,16 +90,19 @@ function createGuess({ header, rows }) {
 
 function guessAddress({ byHeader, byValues, follows }) {
   const axes = { township: 'NS', range: 'EW' };
-  const isNotFraction = ({ key }) => !/frac|half|dup/.test(key);
   for (const [field, letters] of Object.entries(axes)) {
     const isDirection = (text) => cells.readDirection(text, letters);
+    byHeader(
+      field,
+      (text) => isDivision(text, field),
+      ({ key }) => !/frac|half|dup|dir/.test(key),
+    );
     byHeader(`${field}Dir`, isDirection);
     byHeader(`${field}Dir`, isCode, ({ key }) => key.includes('dir'));
-    byHeader(field, (text) => isDivision(text, field), isNotFraction);
     byValues(field, (text) => isDivision(text, field, { lettered: true }));
     byValues(`${field}Dir`, isDirection, follows(field));
   }
-  byHeader('section', isSection, isNotFraction);
+  byHeader('section', isSection, ({ key }) => !/frac|half|dup/.test(key));
   byHeader('townshipRange', isTownshipRange);
 }
 
@@ -162,12 +172,12 @@ function guessLabel({ free, take, byHeader }) {
     return distinct > 0.5 && shareOf(values, isWords) > 0.5 ? Math.min(distinct, 0.8) : 0;
   };
   const ranks = free().map(rank);
-  const best = Math.max(...ranks);
-  if (!(best > 0)) return;
-  const label = free()[ranks.indexOf(best)];
+  const top = Math.max(...ranks);
+  if (!(top > 0)) return;
+  const label = free()[ranks.indexOf(top)];
   // Oil and gas offices give a lease's name and its well's number apart.
   const number = free().find(({ key, at }) => at === label.at + 1 && /^well(n[ou]\w*)?$/.test(key));
-  take('label', [label, number]);
+  take('label', number ? [label, number] : [label]);
 }
 
 /** The role of each column of a table, or null, from its header and its values. */

@@ -12,23 +12,26 @@ export const ROLES = {
     name: 'Description',
     header: /legal|desc|locat|^loc$|plss|trs|^str(?![eua])|^land$|^pod$|^lld$|sect.*t.*r.*g/,
   },
-  section: { name: 'Section', header: /^(?!.*(sub|qtr|quarter|qq)).*(sec(?!ond)|sctn)|^sc?$/ },
-  township: { name: 'Township', header: /town|twp|twn|tship|tsp|tier|^t[nsw]?$/ },
+  section: {
+    name: 'Section',
+    header: /^(?!.*(sub|qtr|quarter|qq)).*(sec(?!ond)|sct)|^s(c|no|num)?$/,
+  },
+  township: { name: 'Township', header: /town|tw[pns]|tship|tsp|tier|^t([nsw]|no|num)?$/ },
   townshipDir: {
     name: 'Township N/S',
     header: /(town|tw|tship|tsp|tier).*(dir|ns$|d$)|^t(d|dir|ns)$|^dir.*(town|tw)/,
   },
-  range: { name: 'Range', header: /range|rng|rge|^r(g|an)?$/ },
+  range: { name: 'Range', header: /rang|rng|(^|[^a])rge|^r(g|an|n|no|num)?$/ },
   rangeDir: {
     name: 'Range E/W',
-    header: /(range|rng|rge).*(dir|ew$|d$)|^r(d|dir|ew)$|^dir.*(range|rng)|^(ew|dir)$/,
+    header: /(rang|rng|rge).*(dir|ew$|d$)|^r(d|dir|ew)$|^dir.*(range|rng)|^(ew|dir)$/,
   },
   townshipRange: { name: 'Township and range', header: /(town|tw).*(range|rng|rge)|^tr$/ },
   part: {
     name: 'Quarter or part',
     many: true,
     header:
-      /qtr|quar|qrt|qq|^q\d*$|^qual\d|aliq|sub(sec|div)|spot|forty|^14\d?$|^(160|40|10)|^call/,
+      /qtr|quar|qrt|qq|^q\d*$|^qual\d|aliq|sub(sec|div)|spot|^forty?|qsec|^14\d?$|^(160|40|10)|^call/,
   },
   letters: { name: 'ABCD quarters', many: true, header: /abcd|subsec|tract|letter/ },
   lot: { name: 'Lot', header: /^(gov\w*|gvt|g)?lots?(n\w*|id)?$/ },

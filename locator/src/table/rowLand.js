@@ -26,6 +26,9 @@ export function createLandReader(header, { roles, quarterOrder, isOrderSure, isC
       row.holdsOnly(`Could not read the code “${text}” in ${columnName(header, column)}`);
       return [];
     }
+    // Whether "W2NW SW" is one piece or two is for the parser to say.
+    const words = text.split(/\s+/);
+    if (words.length > 1 && words.some((word) => readQuarters(word)?.length > 1)) return text;
     if (!QUARTER_LIST.test(text) || isLegal(column)) return readQuarters(text) ?? text;
     const parts = readQuarters(text.replaceAll(',', ''));
     row.notice(`Read “${text}” as the ${describeParts(parts)}`);

@@ -3,6 +3,8 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useImportPreview } from '../../hooks/useImportPreview';
 import { useImportRun } from '../../hooks/useImportRun';
+import { showToast } from '../../stores/toastStore';
+import { countOf } from '../../utils/importWording';
 import ImportPreview from './ImportPreview';
 import ImportProgress from './ImportProgress';
 import ImportReport from './ImportReport';
@@ -12,11 +14,15 @@ export default function TableImport({ name, table, onSheet, onBack, onDone }) {
   const preview = useImportPreview(table);
   const { run, start, retry, undo, fix } = useImportRun();
   const [typedList, setTypedList] = useState(name.slice(0, LIMITS.labelLength));
-  const list = typedList.trim() || null;
+  const list = (!preview.plan?.namesLists && typedList.trim()) || null;
 
   if (run?.report) {
-    const fillsList = !preview.plan.namesLists && !preview.plan.roles.includes('list');
-    const done = () => onDone(fillsList ? list : null);
+    const { added } = run.report;
+    const done = () => {
+      if (added > 0)
+        showToast(`${countOf(added, 'place')} added`, { actionLabel: 'Undo', onAction: undo });
+      onDone(preview.plan.roles.includes('list') ? null : list);
+    };
     return <ImportReport {...run.report} onFix={fix} onUndo={undo} onDone={done} />;
   }
   if (run)
