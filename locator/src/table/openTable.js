@@ -7,6 +7,7 @@ import { isComplete, readText } from './readText.js';
 import { readSheets } from './workbook.js';
 
 const SEPARATORS = ['\t', ',', ';', '|'];
+const PREVIEW_CHARACTERS = 50_000;
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_OR_LOCKED_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
 
@@ -49,9 +50,10 @@ function linesOfText(text) {
   // Papa takes the first line's end for all, and files that were joined have several kinds.
   const plain = text.replace(/\r\n?/g, '\n');
   // A title can mislead Papa's own guess (''), so a header that it recognises has the last word.
-  const first = plain.slice(0, 4096).includes('\t') ? '\t' : '';
+  const start = plain.slice(0, PREVIEW_CHARACTERS);
+  const first = start.includes('\t') ? '\t' : '';
   const previews = [first, ...SEPARATORS].map((delimiter) => {
-    const { data, meta } = Papa.parse(plain, {
+    const { data, meta } = Papa.parse(start, {
       delimiter,
       preview: 2 * HEADER_WITHIN,
       skipEmptyLines: true,
