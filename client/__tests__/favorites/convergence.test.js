@@ -10,6 +10,7 @@ const createServer = realServerForAllTests();
 // The Date header gives the time only to a second, so closer edits are a tie.
 const STEP_MS = 2345;
 const FIELDS = ['label', 'note'];
+// Set SYNC_RUNS for a longer search.
 const RUNS = Number(process.env.SYNC_RUNS ?? 25);
 
 const idOf = (result) => idOfKey(placeKey(result));

@@ -44,6 +44,11 @@ test.each([
   expect(labelsOf(filterFavorites(FAVORITES, query))).toEqual(labelsOf(expected));
 });
 
+test('a number after a word is not taken for a section', () => {
+  const wells = ['Well 3', 'Well 14'].map((label) => ({ label, result: KANSAS_SECTION }));
+  expect(labelsOf(filterFavorites(wells, 'Well 14'))).toEqual(['Well 14']);
+});
+
 test('places that were saved together are listed by title, with numbers in order', () => {
   const updatedAt = '2030-05-01T12:00:00.000Z';
   const wells = ['Well 12', 'Well 2', 'Well 100'].map((label) => ({ label, updatedAt }));

@@ -49,6 +49,8 @@ function liesIn({ tract, counties }, asked) {
 }
 
 function readTracts(text) {
+  // The parser takes a number by itself for a section, but here it is more often a well's.
+  if (/^\W*\d+\W*$/.test(text)) return { tracts: [] };
   try {
     const { tracts, notices } = parseDescription(text);
     const isWhollyRead = notices.length === 0 && tracts.every((tract) => !tract.notices?.length);

@@ -90,7 +90,7 @@ export async function checkPositions(onImproved) {
 
 /** The same for one favorite, whatever the survey's version. */
 export async function checkPosition(favorite, onImproved) {
-  if (accessStatus() !== 'active' || !mayBeImproved(favorite.result)) return;
+  if (favorite.deleted || accessStatus() !== 'active' || !mayBeImproved(favorite.result)) return;
   await failureOf(
     improve(currentSession(), [favorite]).then((moved) => moved.length > 0 && onImproved()),
   );
