@@ -1,6 +1,6 @@
 import { containsPoint, partBox } from '#plss';
 import { intersect } from './clip.js';
-import { acresOf, roundPosition } from './measure.js';
+import { acresOf, roundPosition, roundTo } from './measure.js';
 import { between } from './sideCorners.js';
 
 const OVERSHOOT_DEGREES = 0.01;
@@ -25,15 +25,13 @@ const stopsOf = (low, high) => [
   high,
 ];
 
-/** A box's outline. Sides on the section's edge overshoot it, so that the real ring bounds the cut. */
-function outlineOf(lattice, { west, south, east, north }) {
+/** A box's outline. Sides on the section's edge may `overshoot` it, so that the real ring bounds the cut. */
+function outlineOf(lattice, { west, south, east, north }, overshoot) {
   const side = (stops, positionOf, lonPush, latPush) => {
     const line = stops.map(positionOf);
+    if (!overshoot) return line.slice(0, -1);
     if (!lonPush && !latPush) return line;
-    const pushed = (at) => [
-      at[0] + lonPush * OVERSHOOT_DEGREES,
-      at[1] + latPush * OVERSHOOT_DEGREES,
-    ];
+    const pushed = (at) => [at[0] + lonPush * overshoot, at[1] + latPush * overshoot];
     return [pushed(line[0]), pushed(line.at(-1))];
   };
   const [across, up] = [stopsOf(west, east), stopsOf(south, north)];
@@ -47,10 +45,15 @@ function outlineOf(lattice, { west, south, east, north }) {
 }
 
 /** The land inside a box of the section (see `partBox`); empty where a fractional section has none. */
-export const cutBox = ({ lattice, polygons }, box) =>
-  intersect(polygons, [[outlineOf(lattice, box)]]).filter(
+export function cutBox({ lattice, polygons, isAllLattice }, box) {
+  if (isAllLattice) {
+    const ring = outlineOf(lattice, box, 0).map(([lon, lat]) => [roundTo(7, lon), roundTo(7, lat)]);
+    return [[ring]];
+  }
+  return intersect(polygons, [[outlineOf(lattice, box, OVERSHOOT_DEGREES)]]).filter(
     (rings) => acresOf([rings]) > SLIVER_ACRES,
   );
+}
 
 const leftOf = (from, to, lon, lat) =>
   (to[0] - from[0]) * (lat - from[1]) - (to[1] - from[1]) * (lon - from[0]);

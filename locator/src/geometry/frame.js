@@ -44,6 +44,9 @@ function fillLattice({ south, north, west, east }) {
   return lattice;
 }
 
+const isBareQuadrangle = (polygons) =>
+  polygons.length === 1 && polygons[0].length === 1 && polygons[0][0].length === 5;
+
 function pinToForty(lattice, { box, polygons }) {
   const corners = cornerPositions(polygons);
   lattice[box.west * 4][box.south * 4] = corners.SW;
@@ -77,5 +80,8 @@ export function frameSection({ polygons, sides, section, forties = [], hasNeighb
     east: sideCorners(SE, NE, verticesOn('E'), northward),
   });
   for (const forty of forties) pinToForty(lattice, forty);
-  return { lattice, polygons, isFractional: square.isFractional, isWhole: square.isWhole };
+  const { isFractional, isWhole } = square;
+  // A ring of four corners alone says nothing that the lattice does not.
+  const isAllLattice = isWhole && forties.length === 0 && isBareQuadrangle(polygons);
+  return { lattice, polygons, isFractional, isWhole, isAllLattice };
 }
