@@ -58,6 +58,12 @@ describe('a code for a direction', () => {
     expect(places.slice(0, 2)).toEqual(['NE 6 2N 1E 6', 'NE 6 2N 9E 1']);
   });
 
+  test('may be 0', async () => {
+    const text = 'Sec,Twp,Rng,RngDir,State\n6,2,9,0,NE\n6,2,9,1,NE';
+    const { places } = await readTable(text, { codes: { rangeDir: { 0: 'W', 1: 'E' } } });
+    expect(places).toEqual(['NE 6 2N 9W 6', 'NE 6 2N 9E 6']);
+  });
+
   test('is otherwise asked', async () => {
     const text = 'Sec,Twp,Rng,RngDir,State\n6,2,9,2,NE';
     expect(await readTable(text)).toMatchObject({
@@ -104,6 +110,11 @@ test.each([
     'within',
     [expect.stringMatching(notice)],
   ]);
+});
+
+test("a description's own state stays when its part comes from another column", async () => {
+  const { places } = await readTable('Location,Qtr\n"9-16N-7W, Oklahoma",NE');
+  expect(places).toEqual(['OK 17 16N 7W 9 NE']);
 });
 
 test('a description that its columns contradict is flagged', async () => {

@@ -70,6 +70,7 @@ test.each([
   ['another zip file', zipSync({ 'a.xml': strToU8('<a/>') }), /cannot be read as a workbook/],
   ['a picture', Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0, 0, 0, 0, 0, 0), /not a table/],
   ['too many rows', `Legal\n${'6 12S 5W 14\n'.repeat(TABLE_LIMITS.rows + 1)}`, /20,000 rows/],
+  ['too many columns', 'a,'.repeat(TABLE_LIMITS.columns + 1), /1,000 columns/],
   ['too many bytes', new Uint8Array(TABLE_LIMITS.bytes + 1), /20 MB/],
 ])('%s is refused', async (_, input, message) => {
   await expect(openTable(input)).rejects.toThrow(message);

@@ -46,6 +46,10 @@ export const isNumber = (text) => NUMBER.test(text);
 export const readNumber = (text) =>
   isNumber(text) ? Number(text.replace(/,(?=\d{3}(\D|$))/g, '').replace(',', '.')) : null;
 
+/** An office's own code, so that "1" and "1.0" are one. Unlike elsewhere, 0 is a value. */
+export const readCode = (cell = '') =>
+  String(readNumber(cell.trim()) ?? cleanCell(cell).toUpperCase());
+
 /** "14", "014", "14.0" or "Sec. 14" as '14'; a list such as "14 & 15" stays one. */
 export function readSections(text) {
   const numbers = text.replace(/^s(ec(tion)?s?)?[. ]*/i, '').replace(/[.,]0+$/, '');

@@ -1,11 +1,16 @@
 import { isNumber, readDivision } from './cells.js';
+import { TABLE_LIMITS } from './limits.js';
 import { isComplete, readText } from './readText.js';
 import { namesSomeRole } from './roles.js';
 
 /** The header is among this many rows, not counting empty ones. */
 export const HEADER_WITHIN = 30;
 
-const filledCells = ({ cells }) => cells.map((cell) => cell.trim()).filter(Boolean);
+const filledCells = ({ cells }) =>
+  cells
+    .slice(0, TABLE_LIMITS.columns)
+    .map((cell) => cell.trim())
+    .filter(Boolean);
 
 const isValue = (cell) =>
   /\d/.test(cell) &&

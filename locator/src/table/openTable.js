@@ -8,6 +8,7 @@ import { readSheets } from './workbook.js';
 
 const SEPARATORS = ['\t', ',', ';', '|'];
 const PREVIEW_CHARACTERS = 50_000;
+const EMPTY_LINE = [];
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_OR_LOCKED_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
 
@@ -25,12 +26,20 @@ function bestHeaded(readings) {
   return readings[scores.indexOf(Math.max(...scores))];
 }
 
+/** Stops at the limit, since a file of short lines could have millions. */
 function split(text, delimiter) {
-  const { data, errors } = Papa.parse(text, { delimiter });
-  const unclosed = errors.find(({ code }) => code === 'MissingQuotes');
-  if (unclosed)
-    throw invalidQuery(`Row ${unclosed.row + 1} opens a quotation mark and never closes it.`);
-  return data;
+  const lines = [];
+  let filled = 0;
+  function step({ data: cells, errors }) {
+    if (errors.some(({ code }) => code === 'MissingQuotes')) {
+      throw invalidQuery(`Row ${lines.length + 1} opens a quotation mark and never closes it.`);
+    }
+    lines.push(isFilled(cells) ? cells : EMPTY_LINE);
+    if (lines.at(-1) === cells) filled += 1;
+    if (filled > TABLE_LIMITS.rows + HEADER_WITHIN) throw tooLarge();
+  }
+  Papa.parse(text, { delimiter, step, fastMode: false });
+  return lines;
 }
 
 /** Whether the commas in these rows are those of one description a line. */
@@ -94,6 +103,11 @@ export async function openTable(input, { sheet: wanted } = {}) {
   const sheets = await sheetsOf(input);
   const sheet = chooseSheet(sheets, wanted);
   const all = rowsOf(sheet?.lines ?? []);
+  const width = all.reduce(
+    (most, { cells }) => Math.max(most, cells.findLastIndex(Boolean) + 1),
+    0,
+  );
+  if (width > TABLE_LIMITS.columns) throw tooLarge();
   const { index } = findHeader(all);
   const names = all[index]?.cells ?? [];
   // Printed reports repeat their header on each page.
@@ -101,7 +115,6 @@ export async function openTable(input, { sheet: wanted } = {}) {
   const rows = all.slice(index + 1).filter((row) => !repeatsHeader(row));
   if (rows.length === 0) throw invalidQuery('The table has no rows.');
   if (rows.length > TABLE_LIMITS.rows) throw tooLarge();
-  const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), names.length);
   return {
     header: Array.from({ length: width }, (_, at) => names[at] ?? ''),
     rows,

@@ -1,11 +1,11 @@
 import { distanceMetres, METRES_PER_MILE } from '#plss';
-import { cleanCell, readDirection } from './cells.js';
+import { readCode, readDirection } from './cells.js';
 import { guessRoles } from './guessRoles.js';
 import { answersTo, resultsOf } from './lookUpRows.js';
 import { isOwnExport } from './ownExport.js';
 import { guessQuarterOrder, partColumnsOf, QUARTER_ORDERS } from './quarterOrder.js';
 import { namesLand } from './roles.js';
-import { codeOf, createRowReader } from './rowReader.js';
+import { createRowReader } from './rowReader.js';
 import { spread } from './sample.js';
 
 const TRIED_ROWS = 40;
@@ -25,10 +25,10 @@ async function settleCodes(table, plan, lookUp) {
     const column = plan.roles.indexOf(role);
     const rowsByCode = new Map();
     for (const row of table.rows) {
-      const text = cleanCell(row.cells[column]);
-      if (!text || readDirection(text)) continue;
-      if (!rowsByCode.has(codeOf(text))) rowsByCode.set(codeOf(text), []);
-      rowsByCode.get(codeOf(text)).push(row);
+      const code = readCode(row.cells[column]);
+      if (!code || readDirection(code)) continue;
+      if (!rowsByCode.has(code)) rowsByCode.set(code, []);
+      rowsByCode.get(code).push(row);
     }
     codes[role] = { ...plan.codes?.[role] };
     for (const [code, rows] of [...rowsByCode].slice(0, MOST_CODES)) {

@@ -25,7 +25,7 @@ export default function FailedRow({ row, onFix }) {
         placeholder="Type its description"
         value={text}
         onChangeText={setText}
-        maxLength={LIMITS.descriptionLength}
+        maxLength={LIMITS.textLength}
         autoCapitalize="none"
         autoCorrect={false}
         inputStyle={styles.rowText}

@@ -1,4 +1,4 @@
-import { codeOf, columnName, guessRoles, headerKey, ROLES, withRole } from '#locator/table';
+import { readCode, columnName, guessRoles, headerKey, ROLES, withRole } from '#locator/table';
 import { STATE_CODES } from '#plss';
 import { OperatorError } from '../../operatorError.js';
 
@@ -37,7 +37,7 @@ function readCodes(table, roles, options) {
         "--code takes COLUMN:CODE=LETTER: N or S for the township's direction, E or W for the range's.",
       );
     }
-    codes[role][codeOf(code)] = letter;
+    codes[role][readCode(code)] = letter;
   }
   return codes;
 }
