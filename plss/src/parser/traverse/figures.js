@@ -113,6 +113,10 @@ const markAngle = (match, degrees, minutes, seconds) =>
   // Without a real sign, "12-14" is two numbers and "10' 6" a length.
   /°|deg|[o0*^]\d\d'/.test(match) ? ` ~${degreesOf(degrees, minutes, seconds)}~ ` : match;
 
+// Tax rolls and plats leave out "feet".
+const UNITLESS =
+  /(?<=(?:@|thence [nsew]|distance of)[ ,]*|\b[nsew] ?(?=\d\d))(\d+(?:\.\d+)?)(?= ?(?:[,;]|to |along |thence|[nsew] ?(?:\d\d|to )|$))/g;
+
 const agreeing = (_, number, repeat) => (Math.abs(number - repeat) < 0.011 ? number : '?');
 
 export function markFigures(respelt) {
@@ -135,9 +139,6 @@ export function markFigures(respelt) {
   const isInFeet = !marked.includes('#+');
   return marked
     .replaceAll('#+', '#')
-    .replace(
-      /(?<=(?:@|thence [nsew]|distance of)[ ,]*)(\d+(?:\.\d+)?)(?= ?(?:[,;]|to |along |thence|$))/g,
-      isInFeet ? ' #$1# ' : '$1',
-    )
+    .replace(UNITLESS, isInFeet ? ' #$1# ' : '$1')
     .replace(/ +/g, ' ');
 }

@@ -4,7 +4,7 @@ const LONGEST_COURSE = 700;
 
 const HEADING = String.raw`(?:[nsew]|north|south|east|west)`;
 // Scanners damage "thence" in many ways, and tax rolls cut it to "TH".
-const THENCE = String.raw`(?<![a-z])(?:th(?:enc\w|ense|[a-z\d]{2,3}(?<!ri)ce)(?![a-z])|thence|(?<!\d ?)(?:th|thn|thnc|then)\b\.?(?= ?(?:go |run )?(?:due )?(?:[nsew]\.?[ \d]|[ns][ew]?ly|[ew]ly|north|south|east|west|\d)))`;
+const THENCE = String.raw`(?<![a-z])(?:th(?:enc\w|ense|[a-z\d]{2,3}(?<!ri)ce)(?![a-z])|thence|(?<!\d)(?:th|thn|thnc|then)\b\.?(?= ?(?:go |run )?(?:due )?(?:[nsew]\.?[ \d]|[ns][ew]?ly|[ew]ly|north|south|east|west|\d)))`;
 const OPENER = String.raw`(?<![a-z])(?<!(?:of|to|to the|true|actual|thence)[\s-]{0,4})(?:beginning|begining|begin|beg|commencing|commence|comm?|starting|start|referring)(?![a-z])(?!\s+of\b)`;
 const SIGNS = new RegExp(`(${THENCE})|${OPENER}`, 'gi');
 const MAY_HOLD_ONE = /th[^\s]{2,3}c|thense|\b(?:beg|com|start|th\b|thn)/i;
@@ -14,7 +14,7 @@ const RETURN =
 const CLAUSE_END =
   /(?<!^\w+);|\n\s*\n|(?<![A-Z]|\b(?:deg|min|sec|ft|no))\.\s+(?=[A-Z])|,?\s+(?:containing|and also|also|except|less)\b(?<!or less)|$/;
 const MEASURED_HEADINGS = new RegExp(
-  String.raw`(?<![a-z])${HEADING}\.? ?\d[\d.,]*(?:'| ?(?:f[eo]*t|rods?|rds?|chains?|chs?)\b)|\d(?:'| ?(?:f[eo]*t|rods?|rds?)\.?) ?${HEADING}\b|\d['"] ?[ew]\b`,
+  String.raw`(?<![a-z])${HEADING}\.? ?\d[\d.,]*(?:'| ?(?:f[eo]*t|rods?|rds?|chains?|chs?)\b)|\d(?:'| ?(?:f[eo]*t|rods?|rds?)\.?) ?${HEADING}\b|\d['"] ?[ew]\b|\b[nsew] ?\d{2,4}(?=[ ,;]+(?:[nsew] ?\d|to ))`,
   'gi',
 );
 const SENTENCE_START = /(?:[:\n.]|\bas follows,?)\s*(?=(?:at|from) (?:a|the|said) [^:\n]*$)/i;

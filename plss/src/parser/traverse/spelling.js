@@ -24,7 +24,7 @@ const REWRITES = [
 ];
 
 const SYNONYMS = [
-  [/(?<![a-z]|\d ?)(?:th|thn|thnc|then|thense|th[a-z\d]{2,3}(?<!ri)ce)(?![a-z])/g, 'thence'],
+  [/(?<![a-z\d])(?:th(?! ?p)|thn|thnc|then|thense|th[a-z\d]{2,3}(?<!ri)ce)(?![a-z])/g, 'thence'],
   [/thence[;:,]?/g, ' thence '],
   [
     /\b(?:point|place|pt|pl)[ -]*of[ -]*(?:\w+ )?(?:begi \S+|beg[a-z]*|commencement|start\w*)|\bt?p\.? ?o\.? ?b\b|(?<=\bto (?:the )?)(?:beginning|beg|start(?:ing point)?)\b(?! of)/g,
@@ -45,6 +45,7 @@ const SYNONYMS = [
   [/(?<![a-z])(?:cor|crnr)\b/g, ' corner'],
   [/\b(?:alg|al)\b/g, 'along'],
   [/\b(?:ln|li)\b/g, 'line'],
+  [/\b(bearing|course|direction) of\b/g, '$1'],
   [/\bsd\b/g, 'said'],
   [/\bfr\b/g, 'from'],
   [/ ?& ?/g, ' and '],
