@@ -17,6 +17,7 @@ const DOUBTFUL = rows(`
   2 miles north of Sec 14 T12N R5W => 12N 5W 14 => “2 miles north”
   SW SW NE 14-12N-5W 330 FSL 330 FWL => 12N 5W 14 SWSWNE => “330 FSL 330 FWL”
   800 feet east and 100 feet north of the southeast corner of Sec 14 T12N R5W => 12N 5W 14 => “800 feet east and 100 feet north of the southeast corner”
+  12-5-14 and 13-5-14 => 5? 14? 12 + 5? 14? 13 => as section, township and range
   Sec 37 T12N R5W => 12N 5W 37 => Check Section 37
   SENE 22 3S 68W 6 => 6 3S 68W 22 SENE => “22 3S 68W 6”
   Sec 1 4 T12N R5W => 12N 5W 1 => “4”

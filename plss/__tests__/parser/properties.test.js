@@ -10,6 +10,10 @@ import {
   parseDescription,
   QUARTERS,
 } from '../../src/index.js';
+import { DOUBTFUL_KINDS, ITEM_TRAITS } from '../../src/parser/items.js';
+import { readItems } from '../../src/parser/read/readItems.js';
+import { Report } from '../../src/parser/report.js';
+import { resolveItems } from '../../src/parser/resolve/resolveItems.js';
 import { readingOf, refusalOf } from './readings.js';
 
 const SETTINGS = { seed: 1785, numRuns: 2000 };
@@ -60,6 +64,16 @@ test.each([formatMtrs, describeTract, legalWording])(
     );
   },
 );
+
+test('the shortcut for canonical strings reads them as the grammar does', () => {
+  fc.assert(
+    fc.property(tractWith({ parts }), (tract) => {
+      const text = formatMtrs(tract);
+      expect(parseDescription(text)).toEqual(parseDescription(`${text} `));
+    }),
+    SETTINGS,
+  );
+});
 
 test('a canonical string keeps its footages whatever its parts are', () => {
   fc.assert(
@@ -119,6 +133,29 @@ test.each([parseDescription, parseCoordinates])('%p throws nothing but invalid_q
       expect(error ? error.code : 'invalid_query').toBe('invalid_query');
     }),
     { ...SETTINGS, numRuns: 15_000 },
+  );
+});
+
+function resolvedItems(text) {
+  const report = new Report(text);
+  try {
+    return resolveItems(readItems(report, []), 'section', report).items;
+  } catch (error) {
+    if (error.code === 'invalid_query') return [];
+    throw error;
+  }
+}
+
+test('every item is as items.js declares it, and none is left in doubt', () => {
+  fc.assert(
+    fc.property(wordSalad, (text) => {
+      for (const item of resolvedItems(text)) {
+        const declared = ['kind', 'value', 'link', 'start', 'end', ...ITEM_TRAITS[item.kind]];
+        expect(declared).toEqual(expect.arrayContaining(Object.keys(item)));
+        expect(DOUBTFUL_KINDS).not.toContain(item.kind);
+      }
+    }),
+    SETTINGS,
   );
 });
 

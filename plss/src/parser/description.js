@@ -1,5 +1,6 @@
 import { invalidQuery, LocatorError } from '../errors.js';
 import { isInCoverageBox, LIMITS } from '../limits.js';
+import { readCanonical } from './canonical.js';
 import { parseCoordinates } from './coordinates.js';
 import { readPhrases } from './grammar/readPhrases.js';
 import { ofKind } from './items.js';
@@ -16,7 +17,7 @@ import { plainTypography } from './typography.js';
 const EXAMPLE = 'Try a form such as “NE 14-12N-5W” or “6 12N 5W 14”.';
 
 const namesLand = ofKind('townshipRange', 'section', 'part', 'lots', 'traverse');
-const namesSpot = ofKind('center', 'call', 'corner');
+const namesSpot = ofKind('center', 'call');
 
 /** Which of township, range and section a tract lacks. */
 export const missingFields = (tract) =>
@@ -53,28 +54,25 @@ function referenceOf(phrase) {
   }
 }
 
-const sameAddress = (one, other) =>
-  one.section === other.section && one.township === other.township;
-
 /** The other reading of bare numbers such as "12-5-14", or null if it names the same land. */
-function rivalOf({ tracts, twoWays }, text, passages) {
-  if (tracts.some((tract) => !sameAddress(tract, tracts[0]))) {
-    throw invalidQuery(
-      `${twoWays} may start with the section or the township. Add letters, as in 14-12N-5W.`,
-    );
-  }
-  const rival = read(text, passages, 'township').tracts;
-  if (sameAddress(rival[0], tracts[0])) return null;
-  if (tracts.length === 1) return rival[0];
-  throw invalidQuery(
-    `${twoWays} may start with the section or the township. Add letters, as in 14-12N-5W.`,
-  );
+function rivalOf([tract], text, passages) {
+  const [rival] = read(text, passages, 'township').tracts;
+  return rival.section === tract.section && rival.township === tract.township ? null : rival;
 }
 
 function gather(tracts, field, more = []) {
   if (more.length === 0 && !tracts.some((tract) => tract[field])) return [];
   return [...new Set([...tracts.flatMap((tract) => tract[field] ?? []), ...more])];
 }
+
+const replyOf = (tracts, alternatives, generalNotices, statedAcres) => ({
+  tracts,
+  notices: gather(tracts, 'notices', generalNotices),
+  counties: gather(tracts, 'counties'),
+  alternatives,
+  generalNotices,
+  statedAcres,
+});
 
 /**
  * Reads a land description into `{tracts, notices, counties, alternatives, generalNotices,
@@ -90,19 +88,19 @@ export function parseDescription(input) {
       `The description is over ${LIMITS.textLength} characters long. Keep only the part that names the land.`,
     );
   }
+  const canonical = readCanonical(typed);
+  if (canonical) return replyOf([canonical], false, [], null);
   const text = mendText(unshare(plainTypography(typed).trim()));
   if (text === '') throw invalidQuery(`Enter a land description. ${EXAMPLE}`);
 
   const passages = findPassages(text, referenceOf);
   const reading = read(text, passages, 'section');
-  const rival = reading.twoWays && rivalOf(reading, text, passages);
-  const { tracts, generalNotices, statedAcres } = reading;
-  return {
-    tracts: rival ? [tracts[0], rival] : tracts,
-    notices: gather(tracts, 'notices', generalNotices),
-    counties: gather(tracts, 'counties'),
-    alternatives: Boolean(rival),
-    generalNotices,
-    statedAcres,
-  };
+  const { tracts, generalNotices, statedAcres, twoWays } = reading;
+  const rival = twoWays && tracts.length === 1 && rivalOf(tracts, text, passages);
+  if (twoWays && tracts.length > 1) {
+    generalNotices.push(
+      `Read ${twoWays} as section, township and range. Letters, as in 14-12N-5W, make it sure.`,
+    );
+  }
+  return replyOf(rival ? [tracts[0], rival] : tracts, Boolean(rival), generalNotices, statedAcres);
 }

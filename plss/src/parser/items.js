@@ -17,8 +17,8 @@ const LAND_ITEMS = {
   portion: ['several'], // value: 'part' (part of) or 'parcel' (a tract in)
   plat: [], // a block, an addition, a numbered tract
   following: [], // "the following described land"
-  thereof: [], // value: the 'land', 'quarter' or 'section' named before
-  acreage: ['isTotal'], // value: acres. `isTotal`: it follows "aggregating" or the like
+  thereof: [], // value: the 'land', 'quarter' or 'section' named before, or 'each' tract
+  acreage: ['isTotal', 'isInClause'], // value: acres. `isTotal`: it follows "aggregating" or the like
   square: [], // value: the side in feet, or null
   call: ['isOffset'], // value: {feet, from}. `isOffset`: "300 feet east", and not "300 FWL"
   corner: [], // value: "NE", or "N" for the north quarter corner
@@ -40,10 +40,10 @@ const OPENING_ITEMS = {
 /** Items that only tell what the words around them are about. */
 const PROSE_ITEMS = {
   direction: [], // value: "N", "NE"
-  relation: [], // "along", "next to"
+  relation: [], // "along", "next to". Value 'bound' for "between" and the like, or 'line'
   region: [], // "western"
   travel: [], // "3 miles north"
-  ground: [], // a road, a creek, a cemetery. Value 'site' if it is land whatever it is used for
+  ground: [], // a road, a creek, a cemetery. Value: 'site' (land whatever its use) or 'way' (a right of way)
   rights: [], // minerals, interests, buildings. Value 'easement' for a right over land
   aside: [], // known to be harmless
   word: ['isCapitalized'], // unknown

@@ -5,6 +5,9 @@ import { nearKeyword } from './mend.js';
 // A run with this many words is a sentence about something else, not a slip in the description.
 const SHORTEST_PROSE = 3;
 
+// What is left of a mistyped part or number, as opposed to a word about something else.
+const DEBRIS = /^(?:[nsew]+|[^aeiouy]+|.{1,3})$/i;
+
 const isLand = ofKind('part', 'strip', 'lots', 'section', 'townshipRange');
 const isWord = ofKind('word', 'aside', 'ground', 'rights', 'relation', 'portion', 'exclusion');
 const leadsIntoLand = (after) => isLand(after) && !linked(after, APART | IN | NEW_LINE);
@@ -53,7 +56,8 @@ function mayChangeLand(items, index, run, report) {
       if (nearKeyword(report.source(item).toLowerCase()) && !run.isProse) return true;
       if (run.isProse || after?.kind === 'townshipWord' || run.hasBearing || !run.touchesLand)
         return false;
-      return run.isInside || !isPassingName(item, after, report);
+      if (!run.isInside && isPassingName(item, after, report)) return false;
+      return DEBRIS.test(report.source(item)) || (isLand(after) && linkedByOf(after));
     default:
       return false;
   }

@@ -47,7 +47,8 @@ export function readProviso(cursor) {
 function bordersGround({ items, at }) {
   let next = at + 1;
   while (items[next]?.kind === 'direction' && next < at + 3) next += 1;
-  if (!linkedByOf(items[next])) return false;
+  if (items[at].value !== 'bound' && (items[at].kind !== 'direction' || !linkedByOf(items[next])))
+    return false;
   const words = items.slice(next, next + NEAREST_GROUND);
   const end = words.findIndex((item, index) => index > 0 && linked(item, APART));
   return words.slice(0, end < 0 ? undefined : end).some(isGround);
@@ -61,7 +62,7 @@ function pointsAtLand({ items, at, carried }) {
     item.kind === 'relation' &&
     isLand &&
     !linked(after, APART | COLON | IN) &&
-    !((item.link | carried) & (BREAK | STOP))
+    (item.value === 'line' || !((item.link | carried) & (BREAK | STOP)))
   );
 }
 
@@ -95,8 +96,7 @@ export function readLimit(cursor) {
   const item = cursor.peek();
   const isLimit =
     item.kind === 'courses' ||
-    (cursor.context.hasSubject &&
-      (linked(item, LYING) || (item.kind === 'direction' && bordersGround(cursor))));
+    (cursor.context.hasSubject && (linked(item, LYING) || bordersGround(cursor)));
   if (!isLimit) return pointsAtLand(cursor) ? readProviso(cursor) : cursor.passOver();
   if (readRemainder(cursor)) return undefined;
   const clause = openClause(cursor);

@@ -1,6 +1,9 @@
 import { LIMITS } from '../../limits.js';
+import { ofKind } from '../items.js';
 import { APART, linked, NEW_LINE, OF } from '../links.js';
 import { tooManyTracts } from '../report.js';
+
+const namesLand = ofKind('piece', 'entry');
 
 /** What the text has named so far, by which a clause tells its own words from the next tract's. */
 export class Context {
@@ -20,6 +23,7 @@ export class Context {
     // The last piece whose "part of" may reach the next, and the last exception that lacks a shape.
     this.portion = null;
     this.openCut = null;
+    this.cutsTraverses = false;
     this.earlierPieces = null;
     this.pieceCount = 0;
   }
@@ -30,6 +34,7 @@ export class Context {
     else if (phrase.kind === 'townshipRange') this.noteTownship(phrase);
     else if (phrase.kind === 'entry') this.forgetSubject();
     else if (phrase.kind === 'cut' || phrase.kind === 'limit') this.portion = null;
+    if (namesLand(phrase)) this.cutsTraverses = false;
     this.last = phrase;
   }
 

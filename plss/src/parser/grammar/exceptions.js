@@ -25,6 +25,8 @@ import { namesLand, termAt } from './terms.js';
  * cut       = section [township] | term [section [township]] words | words
  */
 
+const ARTICLE = /\b(?:the|an?|that|those)\s+$/i;
+
 const isPreamble = ofKind('aside', 'following');
 const isThing = ofKind('ground', 'portion', 'plat', 'acreage', 'traverse');
 
@@ -67,19 +69,33 @@ function readAddress(cursor, cut, isWholeSection) {
   }
 }
 
-/** Words that start another cut: "…and the road". */
-function startsCut(item, found) {
-  if (linked(item, NAMELY)) return false;
-  if (item.kind === 'acreage' || item.kind === 'portion') return linked(item, AND);
-  const isSettled = found.hasRights || !found.hasGround;
+/** Whether land that the words fix follows "being", "described as" or a colon. */
+function spellsOut({ items, at, report }) {
+  const term = linked(items[at], NAMELY | COLON) && termAt(items, at);
   return (
-    isSettled && (isThing(item) ? linked(item, AND | COMMA) && item.kind !== 'traverse' : false)
+    Boolean(term) &&
+    term.steps[0].kind !== 'all' &&
+    !landOfSteps(term.steps, SECTION, report).isVague
   );
 }
 
-function readCut(cursor, clause, isFirst) {
+/** Whether an item is the noun of "and the …". */
+const isAnotherThing = (item, report) =>
+  linked(item, AND) && ARTICLE.test(report.text.slice(Math.max(item.start - 12, 0), item.start));
+
+/** Whether an item starts another cut: "…and the road". */
+function startsCut(cursor, item, found) {
+  if (linked(item, NAMELY)) return !found.hasRights && spellsOut(cursor);
+  if (item.kind === 'acreage' || item.kind === 'portion') return linked(item, AND);
+  if ((found.hasGround && !found.hasRights) || found.hasWay) return false;
+  if (isProse(item) && isAnotherThing(item, cursor.report)) return true;
+  return isThing(item) && item.kind !== 'traverse' && linked(item, AND | COMMA);
+}
+
+/** Reads one cut. `head` is its first item where the text says outright that something is left out. */
+function readCut(cursor, clause, head) {
   const { context } = cursor;
-  const first = isFirst ? clause.opener : cursor.peek();
+  const first = head ?? cursor.peek();
   const term = isBeyond(cursor.peek(), clause) ? null : cutTermAt(cursor);
   const isWholeSection = isSection(cursor.peek()) && !isBeyond(cursor.peek(), clause);
   const steps = term && completeSaid(term.steps, context);
@@ -87,25 +103,36 @@ function readCut(cursor, clause, isFirst) {
     kind: 'cut',
     link: first.link & ~AND,
     start: first.start,
+    isSetOff: linked(clause.opener, COMMA),
     steps: isWholeSection ? [] : steps,
   });
   if (term) cursor.moveTo(term.next);
   if (cut.steps) readAddress(cursor, cut, isWholeSection);
-  const found = skipMentions(cursor, clause, startsCut, Boolean(cut.steps));
+  const found = skipMentions(
+    cursor,
+    clause,
+    (...seen) => startsCut(cursor, ...seen),
+    Boolean(cut.steps),
+  );
 
-  const isOfRights = found.hasRights && !found.hasSite && !found.quoted;
+  // A right of way that is reserved, and not excepted, is an easement.
+  const isEasement = found.hasWay && /^reserv/i.test(cursor.report.source(clause.opener));
+  const isOfRights = (found.hasRights || isEasement) && !found.hasSite && !found.quoted;
   cut.end = found.end;
   cut.quoted = found.quoted;
   cut.traverse = found.traverse;
   cut.isLimited = Boolean(found.isLimited || found.quoted);
-  cut.isHarmless =
-    !cut.steps &&
-    (isOfRights ||
-      found.isRestated ||
-      !(isFirst || found.hasGround || found.quoted || found.traverse));
+  const namesAThing =
+    head ||
+    isAnotherThing(first, cursor.report) ||
+    found.hasGround ||
+    found.quoted ||
+    found.traverse;
+  cut.isHarmless = !cut.steps && (isOfRights || found.isRestated || !namesAThing);
   const isParcel = !cut.steps || landOfSteps(cut.steps, SECTION, cursor.report).isVague;
   context.openCut =
     isParcel && !cut.isHarmless && !cut.traverse && clause.limit === Infinity ? cut : null;
+  context.cutsTraverses = Boolean(cut.traverse);
   return cut;
 }
 
@@ -117,25 +144,54 @@ function continuesException(cursor, clause, cutLands) {
   const term = termAt(cursor.items, cursor.at);
   if (!term) return isBracketed || (!startsAfresh(item) && (isThing(item) || isProse(item)));
   if (isBracketed) return true;
-  if (!linked(item, APART | COLON | NEW_LINE) || (startsAfresh(item) && !namesLand(term)))
-    return false;
+  if (!linked(item, APART | COLON | NAMELY | NEW_LINE)) return false;
   return isAnotherCut(cursor, term, cutLands);
+}
+
+/** The first character of an entry's label, with all digits alike. */
+const styleOf = (entry, report) => report.source(entry)[0].replace(/\d/, '1');
+
+/** Moves to the first entry of "except the following tracts: (a) …", and returns it if there is one. */
+function enterList(cursor) {
+  let ahead = 0;
+  while (ahead < 4 && (isPreamble(cursor.peek(ahead)) || cursor.peek(ahead)?.value === 'parcel'))
+    ahead += 1;
+  const entry = cursor.peek(ahead);
+  if (entry?.kind !== 'entry' || !linked(entry, COLON)) return null;
+  cursor.moveTo(cursor.at + ahead + 1);
+  return entry;
+}
+
+/** Moves past the next entry of a list of exceptions, unless it heads another tract. */
+function entersNextCut(cursor, list, cutLands) {
+  const entry = cursor.peek();
+  if (entry?.kind !== 'entry' || styleOf(entry, cursor.report) !== styleOf(list, cursor.report))
+    return false;
+  cursor.at += 1;
+  const term = termAt(cursor.items, cursor.at);
+  if (term ? isAnotherCut(cursor, term, cutLands) : cursor.peek() && !isSection(cursor.peek()))
+    return true;
+  cursor.at -= 1;
+  return false;
 }
 
 /** "less and except …", up to where the next tract begins. */
 export function readException(cursor) {
   const clause = openClause(cursor);
   while (cursor.peek()?.kind === 'exclusion') cursor.take();
+  const list = enterList(cursor);
   const cutLands = [];
-  let isFirst = true;
-  do {
+  for (let head = clause.opener; ;) {
     const from = cursor.at;
-    const { steps } = readCut(cursor, clause, isFirst);
+    const { openCut } = cursor.context;
+    // "a tract described as the north 200 feet": the strip stands for the tract.
+    if (openCut && !head && spellsOut(cursor)) openCut.isHarmless = true;
+    const { steps } = readCut(cursor, clause, head);
     if (steps?.length > 0 && namesLand({ steps })) {
       const { land, isVague } = landOfSteps(steps, SECTION, cursor.report);
       if (!isVague) cutLands.push(land);
     }
-    if (cursor.at === from) break;
-    isFirst = false;
-  } while (continuesException(cursor, clause, cutLands));
+    head = list && entersNextCut(cursor, list, cutLands) ? cursor.peek() : null;
+    if (!head && (cursor.at === from || !continuesException(cursor, clause, cutLands))) return;
+  }
 }

@@ -1,22 +1,30 @@
 import { LIMITS } from '../../limits.js';
 import { isPart, ofKind } from '../items.js';
-import { AND, APART, BREAK, CLOSE, linked, NAMELY, OF, OPEN, startsAfresh } from '../links.js';
+import {
+  AND,
+  APART,
+  BREAK,
+  CLOSE,
+  COMMA,
+  linked,
+  NAMELY,
+  OF,
+  OPEN,
+  startsAfresh,
+} from '../links.js';
 
 const NEAREST_PLAT = 8;
-const isName = ofKind('word', 'portion');
 const endsSearch = ofKind('part', 'exclusion', 'entry', 'traverse', 'proviso');
 
 /** A lot in a block, an addition or any named place is a plat's lot, not the government survey's. */
 export function isPlatLot(items, at) {
   if (items[at].government) return false;
   const [before, after] = [items[at - 1], items[at + 1]];
-  if (
-    isName(after) &&
-    after.isCapitalized !== false &&
-    !linked(after, BREAK | NAMELY) &&
-    !startsAfresh(after)
-  )
-    return true;
+  const isNamed =
+    after?.kind === 'word'
+      ? after.isCapitalized !== false
+      : after?.kind === 'portion' && !linked(after, COMMA);
+  if (isNamed && !linked(after, BREAK | NAMELY | OPEN) && !startsAfresh(after)) return true;
   if (after?.kind === 'lots' && linked(after, OF)) return true;
   if (before?.kind === 'plat' && !linked(items[at], BREAK)) return true;
   for (let next = at + 1; next <= at + NEAREST_PLAT && items[next]; next += 1) {

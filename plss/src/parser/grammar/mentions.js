@@ -75,6 +75,7 @@ function noteWord(found, item) {
   )
     found.hasGround = true;
   if (item.kind === 'all' && linked(item, NAMELY)) found.isRestated = true;
+  if (item.value === 'way') found.hasWay = true;
   if (item.value === 'site') found.hasSite = true;
   if (item.kind === 'quoted') found.quoted = item.value;
   if (item.kind === 'traverse') found.traverse ??= item;
@@ -104,7 +105,9 @@ export function skipMentions(cursor, clause, stopsAt, followsLand = false) {
       if (cursor.phrases.length === phraseCount) found.end = item.end;
       followsMention = true;
     } else if (item.kind === 'acreage' && !isFirst && !linked(item, OF)) {
-      cursor.emit({ ...cursor.take(), isInClause: true });
+      const lead = items.slice(Math.max(from, cursor.at - 2), cursor.at + 1);
+      const lineBreak = lead.some((each) => linked(each, NEW_LINE)) ? NEW_LINE : 0;
+      cursor.emit({ ...cursor.take(), link: item.link | lineBreak, isInClause: true });
     } else {
       const term = item.kind !== 'number' && item.kind !== 'fraction' && termAt(items, cursor.at);
       const isLoneAll =

@@ -96,10 +96,10 @@ function readNarrowing(cursor, term) {
   return cursor.moveTo(term.next);
 }
 
-/** Reads the term at the cursor as a piece of a section, or passes over the item if none is there. */
-export function readPiece(cursor) {
+/** Reads the term at the cursor as a piece of a section, and says whether one is there. */
+export function readPiece(cursor, findTerm = termAt) {
   const { items, context, report } = cursor;
-  const found = termAt(items, cursor.at);
+  const found = findTerm(items, cursor.at);
   if (!found) return false;
   const term = preferLot(items, shareLand(items, found));
   const [first] = term.steps;
@@ -113,6 +113,10 @@ export function readPiece(cursor) {
   const refersToLand = term.steps.at(-1).kind === 'thereof';
   const base = refersToLand ? context.pieces.at(-1)?.land : SECTION;
   const piece = pieceOf(completeSaid(term.steps, context), report, base);
+  // A strip of nothing that is named, before any section, has lost its land.
+  const isAdrift =
+    !namesLand(term) && !refersToLand && context.lacksSection && !leadsToAddress(items, term);
+  if (isAdrift) Object.assign(piece, { land: SECTION, isVague: true });
   if (piece.isVague) piece.start = startOfWords(cursor);
   piece.portion = piece.isVague ? null : portionReaching(piece, context, cursor.carried);
   piece.mayContinue =

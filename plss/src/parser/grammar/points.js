@@ -1,5 +1,5 @@
 import { OPPOSITE } from '../../layout.js';
-import { isSection, isTownshipRange, readAs } from '../items.js';
+import { isProse, isSection, isTownshipRange, readAs } from '../items.js';
 import { APART, linked, linkedByOf, NEW_LINE } from '../links.js';
 import { openClause, skipMentions } from './mentions.js';
 import { completeSaid } from './pieces.js';
@@ -47,6 +47,8 @@ export function readPoint(cursor) {
   if (!found) return false;
   const { calls, corner, next } = found;
   const object = items[next];
+  // "whence the south quarter corner bears …" only ties the land to it.
+  if (calls.length === 0 && isProse(object) && object.link === 0) return false;
   const isOf =
     linkedByOf(object) || (corner !== null && object !== undefined && !linked(object, APART));
   const term =

@@ -3,6 +3,7 @@ import { Cursor } from './cursor.js';
 import { excepts, readException } from './exceptions.js';
 import { readLonePortion, readPiece } from './pieces.js';
 import { readPoint } from './points.js';
+import { easementTerm } from './terms.js';
 import { readTraverse } from './traverses.js';
 
 /*
@@ -18,7 +19,8 @@ import { readTraverse } from './traverses.js';
  *           that reaches it; its `traverse`; `mayContinue` if only a line break or a space parts it
  *           from the piece before
  *   cut     `steps`, or null for mere words; its own `section`, `township`, `traverse` and `quoted`
- *           words; `isLimited` by further words; `isHarmless`; `fixesPortion`
+ *           words; `isLimited` by further words; `isHarmless`; `isSetOff` by a comma; it
+ *           `fixesPortion` if it says which part "that part of" means
  *   limit   `steps` that narrow the land in hand, or null for words that cannot be drawn
  *   point   `calls` and `corner`, of the land of `steps`, `isOfSection` or `isElsewhere`; it `leads`
  *           if its land comes after it
@@ -29,6 +31,13 @@ import { readTraverse } from './traverses.js';
 const keep = (cursor) => cursor.keep();
 const passOver = (cursor) => cursor.passOver();
 const pieceOr = (otherwise) => (cursor) => readPiece(cursor) || otherwise(cursor);
+
+/** An easement is a burden on the land in hand, or else itself the land described. */
+function readRights(cursor) {
+  if (cursor.peek().value !== 'easement') return passOver(cursor);
+  if (cursor.context.hasSubject) return readProviso(cursor);
+  return readPiece(cursor, easementTerm) || passOver(cursor);
+}
 
 const PHRASE_READERS = {
   entry: keep,
@@ -47,7 +56,7 @@ const PHRASE_READERS = {
   traverse: readTraverse,
   exclusion: (cursor) => (excepts(cursor) ? readException(cursor) : readLimit(cursor)),
   proviso: readProviso,
-  rights: (cursor) => (cursor.peek().value === 'easement' ? readProviso(cursor) : passOver(cursor)),
+  rights: readRights,
   courses: readLimit,
   direction: readLimit,
   relation: readLimit,

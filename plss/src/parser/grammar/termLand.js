@@ -57,12 +57,16 @@ function applyStep(step, land) {
   }
 }
 
+/** The acreage in "5 acres in the NE/4", or null. */
+export const acresOfSteps = (steps) =>
+  steps?.find((step) => step.kind === 'acreage')?.value ?? null;
+
+export const hasPlat = (steps) => steps?.some((step) => step.kind === 'plat') ?? false;
+
 function isAllOf(steps, land) {
-  const acreage = steps.find((step) => step.kind === 'acreage');
+  const acres = acresOfSteps(steps);
   const onlyNamesIt = steps.every((step) => step.kind === 'acreage' || step.value === 'parcel');
-  return (
-    acreage && onlyNamesIt && hasUsualSize(land) && acreage.value >= NEARLY_ALL * sketchAcres(land)
-  );
+  return acres && onlyNamesIt && hasUsualSize(land) && acres >= NEARLY_ALL * sketchAcres(land);
 }
 
 /**

@@ -145,7 +145,9 @@ function portionTerm(items, at, depth) {
   const isMore = ['portion', 'acreage', 'square'].includes(item.kind) && !linked(item, AND);
   const isNext = next === at + 1 && !linked(item, APART | NEW_LINE) && step.kind === 'portion';
   const isFrom = isPartOf && next === at + 2 && !linked(item, APART);
-  if (!isObject(item) && !isMore && !isNext && !isFrom) return null;
+  const isAcross =
+    step.kind !== 'acreage' && linked(item, link.ON | link.THROUGH) && !linked(item, BREAK);
+  if (!isObject(item) && !isAcross && !isMore && !isNext && !isFrom) return null;
   if (
     step.kind === 'acreage' &&
     next > at + 1 &&
@@ -175,7 +177,8 @@ const cornerTerm = (items, at, depth) =>
 function squareTerm(items, at, depth) {
   const acres = [items[at - 1], items[at + 1]].find((item) => item?.kind === 'acreage');
   const feet = items[at].value ?? Math.sqrt(acres?.value * SQUARE_FEET_PER_ACRE);
-  const cornerAt = acres === items[at + 1] ? at + 2 : at + 1;
+  let cornerAt = acres === items[at + 1] ? at + 2 : at + 1;
+  if (items[cornerAt]?.value === 'parcel') cornerAt += 1;
   const corner = items[cornerAt];
   if (!feet || corner?.kind !== 'corner' || corner.value.length < 2) return null;
   const size = { feet: Math.round(feet * 100) / 100 };
@@ -187,16 +190,28 @@ function squareTerm(items, at, depth) {
   return { steps: [...strips, ...(inner?.steps ?? [])], next: inner?.next ?? cornerAt + 1 };
 }
 
-/** The words before a square ("a tract", "one acre") only announce it. */
+/** The words before a square or a width ("a strip", "one acre") only announce it. */
 function parcelTerm(items, at, depth) {
   const term = portionTerm(items, at, depth);
-  const isSquare = term && items[at + 1].kind === 'square' && term.steps[1]?.kind === 'strip';
-  if (!isSquare) return term;
+  const after = items[at + 1];
+  const isShaped =
+    term?.steps[1]?.kind === 'strip' &&
+    items[at].value !== 'part' &&
+    (after.kind === 'square' || (after.kind === 'strip' && after.link === 0));
+  if (!isShaped) return term;
   const [, first, ...rest] = term.steps;
   return {
     steps: [{ ...first, link: items[at].link, start: items[at].start }, ...rest],
     next: term.next,
   };
+}
+
+/** "an easement across the N/2", where that is the land described. */
+export function easementTerm(items, at) {
+  const term = portionTerm(items, at, 0);
+  return term
+    ? { ...term, steps: [readAs(items[at], 'portion', 'part'), ...term.steps.slice(1)] }
+    : null;
 }
 
 /** "3/4 of", "the back forty of": a share that could not be read. */

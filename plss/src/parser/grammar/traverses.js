@@ -6,15 +6,18 @@ import { termAt } from './terms.js';
 
 const MOST_WORDS_BETWEEN = 12;
 
+function startsElsewhere(item, { section }) {
+  const own = item.value.node.start?.of?.section;
+  return Boolean(own && section && !section.value.includes(own));
+}
+
 /** Whether a traverse gives the boundary of the land in hand, and not of other land. */
 function boundsSubject({ context, carried }, item) {
   if (!context.hasSubject || context.hasTraverse) return false;
   if ((carried | item.link) & ALSO && !linked(item, NAMELY | COLON)) return false;
   if (context.pieces.length === 0 || context.pieces.at(-1).isVague) return true;
   if (linked(item, NAMELY | COLON)) return true;
-  const own = item.value.node.start?.of?.section;
-  const isElsewhere = own && context.section && !context.section.value.includes(own);
-  return !linked(item, AND) && !(isElsewhere && startsAfresh(item));
+  return !linked(item, AND) && !(startsElsewhere(item, context) && startsAfresh(item));
 }
 
 /** The index of the land that words after a traverse put it in ("…, being part of the NW/4"); or 0. */
@@ -44,7 +47,12 @@ function emitAddress(cursor, item) {
   const section = item.value.references.find((each) => each.section);
   const township = item.value.references.find((each) => each.township && each.range);
   const here = { link: OF, start: item.end, end: item.end };
-  if (section) cursor.emit(readAs(here, 'section', [section.section]));
+  const { context } = cursor;
+  // With no section of its own, it lies in the one named last.
+  const numbers = section
+    ? [section.section]
+    : context.lacksSection && context.section?.value.slice(-1);
+  if (numbers) cursor.emit(readAs(here, 'section', numbers));
   if (!section || !township) return;
   const division = (axis) => ({
     ...readAs(here, axis, township[axis]),
@@ -53,13 +61,21 @@ function emitAddress(cursor, item) {
   cursor.emit(
     readAs(here, 'townshipRange', { township: division('township'), range: division('range') }),
   );
+  for (const kind of ['meridian', 'state']) {
+    const named = item.value.references.find(
+      (each) => each[kind] && each.township === township.township,
+    );
+    if (named) cursor.emit(readAs(here, kind, named[kind]));
+  }
 }
 
 /** A traverse that no words before it place lies where the words after it, or its own, put it. */
 function readAsPiece(cursor, item) {
   const at = holderAt(cursor);
   const term = at > 0 && termAt(cursor.items, at);
-  const piece = pieceOf(term ? term.steps : [readAs(item, 'portion', 'part')], cursor.report);
+  const isInSaidLand = !term && /^(part|quarter|forty|lot)$/.test(item.value.node.start?.of?.said);
+  const base = isInSaidLand ? cursor.context.pieces.at(-1)?.land : undefined;
+  const piece = pieceOf(term ? term.steps : [readAs(item, 'portion', 'part')], cursor.report, base);
   cursor.emit({
     ...piece,
     link: item.link,
@@ -84,6 +100,13 @@ export function readTraverse(cursor) {
   if (context.openCut && !awaitsShape && !((cursor.carried | item.link) & ALSO)) {
     Object.assign(context.openCut, { traverse: item, end: item.end });
     context.openCut = null;
+    context.cutsTraverses = true;
+  } else if (
+    context.cutsTraverses &&
+    !startsElsewhere(item, context) &&
+    !((cursor.carried | item.link) & ALSO)
+  ) {
+    cursor.emit({ ...readAs(item, 'cut'), steps: null, traverse: item });
   } else if (isBounding) {
     cursor.emit(item);
     context.hasTraverse = true;

@@ -1,9 +1,13 @@
+import { STOP } from '../links.js';
 import { readAmount, skipOrdinalEnding } from './numerals.js';
 
 const MONTH = /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
 const NUMERIC_DATE =
   /\d{1,2}([-/])\d{1,2}\1(?:19|20)\d\d(?![\dnsew])|(?:19|20)\d\d-\d\d-\d\d(?![\dnsew])/iy;
 
+const ENTRY_ON_NEW_LINE = /(?<=\n\s{0,8})\d\d?[.)]\s/y;
+const OF_A_LAW =
+  /(?:\([a-z\d]\)){0,3} ?of (?:the |this |said )?(?!town|twp|t\W{0,2}\d)(?:(?!town|twp)[^;\d]){0,70}?\b(?:act|code|statutes?|title|chapter|article|ordinance|lease|agreement|order)\b/iy;
 const STREET = String.raw`(?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|ct|court|way|hwy|highway|trail|pkwy)\b`;
 const HEADING = String.raw`(?:[ns]\.?[ew]|[nsew]|north|south|east|west)\b\.?`;
 const STREET_NAME = String.raw`(?:\d{1,4}(?:st|nd|rd|th)?|(?!ex|less|ac|feet|ft)[a-z]{2,}(?: (?!ex|less|of)[a-z]{2,})?)`;
@@ -34,7 +38,7 @@ function holdsLand(scan, from, to) {
 
 /** The index after the code at `at`, or 0 if none is there. */
 export function skipReferenceCode(scan, at) {
-  if (scan.token(at).kind !== 'number') return 0;
+  if (scan.token(at).kind !== 'number' || scan.skipPattern(at, ENTRY_ON_NEW_LINE)) return 0;
   const next = skipCode(scan, at);
   return holdsLand(scan, at, next) ? 0 : next;
 }
@@ -44,6 +48,12 @@ export function readReference(scan, at, term) {
   const codeAt = scan.skipMark(scan.skipFiller(term.next), '#:');
   let next = skipReferenceCode(scan, codeAt);
   if (!next) return 0;
+  if (
+    scan.text(at) === 'page' &&
+    scan.text(next) === 'of' &&
+    scan.token(next + 1).kind === 'number'
+  )
+    next += 2;
   const yearAt = scan.skipMark(next, ',');
   if (MONTH.test(scan.text(at)) && /^(19|20)\d\d$/.test(scan.text(yearAt))) next = yearAt + 1;
   return scan.take('aside', at, next);
@@ -51,18 +61,39 @@ export function readReference(scan, at, term) {
 
 /** "Highway 6", "County Road No. 219": the number is the road's. */
 export function readGround(scan, at, term) {
-  const isRoad = /^(road|rd|highway|hwy|route|cr|interstate)$/.test(scan.text(term.next - 1));
+  const isRoad = /^(road|rd|highway|hwy|route|cr|interstate|ms|s|survey)$/.test(
+    scan.text(term.next - 1),
+  );
   const next = isRoad && skipReferenceCode(scan, scan.skipMark(scan.skipFiller(term.next), '#'));
   // In "EX RD 14-12-5" the numbers are the land's.
-  const isLand = next && scan.text(next - 2) === '-' && scan.text(next - 4) === '-';
+  const isDashed = scan.text(next - 2) === '-' && scan.text(next - 4) === '-';
+  const isLand =
+    isDashed ||
+    [next, next + 1].every(
+      (index) => scan.token(index).kind === 'number' && scan.token(index + 1).kind !== 'word',
+    );
   return scan.take('ground', at, next && !isLand ? next : term.next, term.value);
 }
 
 /** "Block 2", "Outlot 3", "Addition". */
 export function readPlat(scan, at, term) {
+  // A statute's "Subd. 2".
+  const statuteEnd = /^subd/.test(scan.text(at)) && at === 0 && readReference(scan, at, term);
+  if (statuteEnd) return statuteEnd;
   const numbered = /^(bl|out|filing|c)/.test(scan.text(at));
   const next = numbered && skipReferenceCode(scan, scan.skipFiller(term.next));
   return scan.take('plat', at, next || term.next);
+}
+
+/** Whether the section that ends at `next` is a law's: "Section 203 of the … Act", or "Sec. 2. The …". */
+export function isSectionOfLaw(scan, at, next) {
+  if (next >= scan.tokens.length) return false;
+  const opensText =
+    at === 0 && scan.token(next).link & STOP && scan.isUnknownWord(scan.skipFiller(next));
+  return (
+    Boolean(opensText) ||
+    (/^(of|\()$/.test(scan.text(next)) && scan.skipPattern(next, OF_A_LAW) > 0)
+  );
 }
 
 /** A street address, a telephone number or a ZIP code. */

@@ -1,5 +1,6 @@
 import { COLON, NEW_LINE, SEMICOLON, STOP } from '../links.js';
 import { skipReferenceCode } from './asides.js';
+import { readMeasure } from './measures.js';
 
 const LABEL = /^(?:[a-h]|[ivx]{1,5}|\d{1,3})$/;
 
@@ -14,6 +15,7 @@ function addEntry(scan, from, to) {
 /** The index after the "2", "No. 2", "B", "II" or "Two" that labels a tract; otherwise 0. */
 function skipLabel(scan, at) {
   const labelAt = scan.skipMark(scan.text(at) === 'a' ? at : scan.skipFiller(at), '#"');
+  if (readMeasure(scan, labelAt)) return 0;
   const term = scan.term(labelAt);
   if (scan.token(labelAt).kind === 'number') return skipReferenceCode(scan, labelAt);
   if (term.type === 'numberWord') return term.next;
@@ -46,6 +48,10 @@ export function readEntryNumber(scan, at) {
   scan.entries += 1;
   return addEntry(scan, at, scan.skipMark(at + 1, ')'));
 }
+
+/** "FIRST:" */
+export const readEntryWord = (scan, at) =>
+  scan.text(at + 1) === ':' ? addEntry(scan, at, at + 2) : 0;
 
 /** The "(1)" or "(b)" that opens a paragraph of a statute. */
 export function readEntryMark(scan, at) {

@@ -3,6 +3,18 @@ import { LIMITS } from '../../limits.js';
 import { readAmount } from './numerals.js';
 
 const METER = 1 / 0.3048;
+const SIDE = String.raw`\s+(?:the\s+)?(?:entire\s+|full\s+)?(?:north|south|east|west|[nsew])\.?\s+`;
+const OFF = String.raw`(?:,? more or less,?\s*|of land\s+)?(?:taken\s+)?(?:evenly\s+)?off(?: of)?${SIDE}(?:side|end)\b`;
+const ACRES_OFF_SIDE = new RegExp(OFF, 'iy');
+const WIDTH_ALONG_SIDE = new RegExp(
+  String.raw`${OFF}|(?:wide|in (?:even |uniform )?width|strip(?: of land)?),?\s+(?:lying\s+|running\s+)?(?:along|across|on|off(?: of)?)${SIDE}(?:side|end|line|edge|boundary)\b`,
+  'iy',
+);
+const EXTENT = String.raw`\d[\d,.]{0,8} ?(?:'|(?:feet|ft|rods?)\b\.?)?(?: (?:wide|long|deep|north and south|east and west))?`;
+const DIMENSIONS = new RegExp(
+  String.raw`${EXTENT} ?(?:x|×|by) ?(?=[\d,. ]{1,10}['fr])${EXTENT}`,
+  'iy',
+);
 const UNITS = ['length', 'miles', 'acres', 'fromLine'];
 
 const cardinalAt = (scan, at) => {
@@ -89,7 +101,9 @@ function addCall(scan, from, to, typed, line, isOffset) {
 }
 
 function addAcreage(scan, from, to, acres) {
-  const isTotal = scan.items.slice(-3).some((item) => item.value === 'total');
+  const isAfter =
+    scan.term(scan.skipMark(scan.skipFiller(scan.skipMark(to, ',')), ',')).value === 'total';
+  const isTotal = isAfter || scan.items.slice(-3).some((item) => item.value === 'total');
   scan.add('acreage', from, to, acres).isTotal = isTotal;
   return to;
 }
@@ -102,11 +116,33 @@ function linesComeFirst(scan, at) {
   return last !== null && last.value > LIMITS.township.max;
 }
 
+/** "20 acres off the east side", "33 feet wide along the north line". */
+function readStripOffSide(scan, at, { amount, unit, scale, next }) {
+  const isAcres = unit === 'acres' && scale === 'land';
+  if ((!isAcres && unit !== 'length') || next >= scan.tokens.length || !(amount > 0)) return 0;
+  const end = scan.skipPattern(next, isAcres ? ACRES_OFF_SIDE : WIDTH_ALONG_SIDE);
+  if (!end) return 0;
+  const side = scan.text(end - 2)[0].toUpperCase();
+  return scan.take('strip', at, end, {
+    side,
+    size: isAcres ? { acres: amount } : { feet: amount },
+  });
+}
+
+/** "100 x 200 feet": a parcel whose sides are not placed. */
+export function readDimensions(scan, at) {
+  const next = scan.skipPattern(at, DIMENSIONS);
+  return next && scan.take('portion', at, next, 'parcel');
+}
+
 /** Acreage, a footage call, or the distance from a town. */
 export function readMeasuredPhrase(scan, at) {
   const measure = readMeasure(scan, at);
   if (!measure) return 0;
   const { amount, unit, scale, next } = measure;
+  const stripEnd = readStripOffSide(scan, at, measure);
+  if (stripEnd) return stripEnd;
+  if (scale === 'square') return scan.take('square', at, addAcreage(scan, at, next, amount));
   if (unit === 'acres') {
     const isShare = scale !== 'land' || /^undivided$/.test(scan.text(at - 1));
     return isShare ? scan.take('aside', at, next) : addAcreage(scan, at, next, amount);

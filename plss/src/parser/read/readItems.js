@@ -1,4 +1,4 @@
-import { CLOSE, COLON, COMMA, DASH, OF, OPEN, SAID, SEMICOLON, SLASH } from '../links.js';
+import { CLOSE, COLON, COMMA, DASH, IN, OF, OPEN, SAID, SEMICOLON, SLASH } from '../links.js';
 import {
   readContact,
   readGround,
@@ -9,8 +9,13 @@ import {
   skipBracketedAcreage,
 } from './asides.js';
 import { readBlmId } from './blmId.js';
-import { readEntryMark, readEntryNumber, readPortion } from './entries.js';
-import { readAcresFirst, readLineFirstCall, readMeasuredPhrase } from './measures.js';
+import { readEntryMark, readEntryNumber, readEntryWord, readPortion } from './entries.js';
+import {
+  readAcresFirst,
+  readDimensions,
+  readLineFirstCall,
+  readMeasuredPhrase,
+} from './measures.js';
 import {
   readMeridianWord,
   readNamedMeridian,
@@ -76,6 +81,7 @@ function readBareNumber(scan, at) {
 const readNumberPhrase = (scan, at) =>
   readWellLocation(scan, at) ||
   readNumericAside(scan, at) ||
+  readDimensions(scan, at) ||
   readMeasuredPhrase(scan, at) ||
   readBareDivision(scan, at) ||
   readNumberedMeridian(scan, at) ||
@@ -126,21 +132,26 @@ const WORD_READERS = {
       ? 0
       : asLink(scan, at, term),
   link: asLink,
-  harmless: asItem('aside'),
+  // The "all" of "in all of Section 9" is land.
+  harmless: (scan, at, term) =>
+    scan.text(term.next - 1) === 'all' &&
+    (scan.text(term.next) === 'of' || scan.term(term.next).type === 'section')
+      ? passOver(scan, at, at + 1, IN | OF)
+      : scan.take('aside', at, term.next, term.value),
   region: readSideWord,
   heading: readSideWord,
   reference: (scan, at, term) => readReference(scan, at, term) || scan.take('aside', at, term.next),
   ground: readGround,
   rights: asItem('rights'),
   relation: asItem('relation'),
-  line: asItem('relation'),
+  line: (scan, at, term) => scan.take('relation', at, term.next, 'line'),
   portion: readPortion,
   plat: readPlat,
   exclusion: asItem('exclusion'),
   proviso: asItem('proviso'),
   courses: asItem('courses'),
   thereof: readBackReference,
-  following: asItem('following'),
+  following: (scan, at, term) => scan.take('following', passOver(scan, at, at, OF), term.next),
   square: asItem('square'),
   all: asItem('all'),
   center: asItem('center'),
@@ -158,7 +169,7 @@ const WORD_READERS = {
   fraction: (scan, at) => readMeasuredPhrase(scan, at) || readLoneFraction(scan, at),
   fromLine: readLineFirstCall,
   numberWord: readNumberPhrase,
-  ordinal: readNumberedMeridian,
+  ordinal: (scan, at) => readEntryWord(scan, at) || readNumberedMeridian(scan, at),
   state: readState,
   otherState: readState,
   meridian: asItem('meridian'),
@@ -197,6 +208,10 @@ const partsFields = (scan, at) =>
 function readMark(scan, at) {
   const mark = scan.text(at);
   if (mark === ';' && partsFields(scan, at)) return passOver(scan, at, at + 1, COMMA);
+  // A sum of money, or a scanned digit that cannot be told: "Range $7".
+  if (mark === '$' && scan.token(at + 1).glued && scan.token(at + 1).kind === 'number') {
+    return scan.take('aside', at, readAmount(scan, at + 1).next);
+  }
   const next =
     (mark === '(' && readEntryMark(scan, at)) ||
     (mark === '(' && skipBracketedAcreage(scan, at)) ||

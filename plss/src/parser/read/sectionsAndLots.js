@@ -1,3 +1,4 @@
+import { isSectionOfLaw } from './asides.js';
 import { readLabelledNumber } from './numerals.js';
 import { readDuplicateNote } from './townshipRange.js';
 
@@ -5,6 +6,7 @@ import { readDuplicateNote } from './townshipRange.js';
 export function readSection(scan, at, term) {
   const number = readLabelledNumber(scan, term.next);
   if (!number) return 0;
+  if (isSectionOfLaw(scan, at, number.next)) return scan.take('aside', at, number.next);
   const suffix = scan.token(number.next);
   const southOfUteLine = suffix.glued && suffix.text === 'u';
   const next = southOfUteLine ? number.next + 1 : number.next;

@@ -1,8 +1,9 @@
+import { MILE } from '../sketch.js';
 import { DENOMINATORS } from '../words/vocabulary.js';
 import { readMeasure } from './measures.js';
 import { readAmount } from './numerals.js';
 
-const MILE = 5280;
+const ENDING = /(?:rd|th)s?\b/iy;
 const USUAL_ACRES = [10, 20, 30, 40, 60, 80, 120, 160];
 
 /** "third", "two-thirds", "1/3", "3/4": a share other than a half, as `{value, next}`, or null. */
@@ -15,8 +16,9 @@ function readShare(scan, at) {
       scan.text(at + 1) === '/' && lower.kind === 'number' && token.value < lower.value;
     if (!isShare || (/^([-/]|[ns])$/.test(scan.text(at + 3)) && scan.token(at + 3).glued))
       return null;
-    const hasEnding = /^(rd|rds|th|ths)$/.test(scan.text(at + 3)) && scan.token(at + 3).glued;
-    return { value: token.value / lower.value, next: at + (hasEnding ? 4 : 3) };
+    const next =
+      at + 3 < scan.tokens.length && scan.token(at + 3).glued && scan.skipPattern(at + 3, ENDING);
+    return { value: token.value / lower.value, next: next || at + 3 };
   }
   const term = scan.term(at);
   const counted = term.type === 'numberWord';
@@ -29,7 +31,7 @@ function readShare(scan, at) {
 
 function sizeOf({ amount, unit, scale }, isOfLand) {
   if (unit === 'length') return { feet: amount };
-  if (unit === 'acres' && scale === 'land') return { acres: amount };
+  if (unit === 'acres' && scale === 'land') return { acres: Math.round(amount * 1e4) / 1e4 };
   return unit === 'miles' && amount < 1 && isOfLand ? { feet: amount * MILE } : null;
 }
 

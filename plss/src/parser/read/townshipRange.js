@@ -1,4 +1,5 @@
 import { invalidQuery } from '../../errors.js';
+import { STOP } from '../links.js';
 import { readLabelledNumber, readNumeral } from './numerals.js';
 
 const AXES = { N: 'township', S: 'township', E: 'range', W: 'range' };
@@ -110,6 +111,9 @@ export function readBareDivision(scan, at) {
     AXES[direction] === 'township'
   )
     return 0;
+  // "…, then 2 north." tells the way.
+  const isSpelled = scan.text(wordAt).length > 3 && scan.lastItem?.kind === 'word';
+  if (isSpelled && scan.token(wordAt + 1).link & STOP) return scan.take('travel', at, wordAt + 1);
   const afterRange = scan.lastItem?.kind === 'range';
   // "6 12N 5W 14 N" is on its way to a quarter, not to a second township.
   const townshipKnown = scan.items[scan.items.length - 2]?.kind === 'township';

@@ -1,5 +1,5 @@
 import { readAs } from '../items.js';
-import { BREAK, COMMA, IN, linked, LYING, OF } from '../links.js';
+import { AND, BREAK, COMMA, IN, linked, LYING, OF } from '../links.js';
 
 const LAST_NEBRASKA_TOWNSHIP = 35;
 const PLACES = ['word', 'name', 'county', 'unknownCounty', 'state', 'ground', 'townshipWord'];
@@ -86,6 +86,17 @@ export function resolveCompassWords(items, report) {
   const piecesComeFirst =
     firstLand?.kind !== 'section' && items.some((item) => item.kind === 'section');
   items.forEach((item, index) => {
+    const after = items[index + 1];
+    // "the North and South Halves"
+    if (
+      item.kind === 'direction' &&
+      item.value.length === 1 &&
+      after?.link === AND &&
+      after.kind === 'part' &&
+      /halves$/i.test(report.source(after))
+    ) {
+      items[index] = { ...readAs(item, 'part', `${item.value}2`), signed: true };
+    }
     if (!isBare(item)) return;
     if (item.value === 'NE' && !item.worded) {
       nebraskaFits = nebraskaFits ?? allowsNebraska(items);

@@ -1,6 +1,8 @@
 import { invalidQuery } from '../../errors.js';
 import { ofKind, readAs } from '../items.js';
-import { APART, IN, linked, NEW_LINE, OF, STOP } from '../links.js';
+import { AND, APART, IN, linked, NEW_LINE, OF, STOP } from '../links.js';
+
+const LONGEST_LIST = 8;
 
 const continuesName = ofKind(
   'word',
@@ -25,6 +27,13 @@ function isOtherName(items, index) {
   if (continuesName(after) && isJoined(after)) return true;
   if (pointsAway(before) && linked(item, OF)) return true;
   return startsName(before) && isJoined(item);
+}
+
+/** Where a text writes "County", a bare name is a county only in a list: "Weld and Adams Counties". */
+function isListedCounty(items, index) {
+  const listed = items.slice(index + 1, index + LONGEST_LIST).find((item) => item.kind !== 'name');
+  const follows = items[index - 1]?.kind === 'townshipRange' && !linked(items[index], STOP);
+  return follows || (listed?.kind === 'county' && linked(listed, AND));
 }
 
 /** Whether a state is written as part of the land's address, and not of a party's or a company's. */
@@ -54,13 +63,15 @@ function resolvePrincipal(item, named) {
 export function resolvePlaceNames(items, report) {
   const named = new Set();
   let hasAddressState = false;
+  const hasCounty = items.some((item) => item.kind === 'county');
   items.forEach((item, index) => {
     if (item.kind === 'state' || item.kind === 'meridian') named.add(item.value);
     if (item.kind === 'state' && isInAddress(items, index)) hasAddressState = true;
   });
   items.forEach((item, index) => {
     if (item.kind === 'name') {
-      items[index] = readAs(item, isOtherName(items, index) ? 'word' : 'county', item.value);
+      const isCounty = !isOtherName(items, index) && (!hasCounty || isListedCounty(items, index));
+      items[index] = isCounty ? readAs(item, 'county', item.value) : readAs(item, 'word');
     } else if (item.kind === 'otherState') {
       items[index] = resolveOtherState(items, index, named, report);
     } else if (item.kind === 'principal') {

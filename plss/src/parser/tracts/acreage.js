@@ -1,3 +1,4 @@
+import { linked, NEW_LINE, STOP } from '../links.js';
 import { hasUsualSize, sketchAcres } from '../sketch.js';
 import { landOfDraft } from './draftLand.js';
 
@@ -12,7 +13,8 @@ const roundAcres = (acres) => Math.round(acres * 100) / 100;
 
 /** Gives each stated acreage to the land that it measures, as it is read. */
 export class Acreages {
-  constructor(report) {
+  constructor(report, count) {
+    this.count = count;
     this.report = report;
     this.sizes = new Map();
     this.total = null;
@@ -32,8 +34,15 @@ export class Acreages {
   choose(acreage, { near, wide }, all) {
     const before = all.filter((draft) => draft.start < acreage.start);
     const since = before.filter((draft) => draft.start > this.lastStart);
-    const runs =
-      acreage.isTotal || before.length === 0 ? [all, since, wide, near] : [near, wide, since, all];
+    // The only acreage, on a line of its own after the last tract, is the total whatever it adds up to.
+    const standsApart = this.count === 1 && linked(acreage, NEW_LINE | STOP);
+    const isTotal = (acreage.isTotal || standsApart) && before.length === all.length;
+    const isFirst = before.length === 0;
+    const runs = isTotal
+      ? [all]
+      : acreage.isTotal || isFirst
+        ? [all, since, wide, near]
+        : [near, wide, since, all];
     const sized = runs
       .filter((drafts) => drafts.length > 0)
       .map((drafts) => ({
@@ -67,7 +76,8 @@ export class Acreages {
         else this.report.notice({ start: -1 }, sentence);
       }
     }
-    if (drafts.length === all.length) this.total ??= acreage.value;
+    if (drafts.length === all.length)
+      this.total = (acreage.isTotal ? null : this.total) ?? acreage.value;
     if (drafts.length === 1) first.statedAcres ??= acreage.value;
     else this.statements.push({ drafts, acres: acreage.value });
   }

@@ -1,4 +1,4 @@
-import { ALSO, APART, BREAK, COLON, NEW_LINE, OF, separation, STOP } from '../links.js';
+import { ALSO, APART, BREAK, COLON, GAP, NEW_LINE, OF, separation, STOP } from '../links.js';
 
 // What the link of another phrase in between says about a child and its parent.
 const PARTING = APART | ALSO | NEW_LINE;
@@ -66,7 +66,10 @@ export function attach(items, isChild, isParent, onDoubt) {
     const { cut, sure } = findCut(
       links,
       { hasChildrenBefore: family.children.length > 0 },
-      { hasChildrenAfter, introduces: hasChildrenAfter && Boolean(next.links[0] & COLON) },
+      {
+        hasChildrenAfter,
+        introduces: hasChildrenAfter && (next.links[0] & (COLON | GAP)) === COLON,
+      },
     );
     if (!sure) onDoubt(children);
     family.children.push(...children.slice(0, cut));

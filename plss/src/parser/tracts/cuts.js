@@ -2,9 +2,10 @@ import { invalidQuery } from '../../errors.js';
 import { membersOf, SECTION, union, within } from '../../land.js';
 import { LIMITS } from '../../limits.js';
 import { sameTownship } from '../grammar/ownership.js';
-import { landOfSteps } from '../grammar/termLand.js';
+import { acresOfSteps, hasPlat, landOfSteps } from '../grammar/termLand.js';
 import { namesLand } from '../grammar/terms.js';
 import { isPart } from '../items.js';
+import { AND, COMMA, linked, SAID, SEMICOLON } from '../links.js';
 import { holdsAll, isWhole, mayOverlap } from '../sketch.js';
 import { standing } from './drafts.js';
 import { drawnLand, wordsOf } from './draftLand.js';
@@ -22,9 +23,8 @@ function addCut(draft, land) {
 /** The land of a cut that lies somewhere in `holder`: its traverse, or its words. */
 function unplaced(cut, holder, report) {
   if (!cut.traverse) return within(holder, cut.quoted ?? wordsOf([cut], report));
-  const statedAcres = cut.steps?.find((step) => step.kind === 'acreage')?.value;
-  const isPlatted = cut.steps?.some((step) => step.kind === 'plat');
-  const land = isPlatted
+  const statedAcres = acresOfSteps(cut.steps);
+  const land = hasPlat(cut.steps)
     ? within(holder, wordsOf([{ start: cut.start, end: cut.steps.at(-1).end }], report))
     : holder;
   return { ...cut.traverse.value.node, within: land, ...(statedAcres && { statedAcres }) };
@@ -87,28 +87,56 @@ function isPartOfSubject({ steps }, drafts) {
 function draftsNamedBy({ section, township }, drafts) {
   return drafts.filter(
     (draft) =>
-      section.value.includes(draft.number) &&
+      section.value.includes(draft.address.section) &&
       (!township || !draft.township || sameTownship(township, draft.township)),
   );
 }
 
+/** The drafts in which a cut's land may lie: those of its own section, or of the one in hand. */
+function candidatesFor(cut, land, scope, allDrafts) {
+  if (cut.section) return draftsNamedBy(cut, standing(allDrafts));
+  const wide = standing(scope.wide);
+  const inHand = wide.every((draft) => draft.section === wide[0].section)
+    ? wide
+    : standing(scope.near);
+  const isSaid =
+    cut.steps.some((step) => linked(step, SAID)) &&
+    !inHand.some((draft) => mayOverlap(draft.core, land));
+  const said =
+    isSaid &&
+    standing(allDrafts).findLast((draft) => draft.start < cut.start && holdsAll(draft.core, land));
+  return said ? [said] : inHand;
+}
+
+/** In "the W/2 and the SE/4, except …", the comma sets the exception off from the whole list. */
+function followsList(cut, { near, wide }) {
+  const isUncut = (draft) =>
+    near.includes(draft) || draft.riders.every((rider) => rider.kind !== 'cut' || rider.isSetOff);
+  const piece = near[0]?.piece ?? undefined;
+  return (
+    cut.isSetOff && linked(piece, AND) && !linked(piece, COMMA | SEMICOLON) && wide.every(isUncut)
+  );
+}
+
+/** "less the north 50 feet of each". */
+function cutFromEach(cut, [{ township }], allDrafts, report) {
+  return standing(allDrafts)
+    .filter((draft) => draft.township === township && draft.start < cut.start)
+    .flatMap((draft) => cutFromSubject(cut, [draft], report));
+}
+
 /** Takes a cut out of the drafts that it lies in, and returns them. */
 export function applyCut(cut, scope, report, allDrafts) {
-  const own = standing(scope.own);
+  const own = standing(followsList(cut, scope) ? scope.wide : scope.own);
   if (cut.isHarmless || own.length === 0) return [];
   if (!cut.steps) return cutSomewhere(cut, own, report);
+  if (cut.steps.at(-1)?.value === 'each') return cutFromEach(cut, own, allDrafts, report);
   const isOfSubject = cut.steps.length > 0 && !namesLand(cut);
   if (isOfSubject && (!cut.section || cut.steps.at(-1).kind === 'thereof'))
     return cutFromSubject(cut, own, report);
 
   const { land, isVague } = landOfSteps(cut.steps, SECTION, report);
-  const wide = standing(scope.wide);
-  const isOneSection = wide.every((draft) => draft.section === wide[0].section);
-  const candidates = cut.section
-    ? draftsNamedBy(cut, standing(allDrafts))
-    : isOneSection
-      ? wide
-      : standing(scope.near);
+  const candidates = candidatesFor(cut, land, scope, allDrafts);
   const isFixed = !isVague && !cut.isLimited && !cut.traverse;
   const mayHoldLot = (draft) =>
     membersOf(land).every(({ type }) => type === 'lot') &&

@@ -2,8 +2,6 @@ import { less, within } from '../../land.js';
 import { landOfSteps } from '../grammar/termLand.js';
 import { quoteWords } from '../report.js';
 
-const MOST_SPANS = 8;
-
 /** The words of several spans, on one line and fit to be quoted. */
 export function wordsOf(spans, report) {
   const joined = [];
@@ -13,7 +11,6 @@ export function wordsOf(spans, report) {
     else joined.push({ start, end });
   }
   return joined
-    .slice(0, MOST_SPANS)
     .map((span) => report.words(span))
     .join(' … ')
     .replaceAll('"', "'");

@@ -2,23 +2,28 @@ import { invalidQuery } from '../../errors.js';
 import { SECTION } from '../../land.js';
 import { LIMITS } from '../../limits.js';
 import { sameTownship } from '../grammar/ownership.js';
+import { acresOfSteps, hasPlat } from '../grammar/termLand.js';
 import { isPart, isSection, isTownshipRange } from '../items.js';
 import { BREAK, GAP, linked } from '../links.js';
 import { tooManyTracts } from '../report.js';
 import { acresAgree } from './acreage.js';
+import { mayShareSection, readAddresses } from './addresses.js';
 import { attach } from './attach.js';
 import { readPieceList } from './pieces.js';
+
+// A tract's words are quoted from at most this many stretches of the text.
+const MOST_SPANS = 12;
 
 const isPiece = (phrase) => phrase.kind === 'piece';
 
 /** A tract in the making: one piece, or all, of one section. */
 class Draft {
-  constructor(township, section, number, piece) {
+  constructor(address, township, section, piece) {
+    this.address = address;
     // The phrases that name it, or null.
     this.township = township;
     this.section = section;
     this.piece = piece;
-    this.number = number;
     this.start = (piece ?? section ?? township)?.start ?? 0;
     // The land that holds it, and the spans of the words which say that only some of that is meant.
     this.core = piece?.land ?? SECTION;
@@ -32,13 +37,13 @@ class Draft {
       section.start < piece.end + 8
     )
       this.doubts.push(section);
-    this.isPlatted = piece?.steps.some((step) => step.kind === 'plat') ?? false;
+    this.isPlatted = hasPlat(piece?.steps);
     this.quoted = null;
     this.traverse = piece?.traverse?.value ?? null;
     this.cuts = [];
     // `footage` or `point`, as a tract has them.
     this.position = null;
-    this.statedAcres = piece?.steps.find((step) => step.kind === 'acreage')?.value ?? null;
+    this.statedAcres = acresOfSteps(piece?.steps);
     this.riders = [];
     this.notices = [];
     // The draft that took this one in, or `true` if it was left out.
@@ -56,13 +61,16 @@ class Draft {
     return this.doubts.length > 0;
   }
 
+  noteRider(rider) {
+    if (this.riders.length < MOST_SPANS) this.riders.push(rider);
+  }
+
+  noteDoubt(span) {
+    if (this.doubts.length < MOST_SPANS) this.doubts.push(span);
+  }
+
   isBeside(other) {
-    const isSameTownship =
-      this.township === other.township ||
-      (this.township !== null &&
-        other.township !== null &&
-        sameTownship(this.township, other.township));
-    return this.number === other.number && isSameTownship;
+    return mayShareSection(this.address, other.address);
   }
 }
 
@@ -97,6 +105,18 @@ function townshipFamilies(phrases, onDoubt, report) {
   });
 }
 
+/** A test for whether an acreage written near a section, and before the next, is about so many acres. */
+const statesAcres = (phrases, section) => (acres) => {
+  const at = phrases.indexOf(section);
+  const isOther = (index) => !phrases[index] || (index !== at && isSection(phrases[index]));
+  let from = Math.max(at, 0);
+  while (!isOther(from - 1)) from -= 1;
+  for (let index = from; !isOther(index); index += 1) {
+    if (phrases[index].kind === 'acreage' && acresAgree(phrases[index].value, acres)) return true;
+  }
+  return false;
+};
+
 /**
  * Gives pieces to their section and sections to their township. Returns the `drafts`, and `draftsOf`
  * each piece, section and township phrase.
@@ -107,8 +127,7 @@ export function draftTracts(phrases, isSpot, report) {
       run[0],
       `Check which ${owner} ${report.quote(run[0], run.at(-1))} belongs to; a “;” between tracts settles it.`,
     );
-  const isStated = (acres) =>
-    phrases.some((phrase) => phrase.kind === 'acreage' && acresAgree(phrase.value, acres));
+  const addressOf = readAddresses(phrases, report);
   const piecesOf = new Map();
   for (const { parent, children } of attach(phrases, isPiece, isSection, doubt('section'))) {
     piecesOf.set(parent, children);
@@ -127,7 +146,12 @@ export function draftTracts(phrases, isSpot, report) {
       const pieces = piecesOf.get(section) ?? [];
       const lands =
         pieces.length > 0
-          ? readPieceList(pieces, { section, isStated, isSpot, report })
+          ? readPieceList(pieces, {
+              section,
+              isStated: statesAcres(phrases, section),
+              isSpot,
+              report,
+            })
           : [{ piece: null, phrases: [] }];
       const numbers = section?.value ?? [null];
       if (numbers.length > 1 && !section.plural && pieces.some(({ steps }) => steps.some(isPart))) {
@@ -136,9 +160,15 @@ export function draftTracts(phrases, isSpot, report) {
       if (drafts.length + numbers.length * lands.length > 2 * LIMITS.tracts) throw tooManyTracts();
       for (const number of numbers) {
         for (const land of lands) {
-          const draft = new Draft(township, section, number, land.piece);
+          const draft = new Draft(
+            addressOf(township, section, number),
+            township,
+            section,
+            land.piece,
+          );
           drafts.push(draft);
-          for (const phrase of [township, section, ...land.phrases]) file(phrase, draft);
+          if (township) file(township, draft);
+          for (const phrase of [section, ...land.phrases]) file(phrase, draft);
         }
       }
       // An "all" that was dropped speaks for the whole list.

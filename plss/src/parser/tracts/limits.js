@@ -1,6 +1,7 @@
 import { membersOf, union } from '../../land.js';
 import { joinWithAnd } from '../../wording.js';
-import { landOfSteps } from '../grammar/termLand.js';
+import { acresOfSteps, landOfSteps } from '../grammar/termLand.js';
+import { COLON, linked, NAMELY } from '../links.js';
 import { standing } from './drafts.js';
 
 /** The drafts that words of limit speak of: those said to be only a part, or else all in scope. */
@@ -28,22 +29,31 @@ export function mergeDrafts([first, ...others]) {
   return first;
 }
 
+/** Narrows a draft to the land of a limit's steps, and says whether they fix it. */
+function narrow(draft, limit, report) {
+  const isSpelledOut = linked(limit, NAMELY | COLON) && draft.isOnlyAPortion && !draft.isPlatted;
+  if (draft.cuts.length > 0 || draft.traverse || (draft.isVague && !isSpelledOut)) return false;
+  const { land, isVague } = landOfSteps(limit.steps, draft.core, report);
+  draft.core = land;
+  draft.statedAcres ??= acresOfSteps(limit.steps);
+  if (!isVague) draft.doubts = [];
+  return !isVague;
+}
+
+/** "The north 6 acres of the NE/4 lying west of the road" may be of that part alone. */
+function leaveOpen(draft, limit) {
+  if (!draft.isVague && draft.core.type === 'strip' && !draft.core.feet && draft.piece) {
+    draft.core = draft.core.land;
+    draft.noteDoubt(draft.piece);
+  }
+  draft.noteDoubt(limit);
+}
+
 /** "…, the north 40 acres thereof" narrows the land, and "lying north of the creek" leaves it open. */
 export function applyLimit(limit, scope, report) {
   const drafts = limited(standing(scope.own));
-  for (const draft of drafts) {
-    const narrowed =
-      limit.steps &&
-      drafts.length === 1 &&
-      !draft.isVague &&
-      landOfSteps(limit.steps, draft.core, report);
-    if (narrowed) draft.core = narrowed.land;
-    if (!narrowed || narrowed.isVague) draft.doubts.push(limit);
-    draft.statedAcres ??=
-      drafts.length === 1
-        ? (limit.steps?.find((step) => step.kind === 'acreage')?.value ?? null)
-        : null;
-  }
+  const isFixed = limit.steps && drafts.length === 1 && narrow(drafts[0], limit, report);
+  if (!isFixed) for (const draft of drafts) leaveOpen(draft, limit);
   return drafts;
 }
 
@@ -70,7 +80,7 @@ export function applyTraverse(traverse, scope) {
   // The courses already go round whatever was left out in words.
   draft.cuts = draft.cuts.filter((cut) => cut.type !== 'within');
   for (const other of elsewhere) other.replacement = draft;
-  const numbers = [...new Set(elsewhere.map((other) => other.number))];
+  const numbers = [...new Set(elsewhere.map((other) => other.address.section))];
   if (numbers.length > 0)
     draft.notices.push(`This tract also lies in Section ${joinWithAnd(numbers)}.`);
   return [draft];

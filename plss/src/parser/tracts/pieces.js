@@ -5,11 +5,13 @@ import { pieceOf } from '../grammar/pieces.js';
 import { isPart } from '../items.js';
 import {
   AND,
+  APART,
   BREAK,
   COLON,
   COMMA,
   GAP,
   linked,
+  linkedByOf,
   NAMELY,
   OF,
   OR,
@@ -51,12 +53,17 @@ function commasMeanOf(pieces, { section, isStated, isSpot, report }) {
   );
   const singles = parts.length === pieces.length;
 
-  if (isSpot || (singles && overlapping) || isStated(sketchAcres(aliquot(valuesOf(parts)))))
-    return true;
+  const isUnderHeading = section && section.start < parts[0].start;
+  if (isUnderHeading && !singles) return false;
+  if ((singles && overlapping) || isStated(sketchAcres(aliquot(valuesOf(parts))))) return true;
   if (isStated(totalAcres(pieces))) return false;
-  const isListed =
-    section && section.start < parts[0].start && (linked(pieces[0], COLON) || !singles);
-  if (isListed || isHalf(parts.at(-1)) || pieces.at(-1).steps.length > 1) return false;
+  if (isSpot) return true;
+  if (
+    (isUnderHeading && linked(pieces[0], COLON)) ||
+    isHalf(parts.at(-1)) ||
+    pieces.at(-1).steps.length > 1
+  )
+    return false;
   if (singles) noteReadAsOne(parts, report);
   else {
     const quoted = report.quote(parts[0], parts.at(-1));
@@ -70,17 +77,14 @@ function commasMeanOf(pieces, { section, isStated, isSpot, report }) {
 
 /** "the N/2 and SE/4 of the NW/4": the first is of the NW/4 too, if it cannot be of the section. */
 function shareHolder(piece, next, { isStated, report }) {
-  const isLone = piece.steps.length === 1 && isParts(piece) && !piece.portion;
-  if (!isLone || !next || !isParts(next) || next.link !== AND || !linked(next.steps[1], OF))
-    return piece;
-  const shared = {
-    ...pieceOf([piece.steps[0], ...next.steps.slice(1)], report),
-    link: piece.link,
-    end: piece.end,
-  };
+  const levels = piece.steps.length;
+  const isPair = next?.link === AND && isParts(piece) && isParts(next) && !piece.portion;
+  if (!isPair || !linked(next.steps[levels], OF)) return piece;
+  const steps = [...piece.steps, ...next.steps.slice(levels)];
+  const shared = { ...pieceOf(steps, report), link: piece.link, end: piece.end };
   if (mayOverlap(shared.land, next.land) || isStated(totalAcres([piece, next]))) return piece;
   if (mayOverlap(piece.land, next.land) || isStated(totalAcres([shared, next]))) return shared;
-  if (isHalf(piece.steps[0]) === isHalf(next.steps[0])) {
+  if (piece.steps.every((step, level) => isHalf(step) === isHalf(next.steps[level]))) {
     report.notice(
       piece,
       `In ${report.quote(piece, next)}, read ${report.quote(piece)} as a part of the whole section.`,
@@ -110,7 +114,13 @@ function doubtBetween(before, piece, { section, report }) {
     !isUnderHeading &&
     !isOneALine;
   const straddles = section && before.start < section.start && piece.start > section.start;
-  if (mayBeOne || linked(piece, THROUGH) || (straddles && !linked(piece, BREAK | STOP | NAMELY))) {
+  const isCutOff = linkedByOf(piece) && linked(piece, GAP) && !linked(piece, APART);
+  if (
+    mayBeOne ||
+    isCutOff ||
+    linked(piece, THROUGH) ||
+    (straddles && !linked(piece, BREAK | STOP | NAMELY))
+  ) {
     return `Read ${report.quote(before)} and ${report.quote(piece)} as separate pieces of land.`;
   }
   return undefined;

@@ -11,6 +11,8 @@ import { gatherLots } from './repeats.js';
 const LONGEST_CALL = 2 * MILE;
 // How far a real section's inner lines may lie from where a square mile would put them.
 const SLACK = 300 / MILE;
+// Among more tracts than this, a point is nobody's.
+const MOST_CANDIDATES = 16;
 const SIDES = { N: 'north', S: 'south', E: 'east', W: 'west' };
 
 const isNorthSouth = ({ from }) => from === 'N' || from === 'S';
@@ -82,7 +84,8 @@ function placePoint(point, draft, isCanonical, report) {
     .map((call) => call.value)
     .sort((one, other) => isNorthSouth(other) - isNorthSouth(one));
   const isOffset = point.calls.some((call) => call.isOffset);
-  if (point.isElsewhere || (isOffset && !corner) || (point.steps && draft.isVague)) {
+  const isOfUnknown = draft.isVague && point.steps && point.steps.at(-1).value !== 'section';
+  if (point.isElsewhere || (isOffset && !corner) || isOfUnknown) {
     return { doubt: 'it is not measured from a line or a corner of the survey' };
   }
   const of = landMeasuredOn(point, draft, report);
@@ -109,8 +112,10 @@ export function applyPoint(point, scope, report, isCanonical) {
     throw invalidQuery(
       `${report.quote(far)} is too far to lie in one section. Check the distance.`,
     );
-  if (!point.steps) gatherLots(scope.wide);
-  const drafts = standing(scope.near).filter((draft) => !draft.position);
+  const isFew = scope.wide.length <= MOST_CANDIDATES;
+  if (isFew && !point.steps) gatherLots(scope.wide);
+  const near = scope.near.length <= MOST_CANDIDATES ? scope.near : [];
+  const drafts = standing(near).filter((draft) => !draft.position);
   const placed = drafts.map((draft) => ({
     draft,
     ...placePoint(point, draft, isCanonical, report),

@@ -15,8 +15,8 @@ const isPlain = (draft) =>
 function bySection(drafts) {
   const groups = new Map();
   for (const draft of drafts) {
-    const { township, range } = draft.township?.value ?? {};
-    const key = `${draft.number} ${township?.value} ${range?.value}`;
+    const { section, township, range } = draft.address;
+    const key = `${section} ${township} ${range}`;
     groups.get(key)?.push(draft) ?? groups.set(key, [draft]);
   }
   return [...groups.values()].filter((group) => group.length > 1);
@@ -70,8 +70,8 @@ export function dropMentioned(drafts) {
     for (const draft of group) {
       const isBare = !draft.piece && draft.cuts.length === 0 && !draft.isVague && !draft.traverse;
       const isOtherPoint = draft.position && named.position;
-      const isSame = draft.isBeside(named) && draft.section?.duplicate === named.section?.duplicate;
-      if (isBare && draft !== named && isSame && !isOtherPoint) replace(draft, named);
+      if (isBare && draft !== named && draft.isBeside(named) && !isOtherPoint)
+        replace(draft, named);
     }
     dropTwins(standing(group));
   }

@@ -1,10 +1,12 @@
-import { isPlace, isSection, isTownshipRange } from '../items.js';
+import { isSection, isTownshipRange, ofKind } from '../items.js';
 
 /*
  * A rider's scope is `{near, own, wide}`, each a list of drafts. `near` is the land named last.
  * `own` is what its words most likely cover: after a township, that is all the land in it. `wide`
  * adds the pieces listed earlier in the same section.
  */
+
+export const isRider = ofKind('cut', 'limit', 'point', 'pin', 'quoted', 'traverse', 'acreage');
 
 const NO_SCOPE = { near: [], own: [], wide: [] };
 const scopeOf = (drafts) => ({ near: drafts, own: drafts, wide: drafts });
@@ -46,7 +48,7 @@ export function visitRiders(phrases, { drafts, draftsOf }, visit) {
     } else if (phrase.kind === 'entry') {
       scope = NO_SCOPE;
       marks.push({ start: phrase.start, drafts: null });
-    } else if (!isPlace(phrase)) {
+    } else if (isRider(phrase)) {
       if (scope.near.length === 0 || phrase.leads) waiting.push(phrase);
       else visit(phrase, scope);
     }

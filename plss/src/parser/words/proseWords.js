@@ -4,7 +4,7 @@ export const SKIPPED_WORDS = `
   more or less, m or l, m o l, m l, about, approximately, approx, app, apx, located, situated, situate,
   no, nos, number, numbers, numbered, num, aliquot, aliq, state of, of land, of ground, entire, whole,
   therefrom, however, hereby, expressly, specifically, wholly, entirely, not more than, not to exceed,
-  not exceeding, sic`;
+  not exceeding, but not limited to, sic`;
 
 export const NAMELY_WORDS = `
   being, namely, to wit, viz, described as, desc as, described as follows, as follows, consisting of,
@@ -28,7 +28,8 @@ export const HARMLESS_WORDS = `
 
 /** After these, an acreage is that of everything named. */
 export const TOTAL_WORDS = `
-  total, totals, totaling, totalling, aggregate, aggregates, aggregating, altogether`;
+  total, totals, totaling, totalling, aggregate, aggregates, aggregating, altogether, in all,
+  in total, in the aggregate`;
 
 /** These may name a region of a state, but no piece of a section. */
 export const REGION_WORDS = `
@@ -37,7 +38,7 @@ export const REGION_WORDS = `
 
 /** Words that say the land is only some of what is named. */
 export const PART_WORDS =
-  'part, pt, prt, portion, por, ptn, partial, partly, fraction, so much, as much';
+  'part, pt, fp, prt, portion, por, ptn, partial, partly, fraction, so much, as much';
 export const PARTS_WORDS = 'parts, pts, portions';
 
 /** The same, but only before "of" or "in": a "tract" by itself is just the land. */
@@ -48,7 +49,7 @@ export const PARCEL_WORDS = `
 export const EXCLUSION_WORDS = `
   except, excepting, excepted, exception, exceptions, exc, ex, exct, excpt, excl, exclude, excludes,
   excluding, exclusive of, less, saving, minus, other than, reserving, apart from, aside from, omitting,
-  not including, but not including, l and e, excet`;
+  not including, but not including, but not, l and e, excet`;
 
 /** Everyday words, which leave land out only when they stand right before it. */
 export const WEAK_EXCLUSION_WORDS = 'save, but, not, without, w o, outside, expect, accept';
@@ -58,7 +59,7 @@ export const BURDEN_WORDS = `
   subject to, subj to, sub to, s t e, subject however to, subject, subj, including, according to`;
 export const ALIAS_WORDS = `
   also known as, a k a, a d a, also described as, otherwise described as, otherwise known as,
-  sometimes described as, commonly known as, f k a, formerly known as`;
+  sometimes described as, commonly known as, f k a, formerly known as, formerly described as`;
 
 /** Things that may be kept back from a sale without changing its outline. */
 export const RIGHTS_WORDS = `
@@ -72,18 +73,23 @@ export const EASEMENT_WORDS = 'easement, easements, esmt, esmts, ease, ingress, 
 /** Things on the ground that may bound land, or be left out of it. */
 export const GROUND_WORDS = `
   road, roads, rd, roadway, highway, highways, hwy, county road, cr, interstate, route, street, avenue,
-  ave, lane, trail, right of way, rights of way, row, r o w, r w, railroad, railway, rr, r r, ry, rwy,
+  ave, lane, trail, railroad, railway, rr, r r, ry, rwy,
   tracks, river, creek, crk, stream, ditch, canal, lateral, slough, lake, reservoir, shore, bank,
   centerline, center line, fence, levee, dike, bluff, ravine, draw, coulee, channel, city, springs,
   national, reservation, hills, cemetery, cem, church, school,
   conveyed, sold, deeded, taken, condemned, dedicated`;
-export const SITE_WORDS = 'site, sites, pit, station, plant, farmstead, homestead, farmyard';
+export const WAY_WORDS = 'right of way, rights of way, row, r o w, r w';
+export const SITE_WORDS =
+  'site, sites, pit, station, plant, farmstead, homestead, farmyard, mineral survey, m s, h e s, mining claim, lode, placer';
 
 /** Words that put the land somewhere other than what is named. */
 export const RELATION_WORDS = `
-  above, adjacent, adjoining, adjoins, abutting, along, around, behind, below, beside, between,
+  adjacent, adjoining, adjoins, abutting, along, around, behind, beside,
   beyond, bordering, bounded, near, next, off, opposite, past, boundary, left, right,
   boundary line`;
+
+/** These cut the land where a thing on the ground follows them. */
+export const BOUND_WORDS = 'above, below, between';
 
 export const PLAT_WORDS = `
   block, blocks, blk, blks, addition, addn, add, subdivision, subdiv, subd, sub, estates, filing,

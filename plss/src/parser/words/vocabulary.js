@@ -33,9 +33,11 @@ define('proviso', prose.ALIAS_WORDS, 'alias');
 define('rights', prose.RIGHTS_WORDS);
 define('rights', prose.EASEMENT_WORDS, 'easement');
 define('ground', prose.GROUND_WORDS);
+define('ground', prose.WAY_WORDS, 'way');
 define('ground', prose.SITE_WORDS, 'site');
 define('relation', prose.RELATION_WORDS);
-define('unsure', 'maybe, perhaps, possibly, probably');
+define('unsure', 'maybe, perhaps, possibly, probably, just');
+define('relation', prose.BOUND_WORDS, 'bound');
 define('plat', prose.PLAT_WORDS);
 define('reference', prose.REFERENCE_WORDS);
 
@@ -51,6 +53,11 @@ define(
 );
 define('link', 'through, thru, to', THROUGH);
 define('link', 'on, upon, over, across, under, underlying', ON);
+const PREPOSITIONS = list('in, on, upon, over, across, under, through, to');
+for (const first of PREPOSITIONS) {
+  for (const second of PREPOSITIONS)
+    define('link', `${first} and ${second}, ${first} or ${second}`, ON);
+}
 define('all', 'all, everything');
 
 define('thereof', 'thereof, therof, of same, of the same, of it', 'land');
@@ -63,6 +70,7 @@ for (const which of list('said, the said, that, this, such, the, the same')) {
   define('thereof', `of ${which} quarter, of ${which} quarter section`, 'quarter');
   define('thereof', `of ${which} section, of ${which} sec`, 'section');
 }
+define('thereof', 'of each, of each thereof, of each tract, from each', 'each');
 define('following', 'of the following, of the following described, of the land next described');
 define(
   'square',
@@ -123,6 +131,7 @@ define('length', 'inches, inch', 1 / 12);
 define('length', 'meters, metres, meter, metre, m', 1 / 0.3048);
 define('miles', 'miles, mile, mi, km, kilometers, kilometres');
 define('acres', 'acres, acre, ac, acs, gross acres, surface acres, deeded acres', 'land');
+define('acres', 'square acre, square acres', 'square');
 define('acres', 'acre interest, acres interest, acre mineral interest', 'share');
 define('acres', 'square feet, sq ft, square rods', 'share');
 define('acres', 'net acres, net mineral acres, mineral acres, nma, royalty acres', 'share');
