@@ -69,6 +69,16 @@ describe.each(WRONG_CLOCKS)('with a phone clock %s', (_name, clockError) => {
     await expectEverywhere('tablet');
   });
 
+  test('each of its offline edits keeps its own time', async () => {
+    phone.offline = true;
+    await saveNote(phone, 'phone');
+    world.pass(60_000);
+    await saveNote(tablet, 'tablet');
+    world.pass(60_000);
+    await phone.run((app) => app.saveFavorite({ id: ID, label: 'Later' }));
+    await expectEverywhere('tablet');
+  });
+
   test('its edit survives the clock being put right before the sync', async () => {
     phone.offline = true;
     await saveNote(phone, 'phone');

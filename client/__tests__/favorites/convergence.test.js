@@ -9,6 +9,7 @@ const createServer = realServerForAllTests();
 
 // The Date header gives the time only to a second, so closer edits are a tie.
 const STEP_MS = 2345;
+const PLACES = [KANSAS_SECTION, KANSAS_QUARTER];
 const FIELDS = ['label', 'note'];
 // Set SYNC_RUNS for a longer search.
 const RUNS = Number(process.env.SYNC_RUNS ?? 25);
@@ -75,7 +76,7 @@ const OFTEN = ['type', 'type', 'type', 'type', 'toggleSignal', 'toggleSignal', '
 const step = fc.record({
   action: fc.constantFrom(...OFTEN, ...Object.keys(ACTIONS)),
   deviceIndex: fc.integer({ min: 0, max: 2 }),
-  result: fc.constantFrom(KANSAS_SECTION, KANSAS_QUARTER),
+  place: fc.integer({ min: 0, max: 1 }),
   field: fc.constantFrom(...FIELDS),
 });
 const steps = fc.array(step, { minLength: 15, maxLength: 50, size: 'max' });
@@ -95,10 +96,11 @@ async function playHistory(script, errors) {
   // The clocks go wrong after signing in, so the app has not yet seen their errors.
   devices.forEach((device, index) => (device.clockError = errors[index]));
   const log = { typed: [], replaced: new Set(), deleted: new Set(), everDeleted: new Set() };
-  for (const [index, { action, deviceIndex, ...rest }] of script.entries()) {
+  for (const [index, { action, deviceIndex, place, field }] of script.entries()) {
     world.pass(STEP_MS);
     const device = devices[deviceIndex];
-    await ACTIONS[action]({ world, device, text: `text ${index}`, log, ...rest });
+    const result = PLACES[place];
+    await ACTIONS[action]({ world, device, result, field, text: `text ${index}`, log });
   }
 
   world.server.stopIntercepting();

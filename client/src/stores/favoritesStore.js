@@ -16,14 +16,19 @@ export const isFavorite = (favorite) =>
   isHistory(favorite.history ?? {}) &&
   (favorite.deleted || (typeof favorite.label === 'string' && isStorableResult(favorite.result)));
 
+// Version 1 had no history, and so only one provisional stamp.
+function fromVersion1({ editClock, ...favorite }) {
+  if (!editClock) return favorite;
+  const clock = { ...editClock, serverTime: Date.parse(favorite.updatedAt) };
+  return { ...favorite, editClocks: { [favorite.updatedAt]: clock } };
+}
+
 /** Favourites by id, deleted ones included. Those not 'synced' are the sync queue. */
 export const useFavoritesStore = createPersistedStore({
   name: 'favorites',
   scope: 'account',
   version: 2,
-  // Version 1 had no history, and so only one provisional stamp.
-  migrate: ({ editClock, ...favorite }) =>
-    editClock ? { ...favorite, editClocks: { [favorite.updatedAt]: editClock } } : favorite,
+  migrate: fromVersion1,
   isValid: isFavorite,
 });
 

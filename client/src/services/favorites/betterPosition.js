@@ -54,8 +54,14 @@ export function movedTo(favorite, result) {
   const meters = Math.round(distanceMetres(destinationOf(saved), destinationOf(result)));
   const from = ownPointOf(saved) && keyOf(saved) !== keyOf(result) ? saved.mtrs : undefined;
   const moved = meters >= WORTH_TELLING_M || from ? { meters, from } : favorite.history?.moved;
-  return asPending(relocate(favorite, { result, moved, at: toIso(serverNow()) }), favorite);
+  return asPending(
+    relocate(favorite, { result, moved, at: toIso(serverNow()) }),
+    favorite.editClocks,
+  );
 }
 
 export const withMoveNoted = (favorite) =>
-  asPending(relocate(favorite, { result: favorite.result, at: toIso(serverNow()) }), favorite);
+  asPending(
+    relocate(favorite, { result: favorite.result, at: toIso(serverNow()) }),
+    favorite.editClocks,
+  );

@@ -41,7 +41,7 @@ export function saveFavorite({ id: givenId, result, ...texts }, { seen, settled 
       ? stamped(live, (at) => typeInFavorite(live, typed, { at, newId: newEditId, seen: inView }))
       : live;
   if (edited === current && settled.length === 0) return commit([]);
-  return commit([asPending(settled.reduce(withoutOffer, edited), edited)]);
+  return commit([asPending(settled.reduce(withoutOffer, edited), edited.editClocks)]);
 }
 
 /** Does nothing to a favorite that is already deleted, as at the second of two taps. */
@@ -68,7 +68,7 @@ export function deleteNoteWithUndo(seen) {
   const after = storedFavorite(id);
   offerUndo('Note deleted', () => {
     // Until the deletion is sent it can be unmade, and then beats no other device's edit.
-    if (storedFavorite(id) === after && !before.deleted) commit([asPending(before, before)]);
+    if (storedFavorite(id) === after && !before.deleted) commit([asPending(before)]);
     else saveFavorite({ id, result, note: seen.note }, { seen: after });
   });
 }

@@ -3,12 +3,12 @@ import { serverNow, useClockStore } from '../../stores/clockStore';
 
 export const toIso = (time) => new Date(time).toISOString();
 
-/** A changed `favorite` as it waits to be sent, with the provisional stamps of its `sources`. */
-export function asPending({ syncError: _error, ...favorite }, ...sources) {
-  const editClocks = Object.assign({}, ...sources.map((source) => source?.editClocks));
-  const isProvisional = Object.keys(editClocks).length > 0;
-  return { ...favorite, ...(isProvisional && { editClocks }), syncState: 'pending' };
-}
+/** A changed favorite as it waits to be sent, with the clocks of any provisional stamps. */
+export const asPending = ({ syncError: _error, ...favorite }, editClocks) => ({
+  ...favorite,
+  ...(editClocks && { editClocks }),
+  syncState: 'pending',
+});
 
 export const readClock = () => ({ phoneTime: Date.now(), serverTime: serverNow() });
 
@@ -22,16 +22,17 @@ export function stamped(previous, change, { source, clock = readClock() } = {}) 
     ? (previous.editClocks?.[previous.updatedAt]?.notBefore ?? Date.parse(previous.updatedAt) + 1)
     : 0;
   const notBefore = Math.max(afterPrevious, useClockStore.getState().lastServerTime);
-  const at = toIso(Math.max(clock.serverTime, notBefore));
-  const editClocks = { [at]: { phoneTime: clock.phoneTime, notBefore } };
-  return asPending(change(at), source, previous, { editClocks });
+  const editClocks = { ...source?.editClocks, ...previous?.editClocks };
+  let time = Math.max(clock.serverTime, notBefore);
+  // Each edit needs a stamp of its own, under which to keep its clock.
+  while (editClocks[toIso(time)]) time += 1;
+  const at = toIso(time);
+  return asPending(change(at), { ...editClocks, [at]: { ...clock, notBefore } });
 }
 
-function settle(stamp, { phoneTime, notBefore }) {
+function settle({ phoneTime, serverTime: byOldOffset, notBefore }) {
   const now = serverNow();
-  const byOldOffset = Date.parse(stamp);
   const byNewOffset = phoneTime + useClockStore.getState().offset;
-  // A stamp equal to `notBefore` was raised to it, so the clock then was not to be trusted.
   const possible = [byOldOffset, byNewOffset].find((time) => time > notBefore && time <= now);
   return toIso(possible ?? Math.max(notBefore, Math.min(byOldOffset, now)));
 }
@@ -43,6 +44,6 @@ function settle(stamp, { phoneTime, notBefore }) {
 export function withSettledStamps(favorite) {
   const { editClocks } = favorite;
   if (!editClocks) return favorite;
-  const settled = (stamp) => (editClocks[stamp] ? settle(stamp, editClocks[stamp]) : stamp);
+  const settled = (stamp) => (editClocks[stamp] ? settle(editClocks[stamp]) : stamp);
   return asPending(restamp(favorite, settled));
 }
