@@ -40,6 +40,7 @@ export function describePack({ pack, part, phase, problem, listed, isKnown, isWa
     if (listed) return saying(formatSize(listed.bytes), 'Download');
     return isKnown ? saying('Not available yet') : saying('Not downloaded', 'Download');
   }
+  if (isKnown && !listed) return saying(`Out of date · ${formatSize(pack.size)}`);
   if (listed && listed.version !== pack.version) {
     return saying(`Newer data · ${formatSize(listed.bytes)}`, 'Update');
   }
