@@ -92,13 +92,18 @@ export function groundOf({ start, within }, polygonsOf, isInnermost) {
     );
   }
 
-  /** A line as a point on it and its azimuth. */
+  /** A line as a point on it, its azimuth and the corners at its ends. */
   function line({ side, of, feet }) {
     const corners = cornersOfTract(meant(of));
     if (!corners) return null;
     const [from, to] = sideOf(corners, side);
     const azimuth = azimuthBetween(from, to);
-    return { through: advance(from, azimuth + ('NS'.includes(side) ? -90 : 90), feet), azimuth };
+    return {
+      through: advance(from, azimuth + ('NS'.includes(side) ? -90 : 90), feet),
+      azimuth,
+      from,
+      to,
+    };
   }
 
   /** The azimuth of the starting land's line that runs most nearly one way, on the side of a point. */

@@ -6,6 +6,7 @@ const RADIANS = Math.PI / 180;
 const MOST_ROTATION = 15;
 const ROUGH_DEGREES = 60;
 const ARC_STEP_DEGREES = 2;
+const AT_CORNER_FEET = 10;
 const ORIGIN = [0, 0];
 
 export const feetBetween = (from, to) => Math.hypot(to[0] - from[0], to[1] - from[1]);
@@ -48,6 +49,14 @@ function headingOf(course, last, compass) {
   const [best, next] = headings.sort((a, b) => miss(a) - miss(b));
   const isRival = next !== undefined && miss(next) < 45 && Math.abs(turnBetween(best, next)) > 0.01;
   return miss(best) < ROUGH_DEGREES && !isRival ? best : written;
+}
+
+/** A line can be followed only one way from the corner at its end. */
+function awayFromCorner(line, position) {
+  const end = line
+    ? [line.from, line.to].findIndex((at) => feetBetween(at, position) < AT_CORNER_FEET)
+    : -1;
+  return end < 0 ? undefined : line.azimuth + 180 * end;
 }
 
 /** Half the angle through which a leg turns: positive to the right, and 0 where it is straight. */
@@ -96,6 +105,7 @@ export function legsOf(traverse, ground) {
   const legs = traverse.courses.map((course, index) => {
     if (index === (traverse.ties ?? 0)) beginning = position;
     const leg = { ...course, azimuth: headingOf(course, heading, compass) };
+    if (course.line && position) leg.azimuth ??= awayFromCorner(ground.line(course.line), position);
     leg.halfTurn = halfTurnOf(leg, leg.azimuth ?? heading);
     if (course.curve?.degrees && heading !== undefined) {
       leg.azimuth = heading + leg.halfTurn;
@@ -134,7 +144,13 @@ function closingOf(open, gap) {
  * The boundary that legs draw from `beginning`, as `{ring, feet, misclosureFeet, isAssumed}`, or
  * null where they leave too much open. `isAssumed` says that a road or the like was drawn straight.
  */
-export function boundaryOf(beginning, legs) {
+export function boundaryOf(beginning, written) {
+  // Closing can supply only one direction, so several sides "westerly along the fence" are taken as west.
+  const rough = written.filter((leg) => leg.azimuth === undefined && leg.toward % 90 === 0);
+  const isSquared = rough.length > 1;
+  const legs = written.map((leg) =>
+    isSquared && rough.includes(leg) ? { ...leg, azimuth: leg.toward } : leg,
+  );
   if (legs.length < 2 || legs.some((leg) => leg.isDamaged || leg.isBent)) return null;
   const open = legs.filter((leg) => !isKnown(leg));
   if (open.length > 0 && legs.at(-1).to !== 'beginning') return null;
@@ -150,6 +166,7 @@ export function boundaryOf(beginning, legs) {
     feet += whole.feet;
   }
   const misclosureFeet = feetBetween(ring.pop(), beginning);
-  const isAssumed = open.some((leg) => leg.azimuth === undefined && leg.along === 'other');
+  const isAssumed =
+    isSquared || open.some((leg) => leg.azimuth === undefined && leg.along === 'other');
   return { ring: [...ring, beginning], feet, misclosureFeet, isAssumed };
 }

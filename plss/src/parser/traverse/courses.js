@@ -2,7 +2,7 @@
 //   azimuth (with isCardinal for a plain compass word), or turn from the last course, or toward
 //   feet; and to: 'beginning', a point or a line (see marks.js)
 //   curve: {radius, side or the azimuth to which it is concave, and degrees where no chord is given}
-//   along: 'survey', 'water' or 'other'
+//   along: 'survey', 'water' or 'other'; and the survey line, where that is its only direction
 import { AZIMUTHS, movesIn } from './marks.js';
 
 const HEADING =
@@ -115,12 +115,16 @@ export function readCourse(text, marks) {
 
   const heading = headingOf(way);
   const feet = numberAfter(text, DISTANCE);
+  const along = alongOf(way, marks);
+  const isHeadless =
+    along === 'survey' && heading.azimuth === undefined && heading.toward === undefined;
   const isBearing = heading.azimuth !== undefined && !heading.isCardinal;
   return {
     ...heading,
     turns: isBearing ? undefined : turnsOf(way),
     feet,
-    along: alongOf(way, marks),
+    along,
+    line: (isHeadless && marks.lineIn(way)) || undefined,
     to: to ?? (feet === undefined ? targetOf(arrival, heading, marks) : undefined),
     isDamaged: way.includes('?') || BROKEN_BEARING.test(way) || undefined,
   };

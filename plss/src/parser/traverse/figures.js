@@ -83,7 +83,7 @@ function markLength(match, whole, sign, above, below, top, bottom, decimals, uni
   if (!scale) return match;
   const fraction = SIGNS[sign] ?? (below ? above / below : 0);
   const amount = whole ? Number(whole) + fraction : Number(decimals ?? top / bottom);
-  return ` #${Math.round(amount * scale * 1000) / 1000}#${scale < 3 ? '' : '+'} `;
+  return ` #${Math.round(amount * scale * 1000) / 1000}#${'-=+'[Math.sign(scale - 1) + 1]} `;
 }
 
 // Scans give the degree sign as o, 0 or an apostrophe, and typists as a dash or a full stop.
@@ -115,13 +115,14 @@ const markAngle = (match, degrees, minutes, seconds) =>
 
 // Tax rolls and plats leave out "feet".
 const UNITLESS =
-  /(?<=(?:@|thence [nsew]|distance of)[ ,]*|\b[nsew] ?(?=\d\d))(\d+(?:\.\d+)?)(?= ?(?:[,;]|to |along |thence|[nsew] ?(?:\d\d|to )|$))/g;
+  /(?<=(?:@|thence [nsew]|distance of)[ ,]*|\b(?:[nsew]|beg|com) ?(?=\d\d))(\d+(?:\.\d+)?)(?= ?(?:[,;]|to |along |thence|[nsew] (?:of |[ns][ew] )|[nsew] ?(?:\d\d|to )|$))/g;
 
 const agreeing = (_, number, repeat) => (Math.abs(number - repeat) < 0.011 ? number : '?');
 
 export function markFigures(respelt) {
   const marked = respelt
     .replace(/[a-z]+(?:[ ·-][a-z]+)*/g, numbersInDigits)
+    .replace(/(\d+) and (\d+)\/(10+)\b/g, (_, whole, above, below) => Number(whole) + above / below)
     .replace(/(?<![\d./])(\d+(?:\.\d+)?) \((\d+(?:\.\d+)?)\)/g, agreeing)
     .replace(/(?<=\d) \(\d+ ?(?:\d\/\d|[¼½¾])\)/g, '')
     .replace(/\((\d+(?:\.\d+)?)\)/g, '$1')
@@ -130,15 +131,15 @@ export function markFigures(respelt) {
     .replace(LONE_ANGLE, markAngle)
     .replace(LENGTH, markLength)
     .replace(/ +/g, ' ')
-    // "10 chains 25 links" is one length. The + marks a unit that may have a smaller one after it.
+    // "10 chains 25 links" is one length. A sign says whether a unit is over, at or under a foot.
     .replace(
-      /#([\d.]+)#\+ (?:and )?#([\d.]+)#(?!\+)/g,
+      /#([\d.]+)#[+=] (?:, |and )?#([\d.]+)#-/g,
       (_, large, small) => `#${Number(large) + Number(small)}#`,
     )
-    .replace(/(?<=[#@~]\+?) ?\([^()]*[#@~][^()]*\)/g, '');
+    .replace(/(?<=[#@~][+=-]?) ?\([^()]*[#@~][^()]*\)/g, '');
   const isInFeet = !marked.includes('#+');
   return marked
-    .replaceAll('#+', '#')
+    .replace(/(?<=\d#)[+=-]/g, '')
     .replace(UNITLESS, isInFeet ? ' #$1# ' : '$1')
     .replace(/ +/g, ' ');
 }

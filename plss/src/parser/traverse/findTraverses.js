@@ -4,25 +4,31 @@ const LONGEST_COURSE = 700;
 
 const HEADING = String.raw`(?:[nsew]|north|south|east|west)`;
 // Scanners damage "thence" in many ways, and tax rolls cut it to "TH".
-const THENCE = String.raw`(?<![a-z])(?:th(?:enc\w|ense|[a-z\d]{2,3}(?<!ri)ce)(?![a-z])|thence|(?<!\d)(?:th|thn|thnc|then)\b\.?(?= ?(?:go |run )?(?:due )?(?:[nsew]\.?[ \d]|[ns][ew]?ly|[ew]ly|north|south|east|west|\d)))`;
-const OPENER = String.raw`(?<![a-z])(?<!(?:of|to|to the|true|actual|thence)[\s-]{0,4})(?:beginning|begining|begin|beg|commencing|commence|comm?|starting|start|referring)(?![a-z])(?!\s+of\b)`;
+const THENCE = String.raw`(?<![a-z])(?:t[nb]ence|th(?:enc\w|en[se]e|[a-z\d]{2,3}(?<!ri)ce)(?![a-z])|thence|(?<!\d)(?:th|thn|thnc|then)\b\.?(?= ?(?:go |run )?(?:due )?(?:[nsew]\.?[ \d]|[ns][ew]?ly|[ew]ly|north|south|east|west|\d)))`;
+const OPENER = String.raw`(?<![a-z])(?<!(?:of|to|to the|true|actual|thence)[\s-]{0,4})(?:beg[il1]nn?[il1]ng|begin|beg|commencing|commence|comm?|starting|start|referring)(?![a-z])(?!\s+of\b)`;
 const SIGNS = new RegExp(`(${THENCE})|${OPENER}`, 'gi');
-const MAY_HOLD_ONE = /th[^\s]{2,3}c|thense|\b(?:beg|com|start|th\b|thn)/i;
+const MAY_HOLD_ONE = /t[hnb][^\s]{2,3}[cse]e|thenc|\b(?:beg|com|start|th\b|thn)/i;
 
 const RETURN =
-  /(?:(?:point|place|pt|pl)\.?[\s-]*of[\s-]*(?:\w+ )?(?:be\S{0,3} ?\S{0,2}n+in\w|begi \S+|beg\b|commencement|start\w*|terminus|termination|ending)|to (?:the )?(?:beginning|beg\b|start(?:ing point)?)|\bt?p\.? ?o\.? ?b\b)/gi;
+  /(?:(?:p\w\wnt|place|pt|pl)\.?[\s-]*of[\s-]*(?:\w+ )?(?:be\S{0,3} ?\S{0,2}n+[il1]n\w|begi \S+|beg\b|commencement|start\w*|terminus|termination|ending)|to (?:the )?(?:beginning|beg\b|start(?:ing point)?)|\bt?p\.? ?o\.? ?b\b)/gi;
+// A semicolon after "thence", or before another course, ends nothing.
+const INNER_SEMICOLON =
+  /(?<=^\w+);|;(?=\s*(?:and )?(?:\(?\d\d?\) )?(?:(?:[nsew]\.? ?|north |south |east |west )\d(?![\d.]* ?(?:feet|ft|rods|acres) of|\/|\b)|[ns] ?\d°|to ))/gi;
 const CLAUSE_END =
-  /(?<!^\w+);|\n\s*\n|(?<![A-Z]|\b(?:deg|min|sec|ft|no))\.\s+(?=[A-Z])|,?\s+(?:containing|and also|also|except|less)\b(?<!or less)|$/;
+  /;|\n\s*\n|(?<![A-Z]|\b(?:deg|min|sec|ft|no|th|pt|cor|rds|chs))\.\s+(?=[A-Z])|,?\s+(?:containing|and also|also|except|less)\b(?<!or less)|$/;
 const MEASURED_HEADINGS = new RegExp(
   String.raw`(?<![a-z])${HEADING}\.? ?\d[\d.,]*(?:'| ?(?:f[eo]*t|rods?|rds?|chains?|chs?)\b)|\d(?:'| ?(?:f[eo]*t|rods?|rds?)\.?) ?${HEADING}\b|\d['"] ?[ew]\b|\b[nsew] ?\d{2,4}(?=[ ,;]+(?:[nsew] ?\d|to ))`,
   'gi',
 );
-const SENTENCE_START = /(?:[:\n.]|\bas follows,?)\s*(?=(?:at|from) (?:a|the|said) [^:\n]*$)/i;
+const SENTENCE_START =
+  /(?:[:\n.]|\bas follows,?)\s*(?=(?:(?:at|from) (?:a|the|said) |the (?:point|place) of beginning )[^:\n]*$)/i;
+
+const FROM_A_CORNER = /(?=\bfrom the \w+ corner\b[^;]*(?:point|place) of beginning\W*$)/i;
 
 /** Where the last course ends, looking from `from` no further than `limit`. */
 function endOfCourse(text, from, limit) {
   const rest = text.slice(from, Math.min(limit, from + LONGEST_COURSE));
-  const clauseEnd = rest.search(CLAUSE_END);
+  const clauseEnd = rest.replace(INNER_SEMICOLON, ',').search(CLAUSE_END);
   const closing = [...rest.matchAll(RETURN)].find(
     ({ index }) =>
       index <= clauseEnd + 12 && !/(?:north|south|east|west) of the $/i.test(rest.slice(0, index)),
@@ -41,7 +47,8 @@ function endOfBareCourses(text, from, limit) {
 /** A passage with no "beginning" may still open with "At a point…". */
 function startBefore(text, thence, floor) {
   const from = Math.max(floor, thence - LONGEST_COURSE);
-  const opening = SENTENCE_START.exec(text.slice(from, thence));
+  const before = text.slice(from, thence);
+  const opening = SENTENCE_START.exec(before) ?? FROM_A_CORNER.exec(before);
   return opening ? from + opening.index + opening[0].length : thence;
 }
 

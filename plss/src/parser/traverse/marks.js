@@ -36,7 +36,7 @@ const RENAMING =
 
 function referenceIn(phrase, referenceOf) {
   if (
-    /\b[ns][ew](?!c)|\b[nsew] ?(?:half|one|1\/2|½|2|\/2)|\b(?:lot|sec\w*|s)[ .]*(?:no\W*)?\d/.test(
+    /\b[ns][ew](?!c)|\b[nsew] ?(?:half|one|1\/2|½|2|\/2)|\d-\d+[ns]?-\d|\b(?:lot|sec\w*|s)[ .]*(?:no\W*)?\d/.test(
       phrase,
     )
   ) {
@@ -72,6 +72,28 @@ function landAround(before, after, referenceOf) {
     return null;
   return referenceIn(phrase, referenceOf);
 }
+
+const SIXTEENTH = String.raw` ?(?:1/16(?:th)?|sixteenth) (?:section )?corner`;
+const quarterBetween = (one, other) => ('ns'.includes(one) ? one + other : other + one);
+const middleOf = (side, toward) =>
+  `middle of the ${side} line of the ${quarterBetween(side, toward)}/4`;
+const CORNER_NAMES = [
+  [
+    /\b(?:quarter|1\/4) (?:section )?(?:corner|post) (?:on|in) the ([nsew]) (?:line|side|boundary)/,
+    '$1 quarter corner',
+  ],
+  [
+    new RegExp(`\\b([nsew])${SIXTEENTH} (?:on|in) the ([nsew]) line`),
+    (_, toward, side) => middleOf(side, toward),
+  ],
+  [new RegExp(`\\b(?:c|center)[ -]?([ns])${SIXTEENTH}`), 'middle of the w line of the $1e/4'],
+  [new RegExp(`\\b(?:c|center)[ -]?([ew])${SIXTEENTH}`), 'middle of the s line of the n$1/4'],
+  [new RegExp(`\\b([ns][ew])${SIXTEENTH}`), 'center of the $1/4'],
+];
+
+/** Surveyors' names for corners, as the middles and centres of quarters. */
+const respellCorners = (text) =>
+  CORNER_NAMES.reduce((so, [form, to]) => so.replace(form, to), text);
 
 /** Which corner or side of the first section the others touch. */
 function sharedBy(numbers) {
@@ -150,7 +172,8 @@ export function createMarkReader(referenceOf) {
     return { at: across.side + upright.side, of: (named[0] ?? lines[0]).of, moves };
   }
 
-  function namedPoint(text) {
+  function namedPoint(words) {
+    const text = respellCorners(words);
     const match = SPOT.exec(text);
     const before = text.slice(0, match?.index);
     const lines = linesIn(before);

@@ -12,6 +12,8 @@ const UNMARKED_COURSE = new RegExp(
   'g',
 );
 
+const ADDRESS =
+  /\b(?:sec\w*\.? ?\d|\d+-\d+[ns]-\d)(?:(?!thence|\b(?:th|go|run|running|bears)\b)[^;]){0,160}/i;
 const WHOLE_COURSE = new RegExp(`^ ?(?:${HEADING}[^#]*${LENGTH}|${LENGTH} ${HEADING})`);
 
 /** Splits words that hold several courses, or a corner and its first course. */
@@ -22,7 +24,7 @@ function splitUnmarked(text) {
   for (const { index } of text.matchAll(UNMARKED_COURSE)) {
     const piece = text.slice(from, index);
     const isComplete = /\b(?:corner|post)\b/.test(piece)
-      ? /^\W*(?:beg|com|start)|#/.test(piece)
+      ? /^\W*(?:beg|com|start|from)|#/.test(piece)
       : WHOLE_COURSE.test(piece);
     if (!isComplete) continue;
     pieces.push(piece);
@@ -57,6 +59,7 @@ export function readTraverse(passage, referenceOf) {
     .filter((text, index) => index === 0 || /\w/.test(text));
   const start = marks.pointIn(opening);
   const courses = texts.map((text) => withoutGaps(readCourse(text, marks)));
+  const address = referenceOf(ADDRESS.exec(passage)?.[0] ?? '');
   const opensAtBeginning = !/^\W*(?:com|refer)/.test(opening) || /\bpob\b/.test(opening);
   return {
     type: 'traverse',
@@ -64,6 +67,6 @@ export function readTraverse(passage, referenceOf) {
     start,
     ties: countTies(texts, courses) ?? (opensAtBeginning ? 0 : null),
     courses,
-    mentions: marks.mentions,
+    mentions: address ? [...marks.mentions, address] : marks.mentions,
   };
 }

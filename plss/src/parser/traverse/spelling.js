@@ -2,20 +2,28 @@
 
 const KEY_WORDS = `thence north south east west northeast northwest southeast southwest northerly
   southerly easterly westerly corner quarter section beginning degrees minutes seconds distance
-  parallel along hundred hundredths`.split(/\s+/);
+  parallel point along hundred hundredths`.split(/\s+/);
 // Real words that are one letter from a key word.
 const NOT_DAMAGE = new Set(
   `whence hence forth worth mouth youth last past fast cast vast ease easy best rest test nest went
   wet corners corder quarters sections degree minute second distances among long alone hundreds
-  hundredth eat`.split(/\s+/),
+  hundredth eat paint joint print pint`.split(/\s+/),
 );
 const COMPASS = { north: 'n', south: 's', east: 'e', west: 'w' };
+
+const mendBearing = (start) => start.replace(/^5/, 's').replace(/o/g, '0').replace(/l/g, '1');
 
 const REWRITES = [
   [/([a-z])-\s*\n\s*(?=[a-z])/g, '$1'],
   [/[#@~]/g, '?'],
   [/\s+/g, ' '],
   [/%%d/g, '°'],
+  [/\bcomer\b/g, 'corner'],
+  [/(?<=\d)\. (?=\d\d ?f)/g, '.'],
+  [/(?<=\b[ns5] ?[\dol]{1,2})[?e\ufffd](?=\d\d')/g, '°'],
+  [/\b(?:5(?=\d\d°)|[ns](?= ?[\dol]{1,2}°)) ?[\dol]+/g, mendBearing],
+  [/(?<=[:;] )(?:and )?\(?\d\d?\) /g, ' thence '],
+  [/\bthence,? (?:\w+ ){0,12}?the following [^:;]*:/g, ''],
   [/(\d),(?=\d{3}(?!\d))/g, '$1'],
   [/\br(?:ight|t)?[ .-]*o(?:f|\.)[ .-]*w(?:ay)?\b\.?|\br\/w\b/g, 'rightofway'],
   [/\b(?:first|second|third|fourth|fifth|sixth|\w+th|\d+\w\w) course\b[,:]?/g, ''],
@@ -24,7 +32,7 @@ const REWRITES = [
 ];
 
 const SYNONYMS = [
-  [/(?<![a-z\d])(?:th(?! ?p)|thn|thnc|then|thense|th[a-z\d]{2,3}(?<!ri)ce)(?![a-z])/g, 'thence'],
+  [/(?<![a-z\d])(?:th(?! +p)|thn|thnc|then|thense|th[a-z\d]{2,3}(?<!ri)ce)(?![a-z])/g, 'thence'],
   [/thence[;:,]?/g, ' thence '],
   [
     /\b(?:point|place|pt|pl)[ -]*of[ -]*(?:\w+ )?(?:begi \S+|beg[a-z]*|commencement|start\w*)|\bt?p\.? ?o\.? ?b\b|(?<=\bto (?:the )?)(?:beginning|beg|start(?:ing point)?)\b(?! of)/g,
