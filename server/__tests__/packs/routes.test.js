@@ -68,7 +68,9 @@ test('packs need a known state, a sign-in and active access', async () => {
   expect((await download('TX')).status).toBe(404);
   expect((await download('KS', {}, 'wrong')).status).toBe(401);
   const lapsed = await server.newUser();
-  await server.services.accounts.setSubscription({ email: lapsed.email, status: 'expired' });
+  await server.services.subscriptions.apply((await lapsed.get('/me')).body.id, {
+    status: 'expired',
+  });
   expect((await lapsed.get('/packs')).status).toBe(402);
   expect((await download('KS', {}, lapsed.accessToken)).status).toBe(402);
 });
