@@ -5,8 +5,17 @@ import { Share } from 'react-native';
 import { useFavoritesStore } from '../../src/stores/favoritesStore';
 import { formatFootage } from '../../src/utils/format';
 import { gridLocator } from '../support/fakeLookups';
+import { ok } from '../support/fakeReplies';
 import { press, renderApp, settle } from '../support/renderApp';
-import { lookupsOf, pullSheetUp, searchPoint, searchText, summary } from '../support/searching';
+import {
+  changeSettings,
+  lookupsOf,
+  pullSheetUp,
+  SEARCH,
+  searchPoint,
+  searchText,
+  summary,
+} from '../support/searching';
 
 const POINT = { lat: 39.4462, lon: -100.5322 };
 const section = gridLocator().answer('point', { ...POINT, divisions: true });
@@ -84,4 +93,16 @@ test('a share leads with the point, and pastes back to the same land and point',
   expect(summary().getByText('Destination: point')).toBeOnTheScreen();
   expect(summary().getByText('39.446200, -100.532200')).toBeOnTheScreen();
   expect(summary().queryByText(/metes|not read|ignored/i)).toBeNull();
+});
+
+test('a lot takes the place of the forty, and of the ten acres that it lacks', async () => {
+  const server = await renderApp();
+  changeSettings({ division: 'ten' });
+  const tract = { ...forty.tract, parts: [], lots: [3] };
+  const lot = { ...forty, tract, mtrs: `${section.mtrs} L3` };
+  server.onNext(SEARCH, () => ok({ ...section, divisions: { forty: lot } }));
+  await searchPoint(POINT);
+  expect(summary().getByRole('radio', { name: 'Lot 3' })).toBeChecked();
+  expect(summary().getByText(lot.mtrs)).toBeOnTheScreen();
+  expect(summary().queryByText('10 acres')).toBeNull();
 });
