@@ -106,7 +106,7 @@ test('on a small phone, two cautions leave the land and Navigate in view', async
       .getByText(/north of the creek/)
       .last(),
   ).toBeInViewport({ ratio: 1 });
-  const land = await page.locator('.land-outline').boundingBox();
+  const land = await page.locator('.within-outline').boundingBox();
   const handle = await button(page, 'Show details').boundingBox();
   expect(land.height).toBeGreaterThan(40);
   expect(land.y + land.height).toBeLessThan(handle.y);
