@@ -1,8 +1,9 @@
 import { legalWording } from '@land-locator/plss';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { getDocumentAsync, picker } from 'expo-document-picker';
 import { strToU8, zipSync } from 'fflate';
+import { BackHandler } from 'react-native';
 import { useFavoritesStore } from '../../src/stores/favoritesStore';
 import { EXPORT_FORMATS } from '../../src/utils/export/exportFormats';
 import { listFavorites } from '../../src/utils/favoriteList';
@@ -130,6 +131,16 @@ test('Cancel saves nothing, even if the reply still comes', async () => {
   expect(screen.getByLabelText('Import 2 rows')).toBeEnabled();
 });
 
+test("Android's Back asks before it stops an import", async () => {
+  const listening = jest.spyOn(BackHandler, 'addEventListener');
+  const server = await openFile(LEASES);
+  server.onNext(BATCH, () => new Promise(() => {}));
+  await press('Import 2 rows');
+  act(() => void [...listening.mock.calls].reverse().some(([, goBack]) => goBack()));
+  await press('Stop');
+  expect([saved(), screen.queryByText('Importing')]).toEqual([[], null]);
+});
+
 test('a double tap opens one picker, and a file that is too large is refused', async () => {
   await openFavorites([]);
   picker.next = { name: 'Big.csv', bytes: new Uint8Array(21 * 2 ** 20) };
@@ -144,7 +155,7 @@ describe('our own CSV', () => {
   const kept = ({ label, note, list, createdAt, result: { text: _text, ...result } }) => ({
     label,
     note,
-    list,
+    list: list ?? null,
     createdAt,
     result: { ...result, tract: legalWording({ ...result.tract, point: undefined }) },
   });

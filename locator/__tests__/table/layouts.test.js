@@ -186,6 +186,11 @@ const LAYOUTS = {
     ['KS 6 12S 5W 14 NESWNW', 'KS 6 11S 17W 3 SE', 'KS 6 11S 17W 4 SE'],
     ['501', '502', '503'],
   ],
+  'numbers as a GIS writes them': [
+    'Name,Sec,Twp,Rng,State\nA,1.40000000000e+001,1.51e+002,9.6E+01,ND',
+    ['ND 5 151N 96W 14'],
+    ['A'],
+  ],
   'a civil township beside the numbered one': [
     lines`
       Parcel,Township Name,Twp,Rng,Sec,Tax Description,Acres,County

@@ -3,6 +3,7 @@ import { meridianCode, parseCoordinateFields, STATE_CODES, STATES } from '#plss'
 import { readText, unlessRefused } from './readText.js';
 
 const NUMBER = /^[-+]?\d[\d,]*(\.\d*)?$/;
+const EXPONENTIAL = /^-?\d(\.\d+)?e[-+]\d+$/i;
 const NOTHING = /^(|0+([.,]0*)?|-+|\?+|#?n\/?a|<?null>?|none|nan|unk(nown)?)$/i;
 const COMPASS = /^(?:from )?(?:f?([nsew])l?|(north|south|east|west)(?: line)?)\.?$/i;
 const PADDED = /^(\d{3})([0-3])$/;
@@ -36,7 +37,10 @@ function remembered(read) {
 
 /** The cell's text, or '' for the ways in which databases write that it has none. */
 export function cleanCell(cell = '') {
-  const text = cell.trim().replace(/^'|^="(.*)"$/, '$1');
+  const text = cell
+    .trim()
+    .replace(/^'|^="(.*)"$/, '$1')
+    .replace(EXPONENTIAL, (number) => +number);
   return NOTHING.test(text) ? '' : text;
 }
 
