@@ -36,7 +36,8 @@ function remembered(read) {
 }
 
 /** The cell's text, or '' for the ways in which databases write that it has none. */
-export function cleanCell(cell = '') {
+export function cleanCell(cell) {
+  if (!cell) return '';
   const text = cell
     .trim()
     .replace(/^'|^="(.*)"$/, '$1')

@@ -19,8 +19,7 @@ const isValue = (cell) =>
     readDivision(cell, 'range') !== null ||
     isComplete(readText(cell)));
 
-function judge(row) {
-  const cells = filledCells(row);
+function judge(cells) {
   const values = cells.filter(isValue).length;
   const names = cells.filter((cell) => namesSomeRole(cell) && !isValue(cell)).length;
   return { width: cells.length, values, score: names - values };
@@ -31,10 +30,10 @@ function judge(row) {
  * names are known. An unfamiliar header is the last full row before the values start.
  */
 export function findHeader(rows) {
-  const judged = rows.slice(0, HEADER_WITHIN).map(judge);
-  const fullWidth = Math.max(...judged.map(({ width }) => width)) / 2;
-  const firstData = judged.findIndex(({ width, values }) => values > 0 && width > fullWidth);
-  const above = firstData < 0 ? judged.slice(0, 1) : judged.slice(0, firstData + 1);
+  const first = rows.slice(0, HEADER_WITHIN).map(filledCells);
+  const fullWidth = Math.max(...first.map(({ length }) => length)) / 2;
+  const firstData = first.findIndex((cells) => cells.length > fullWidth && cells.some(isValue));
+  const above = first.slice(0, Math.max(firstData, 0) + 1).map(judge);
   const score = Math.max(0, ...above.map((row) => row.score));
   if (score >= 2) return { index: above.findIndex((row) => row.score === score), score };
   const index = above.findLastIndex(({ width, values }) => values === 0 && width >= fullWidth);
