@@ -48,5 +48,5 @@ export function createFakeFavorites(now) {
 
   const refuseOnce = (id, message) => refusals.set(id, message);
 
-  return { save, saveMany, changesSince, live, rows, refuseOnce };
+  return { save, saveMany, changesSince, live, refuseOnce };
 }

@@ -58,7 +58,7 @@ export function unpack(favorite) {
 export const currentEdit = (edits, field) => edits.find((edit) => edit.field === field);
 
 /** The typed text that lost to a change whose author had not seen it. */
-export function offeredEdits({ edits, deleted, cleared }) {
+function offeredEdits({ edits, deleted, cleared }) {
   const seen = new Set(cleared);
   const hasLost = ({ id, field, text }) =>
     deleted ? !seen.has(id) : text !== currentEdit(edits, field).text;
