@@ -5,6 +5,7 @@ import { createLandReader, partsText } from './rowLand.js';
 import { readWellNumber } from './wellNumbers.js';
 
 const AXES = { township: 'NS', range: 'EW' };
+const MTRS = /^\d+ \d+[NS] \d+[EW] \d+( ([NS][EW]|[NSEW]2)+)?$/;
 const NUMBERS = ['section', 'township', 'range'];
 
 export const joinFilled = (pieces, separator) => pieces.filter(Boolean).join(separator);
@@ -31,13 +32,26 @@ function addressOf(row, codes) {
   return address;
 }
 
-function meridianText(row, meridian) {
-  const written = row.of('meridian');
-  const code = meridian ?? (written ? cells.readMeridian(written) : null);
+const meridianOf = (row, address) =>
+  address.meridian ?? (row.of('meridian') && cells.readMeridian(row.of('meridian')));
+
+function meridianText(row, address) {
+  const code = meridianOf(row, address);
   if (code) return MERIDIANS[code].shortName;
+  const written = row.of('meridian');
   if (/[a-z]{3}/i.test(written)) return `${written.replace(/\s*meridian$/i, '')} Meridian`;
   if (written) row.notice(`Did not use the meridian “${written}”`);
   return '';
+}
+
+/** The row as an MTRS string, which the parser reads fastest, if that says it all. */
+function mtrsText(row, address, land) {
+  const meridian = meridianOf(row, address);
+  if (!meridian || address.county || address.state || row.of('county')) return null;
+  const { township, townshipDir, range, rangeDir, section } = address;
+  const text =
+    `${meridian} ${township}${townshipDir} ${range}${rangeDir} ${section} ${land}`.trim();
+  return MTRS.test(text) ? text : null;
 }
 
 function countyText(row) {
@@ -47,7 +61,9 @@ function countyText(row) {
 }
 
 function addressText(row, address, land) {
-  const { section, township, townshipDir, range, rangeDir, meridian, county, state } = address;
+  const mtrs = mtrsText(row, address, land);
+  if (mtrs) return mtrs;
+  const { section, township, townshipDir, range, rangeDir, county, state } = address;
   const sections = section && `${/\D/.test(section) ? 'Sections' : 'Section'} ${section}`;
   return joinFilled(
     [
@@ -55,7 +71,7 @@ function addressText(row, address, land) {
       STATES[state]?.name,
       township && `T${township}${townshipDir ?? ''}`,
       range && `R${range}${rangeDir ?? ''}`,
-      meridianText(row, meridian),
+      meridianText(row, address),
       joinFilled([sections, land], ': '),
     ],
     ', ',
@@ -102,7 +118,7 @@ export function createTextReader(header, plan) {
       );
     }
     if (land && depthOf(reading) === 0) row.holdsOnly(`Did not use “${land}”`);
-    const meridian = !tract.meridian && meridianText(row, address.meridian);
+    const meridian = !tract.meridian && meridianText(row, address);
     return joinFilled(
       [described, meridian, reading.counties.length === 0 && countyText(row)],
       ', ',
