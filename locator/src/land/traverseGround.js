@@ -33,7 +33,10 @@ function tractMeant({ said, ...reference }, { within, isInnermost }) {
     const areQuarters = outer.length === count && outer.every((part) => QUARTERS.includes(part));
     return areQuarters ? makeTract({ parts: [...(reference.parts ?? []), ...outer] }) : null;
   };
-  if (said === 'land') return within.type === 'within' ? null : whole;
+  // A plat's lot is somewhere in its section, and has corners of its own.
+  if (within.type === 'within' && (said === 'land' || (said && reference.lots?.length)))
+    return null;
+  if (said === 'land') return whole;
   if (said === 'lot') return within.type === 'lot' ? whole : null;
   if (said === 'quarter') return outerQuarters(isInnermost ? parts.length : 1);
   if (said === 'forty') return outerQuarters(2);

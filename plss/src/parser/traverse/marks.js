@@ -2,20 +2,12 @@
 //
 // A point is `{at, of, moves}`: `at` is a corner (NE), the middle of a side (N) or the centre (C) of
 // the land `of`, and `moves` lead from there. A line is `{side, of, feet}`, `feet` north or east of
-// that side. `of` is a tract; it has `said` where the words only point back to land already named.
+// that side. For `of`, see references.js.
 import { sectionCell } from '../../layout.js';
+import { respellCorners } from './cornerNames.js';
+import { landAround } from './references.js';
 
 export const AZIMUTHS = { n: 0, ne: 45, e: 90, se: 135, s: 180, sw: 225, w: 270, nw: 315 };
-
-const LAND_WORD = String.raw`(?:the|of|in|said|that|such|aforesaid|fractional|frl|government|govt?|lots?|no|one|quarter|qtr|half|forty|section|sec|township|twp|range|rge|t|r|[nsew][nsew¼½\d/]*|[tr]?\d+(?:/\d)?[nsew]?|[¼½])(?![a-z\d/])`;
-const LAND = String.raw`${LAND_WORD}(?:[ ,.()-]+${LAND_WORD}){0,40}\)?`;
-const LAND_AFTER = new RegExp(String.raw`^ ?(${LAND})`);
-const LOOSE_END = /(?:[ ,(]+(?:the|of|in|said|that|such|no|one|(?<!\d )[nsew]{1,2}))+$/;
-const NOT_SURVEY =
-  /^[ ,]*(?:[a-z]\b|(?:(?:in|of) )?(?:the )?(?:\S+ ){0,3}?(?:block|blk|addition|plat|subdivision)\b)/;
-const OWNER = /\b(section|quarter|forty|lot|half)(?: (\d+))?'?s $/;
-const SAID = /\b(?:(quarter[ -]quarter|forty)|(quarter|qtr|1\/4|¼)|(lot)|(half)|(sec))/;
-const SAID_NAMES = ['forty', 'quarter', 'lot', 'land', 'section'];
 
 const SPOT = new RegExp(
   String.raw`\b(?:([ns][ew])(?:ly)? (section )?corner|([nsew]) ?(?:one )?(?:quarter|qtr|1/4|¼|/4|4)(?: \([^()]*\))? (?:section )?(?:corner|post)|(?:middle|center|centre|mid ?point) (?:point )?of (?:the )?([nsew]) (?:line|side|boundary)|(center|centre)(?: (?:quarter|1/4) corner)?(?= of)|(quarter |1/4 )?(?:section )?(?:corner|post) (?:common to|between|of) sections ((?:\d+(?:,? and |, ?)){1,3}\d+))`,
@@ -29,71 +21,8 @@ const MOVE = new RegExp(
 );
 const AWAY_FROM =
   /\b(?:[nsew]{1,2}(?:ly)? of|\w \w+ from|opposite|where|between|beyond|toward\w*)\b/;
-const INSIDE_SAID =
-  / of (?:said|that|such|the) (?:(forty|quarter[ -]quarter)|(quarter)|(?!sec)\w+)(?: section)?$/;
 const RENAMING =
   /,? (?:(?:which|that|said|this)(?: (?:point|corner))? (?:is|being|lies)|being|also known as|the same being) /;
-
-function referenceIn(phrase, referenceOf) {
-  if (
-    /\b[ns][ew](?!c)|\b[nsew] ?(?:half|one|1\/2|½|2|\/2)|\d-\d+[ns]?-\d|\b(?:lot|sec\w*|s)[ .]*(?:no\W*)?\d/.test(
-      phrase,
-    )
-  ) {
-    const tract = referenceOf(phrase.replace(/^of /, ''));
-    if (!tract || tract.land?.type === 'within') return null;
-    const { text: _text, notices: _notices, ...reference } = tract;
-    const inside = INSIDE_SAID.exec(phrase);
-    if (inside) {
-      const said = SAID_NAMES[inside.slice(1).findIndex(Boolean)];
-      return said ? { said, parts: tract.parts } : null;
-    }
-    const pointsBack = /\b(?:said|that|such|aforesaid)\b/.test(phrase) && !tract.section;
-    return pointsBack ? { ...reference, said: 'part' } : reference;
-  }
-  const said = SAID.exec(phrase)?.slice(1).findIndex(Boolean);
-  return said === undefined ? null : { said: SAID_NAMES[said] };
-}
-
-/**
- * The land to which a corner or line belongs, from the words around it: null for a street or a
- * neighbour's land, and undefined where they name none.
- */
-function landAround(before, after, referenceOf) {
-  const owner = OWNER.exec(before);
-  if (owner) return referenceIn(`${owner[1]} ${owner[2] ?? ''}`, referenceOf);
-  if (/^ of (?:said|the|that) (?:tract|parcel|land|premises)\b(?! [a-z]?\d| [a-z]\b)/.test(after))
-    return undefined;
-  const phrase = LAND_AFTER.exec(after.replace(/^,/, ''))?.[1].replace(LOOSE_END, '');
-  if (!phrase || /^(?:in|the|[nsew]{1,2})$/.test(phrase))
-    return after.startsWith(' of ') ? null : undefined;
-  const rest = after.slice(after.indexOf(phrase) + phrase.length);
-  if (/\blot\b/.test(phrase) && NOT_SURVEY.test(rest.replace(/^ (?=[a-z] )(?<=\d )/, ' and ')))
-    return null;
-  return referenceIn(phrase, referenceOf);
-}
-
-const SIXTEENTH = String.raw` ?(?:1/16(?:th)?|sixteenth) (?:section )?corner`;
-const quarterBetween = (one, other) => ('ns'.includes(one) ? one + other : other + one);
-const middleOf = (side, toward) =>
-  `middle of the ${side} line of the ${quarterBetween(side, toward)}/4`;
-const CORNER_NAMES = [
-  [
-    /\b(?:quarter|1\/4) (?:section )?(?:corner|post) (?:on|in) the ([nsew]) (?:line|side|boundary)/,
-    '$1 quarter corner',
-  ],
-  [
-    new RegExp(`\\b([nsew])${SIXTEENTH} (?:on|in) the ([nsew]) line`),
-    (_, toward, side) => middleOf(side, toward),
-  ],
-  [new RegExp(`\\b(?:c|center)[ -]?([ns])${SIXTEENTH}`), 'middle of the w line of the $1e/4'],
-  [new RegExp(`\\b(?:c|center)[ -]?([ew])${SIXTEENTH}`), 'middle of the s line of the n$1/4'],
-  [new RegExp(`\\b([ns][ew])${SIXTEENTH}`), 'center of the $1/4'],
-];
-
-/** Surveyors' names for corners, as the middles and centres of quarters. */
-const respellCorners = (text) =>
-  CORNER_NAMES.reduce((so, [form, to]) => so.replace(form, to), text);
 
 /** Which corner or side of the first section the others touch. */
 function sharedBy(numbers) {

@@ -1,0 +1,21 @@
+const SIXTEENTH = String.raw` ?(?:1/16(?:th)?|sixteenth) (?:section )?corner`;
+const quarterBetween = (one, other) => ('ns'.includes(one) ? one + other : other + one);
+const middleOf = (side, toward) =>
+  `middle of the ${side} line of the ${quarterBetween(side, toward)}/4`;
+const CORNER_NAMES = [
+  [
+    /\b(?:quarter|1\/4) (?:section )?(?:corner|post) (?:on|in) the ([nsew]) (?:line|side|boundary)/,
+    '$1 quarter corner',
+  ],
+  [
+    new RegExp(`\\b([nsew])${SIXTEENTH} (?:on|in) the ([nsew]) line`),
+    (_, toward, side) => middleOf(side, toward),
+  ],
+  [new RegExp(`\\b(?:c|center)[ -]?([ns])${SIXTEENTH}`), 'middle of the w line of the $1e/4'],
+  [new RegExp(`\\b(?:c|center)[ -]?([ew])${SIXTEENTH}`), 'middle of the s line of the n$1/4'],
+  [new RegExp(`\\b([ns][ew])${SIXTEENTH}`), 'center of the $1/4'],
+];
+
+/** Surveyors' names for corners, as the middles and centres of quarters. */
+export const respellCorners = (text) =>
+  CORNER_NAMES.reduce((so, [form, to]) => so.replace(form, to), text);
