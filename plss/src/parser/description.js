@@ -97,7 +97,7 @@ export function parseDescription(input) {
   const reading = read(text, passages, 'section');
   const { tracts, generalNotices, statedAcres, twoWays } = reading;
   const rival = twoWays && tracts.length === 1 && rivalOf(tracts, text, passages);
-  if (twoWays && tracts.length > 1) {
+  if (twoWays && tracts.length > 1 && !tracts[0].counties) {
     generalNotices.push(
       `Read ${twoWays} as section, township and range. Letters, as in 14-12N-5W, make it sure.`,
     );

@@ -18,8 +18,8 @@ const LAND_ITEMS = {
   plat: [], // a block, an addition, a numbered tract
   following: [], // "the following described land"
   thereof: [], // value: the 'land', 'quarter' or 'section' named before, or 'each' tract
-  acreage: ['isTotal', 'isInClause'], // value: acres. `isTotal`: it follows "aggregating" or the like
-  square: [], // value: the side in feet, or null
+  acreage: ['isTotal', 'isUnsure', 'isInClause'], // value: acres. `isUnsure`: it may measure something else
+  square: [], // value: its north-south and east-west sides in feet, or null
   call: ['isOffset'], // value: {feet, from}. `isOffset`: "300 feet east", and not "300 FWL"
   corner: [], // value: "NE", or "N" for the north quarter corner
   cornerAcres: [], // "NE 10 acres". Value: {corner, acres}
@@ -32,8 +32,8 @@ const LAND_ITEMS = {
 /** Items that open a clause or a new entry. */
 const OPENING_ITEMS = {
   entry: [], // "Tract 2:", "1."
-  exclusion: [], // value: 'firm' (except), or 'weak' (but, not), which counts only before land
-  proviso: [], // value: 'alias' (also known as) or 'burden' (subject to)
+  exclusion: [], // value: 'firm' (except), 'past' (excluded), or 'weak' (but, not), which counts only before land
+  proviso: [], // value: 'alias' (also known as), 'burden' (subject to) or 'only' (insofar as)
   courses: [], // a sign of metes and bounds that could not be read
 };
 
@@ -42,7 +42,7 @@ const PROSE_ITEMS = {
   direction: [], // value: "N", "NE"
   relation: [], // "along", "next to". Value 'bound' for "between" and the like, or 'line'
   region: [], // "western"
-  travel: [], // "3 miles north"
+  travel: [], // "3 miles north". Value: that of a call, if under a mile
   ground: [], // a road, a creek, a cemetery. Value: 'site' (land whatever its use) or 'way' (a right of way)
   rights: [], // minerals, interests, buildings. Value 'easement' for a right over land
   aside: [], // known to be harmless
@@ -52,7 +52,7 @@ const PROSE_ITEMS = {
   unknownCounty: [],
   townshipWord: [],
   heading: [], // "Sec-Twp-Rng". Value: what comes first
-  unread: [],
+  unread: [], // value 'unsure' for "maybe" and the like
 };
 
 /** Items that mean nothing by themselves. None is left after resolve/. */
@@ -80,6 +80,7 @@ export const isPlace = ofKind('state', 'county', 'meridian');
 export const isPart = (item) => item?.kind === 'part';
 export const isSection = (item) => item?.kind === 'section';
 export const isTownshipRange = (item) => item?.kind === 'townshipRange';
+export const isAddress = ofKind('section', 'townshipRange');
 export const isFigure = (item) => item?.kind === 'number' && item.digits > 0;
 
 /** A new item for the same words. */

@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits.js';
 import { isSection, isTownshipRange, ofKind } from './items.js';
 import { APART, IN, linked, linkedByOf, NEW_LINE, OF, startsAfresh } from './links.js';
 import { nearKeyword } from './mend.js';
@@ -9,6 +10,15 @@ const SHORTEST_PROSE = 3;
 const DEBRIS = /^(?:[nsew]+|[^aeiouy]+|.{1,3})$/i;
 
 const isLand = ofKind('part', 'strip', 'lots', 'section', 'townshipRange');
+const isBesideLand = ofKind(
+  'part',
+  'strip',
+  'lots',
+  'section',
+  'townshipRange',
+  'number',
+  'fraction',
+);
 const isWord = ofKind('word', 'aside', 'ground', 'rights', 'relation', 'portion', 'exclusion');
 const leadsIntoLand = (after) => isLand(after) && !linked(after, APART | IN | NEW_LINE);
 const isSetApart = (item) => item === undefined || startsAfresh(item);
@@ -23,29 +33,31 @@ function isPassingName(item, after, report) {
   );
 }
 
+/** "… Sec 13. 042N 24W 13" gives the section again. */
+const repeatsSection = (items, index) =>
+  isTownshipRange(items[index - 1]) &&
+  isSection(items[index - 2]) &&
+  items[index - 2].value[0] === items[index].value;
+
 /** Whether an unused item, in a `run` of them, could change the land. */
 function mayChangeLand(items, index, run, report) {
   const [before, item, after] = [items[index - 1], items[index], items[index + 1]];
+  const isStray = !run.isProse && (isBesideLand(before) || isBesideLand(after));
   switch (item.kind) {
     case 'number':
-      // "… Sec 13. 042N 24W 13" gives the section again.
-      if (
-        isTownshipRange(before) &&
-        isSection(items[index - 2]) &&
-        items[index - 2].value[0] === item.value
-      )
-        return false;
-      return !run.isProse || leadsIntoLand(after);
+      if (item.value > LIMITS.township.max || repeatsSection(items, index)) return false;
+      return (isStray && item.digits > 0) || leadsIntoLand(after);
     case 'fraction':
+      return (
+        (isStray || leadsIntoLand(after)) && before?.kind !== 'rights' && before?.kind !== 'aside'
+      );
     case 'unread':
     case 'square':
-      return (!run.isProse && (run.touchesLand || !after)) || leadsIntoLand(after);
+      return isStray || leadsIntoLand(after) || item.value === 'unsure';
     case 'travel':
       return leadsIntoLand(after) && linked(after, OF);
     case 'direction':
-      return (
-        leadsIntoLand(after) || (!run.isProse && !linked(after, OF) && before?.kind !== 'travel')
-      );
+      return leadsIntoLand(after) || (isStray && !linked(after, OF) && after?.kind !== 'relation');
     case 'relation':
       return isLand(after) && !linked(after, APART | IN);
     case 'region':
@@ -53,10 +65,9 @@ function mayChangeLand(items, index, run, report) {
     case 'center':
       return !(run.isProse || isLand(after) || before?.kind === 'part' || !after);
     case 'word':
-      if (nearKeyword(report.source(item).toLowerCase()) && !run.isProse) return true;
-      if (run.isProse || after?.kind === 'townshipWord' || run.hasBearing || !run.touchesLand)
-        return false;
-      if (!run.isInside && isPassingName(item, after, report)) return false;
+      if (!isStray || after?.kind === 'townshipWord' || run.hasBearing) return false;
+      if (nearKeyword(report.source(item).toLowerCase())) return true;
+      if (!run.touchesLand || (!run.isInside && isPassingName(item, after, report))) return false;
       return DEBRIS.test(report.source(item)) || (isLand(after) && linkedByOf(after));
     default:
       return false;

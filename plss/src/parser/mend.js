@@ -2,13 +2,22 @@ import { list } from './words/dictionary.js';
 import { VOCABULARY } from './words/vocabulary.js';
 
 const BROKEN_WORD = /\b([a-z]{2,})-(?: *\r?\n *| )([a-z]{2,})\b/gi;
-const MAY_BE_DAMAGED = /- |\n|\*|\d[lIO]|[lIO]\d|[Sb]th/;
+const MAY_BE_DAMAGED = /- |\n|[*%&]|\d[lIO]|[lIO][\d/]|[Sb]th|Y[24]|VV|i0n|\d[EW][IC]/;
 const REPAIRS = [
   // A law report's page number.
   [/\*\d{3,4}(?=[a-z])/g, ''],
   [/(?<=\d)O(?=[\d\s',.;)-]|[NSEW]\b|$)/g, '0'],
-  [/(?<=\b(?:[TR]\.? ?|[Ss]ec\w*\.? |SEC\w*\.? ))[lI](?=\d)/g, '1'],
+  [/(?<=\b(?:[TR]\.? ?|(?:[Ss]ec|SEC|[Tt]ownship|[Rr]ange)\w{0,4}\.? ))[lI](?=\d)/g, '1'],
   [/(?<=\d)l(?=[NSEW]\b|[,;-]| [A-Z])/g, '1'],
+  [/(?<=[NSEW] ?)l(?=\/[24])/g, '1'],
+  [/(?<=\b[NSEW] ?)Y2/g, '½'],
+  [/(?<=[NS][EW] ?)(?:Y4|%)/g, '¼'],
+  [/(?<=\d ?)VV\b/g, 'W'],
+  [/(?<=[Ss]ecti)0(?=n)/g, 'o'],
+  // Shorthand that the vocabulary cannot tell from other words: "1980 FS&EL", "S&E Lot 1", "07WI".
+  [/(?<![A-Z])F([NS])&([EW])L\b/g, 'F$1L & F$2L'],
+  [/\bS&E(?= (?!of\b|OF\b))/g, 'less'],
+  [/(?<=\d)(?:[EW]I|EC)\b/g, '$&M'],
   [/\bSth(?= P\.? ?M| Principal)/g, '5th'],
   [/\bbth(?= P\.? ?M| Principal)/g, '6th'],
 ];

@@ -10,7 +10,8 @@ const angle = (label, letters) =>
   String.raw`(?:${label}\w*\.?:? ?)?(?:[${letters}] ?(?:${DECIMAL}°?|${SEXAGESIMAL})|-?(?:${DECIMAL}°?|${SEXAGESIMAL})(?: ?[${letters}]\b)?)`;
 const COORDINATES = String.raw`(?<![\w.])${angle('lat', 'N')}[,;/ ]{1,3}${angle('lon', 'W')}`;
 
-const ADDRESS = /\b(?:township\b|twp\b|t\W{0,2}\d)(?:(?!thence|\bth\b|\brunning\b)[^;]){0,160}/gi;
+const ADDRESS =
+  /\b(?:(?:township|twp|section|sec)\b|t\W{0,2}\d|\d\d?-\d+[ns]?-\d)(?:(?!thence|\bth\b|\brunning\b)[^;]){0,160}/gi;
 const MOST_ADDRESSES = 2;
 
 const QUOTED = new RegExp(`${QUOTE_LEAD} "([^"]+)"`, 'g');

@@ -1,5 +1,5 @@
 import { OPPOSITE } from '../../layout.js';
-import { isPart, isSection, ofKind } from '../items.js';
+import { isPart, isSection, ofKind, readAs } from '../items.js';
 import {
   AND,
   APART,
@@ -11,6 +11,8 @@ import {
   linked,
   linkedByOf,
   LYING,
+  NAMELY,
+  ON,
   startsAfresh,
 } from '../links.js';
 import { atTraverse, isBeyond, openClause, skipMentions } from './mentions.js';
@@ -21,9 +23,15 @@ import { termAt } from './terms.js';
 const NEAREST_GROUND = 7;
 const isGround = ofKind('ground');
 
+function readOnly(cursor) {
+  cursor.emit(readAs(cursor.take(), 'only'));
+  cursor.carried |= NAMELY;
+}
+
 /** "subject to …", "also known as …", "an easement over …": they change no land. */
 export function readProviso(cursor) {
   if (!cursor.context.hasSubject) return cursor.passOver();
+  if (cursor.peek().value === 'only') return readOnly(cursor);
   const clause = openClause(cursor);
   const isAlias = cursor.take().value === 'alias';
   for (let isListed = true; isListed;) {
@@ -57,6 +65,8 @@ function bordersGround({ items, at }) {
 /** "adjoining the NW/4", "on the south line of Section 9": other land, named to place the land in hand. */
 function pointsAtLand({ items, at, carried }) {
   const [item, after] = [items[at], items[at + 1]];
+  // "bounded on the north by the NW/4"
+  if (item.kind === 'relation' && after?.kind === 'direction' && linked(after, ON)) return true;
   const isLand = isSection(after) || isPart(after) || after?.kind === 'lots';
   return (
     item.kind === 'relation' &&

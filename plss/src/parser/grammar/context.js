@@ -18,7 +18,7 @@ export class Context {
     this.lacksTownship = true;
     this.townshipsFirst = false;
     this.hasSubject = false;
-    this.hasPoint = false;
+    this.point = null;
     this.hasTraverse = false;
     // The last piece whose "part of" may reach the next, and the last exception that lacks a shape.
     this.portion = null;

@@ -33,7 +33,7 @@ const isThing = ofKind('ground', 'portion', 'plat', 'acreage', 'traverse');
 /** Whether "but", "not" or "outside" leaves land out here. */
 export function excepts(cursor) {
   const [item, after] = [cursor.peek(), cursor.peek(1)];
-  if (item.value === 'firm') return true;
+  if (item.value !== 'weak') return true;
   const isLand = (isThing(after) || termAt(cursor.items, cursor.at + 1)) && after.kind !== 'all';
   return (
     Boolean(isLand) &&
@@ -154,7 +154,10 @@ const styleOf = (entry, report) => report.source(entry)[0].replace(/\d/, '1');
 /** Moves to the first entry of "except the following tracts: (a) …", and returns it if there is one. */
 function enterList(cursor) {
   let ahead = 0;
-  while (ahead < 4 && (isPreamble(cursor.peek(ahead)) || cursor.peek(ahead)?.value === 'parcel'))
+  while (
+    ahead < 4 &&
+    (isPreamble(cursor.peek(ahead)) || ['portion', 'number'].includes(cursor.peek(ahead)?.kind))
+  )
     ahead += 1;
   const entry = cursor.peek(ahead);
   if (entry?.kind !== 'entry' || !linked(entry, COLON)) return null;

@@ -1,9 +1,21 @@
-import { isPlace, isSection, isTownshipRange, ofKind } from '../items.js';
-import * as link from '../links.js';
+import { isAddress, isPlace, isSection, isTownshipRange, ofKind } from '../items.js';
+import {
+  AND,
+  APART,
+  COLON,
+  COMMA,
+  linked,
+  LYING,
+  NAMELY,
+  NEW_LINE,
+  OF,
+  ON,
+  OPEN,
+  startsAfresh,
+  THROUGH,
+} from '../links.js';
 import { termAt } from './terms.js';
 
-const { AND, APART, COLON, COMMA, linked, LYING, NAMELY, NEW_LINE, OF, ON, startsAfresh, THROUGH } =
-  link;
 const LONGEST_BRACKET = 2000;
 
 const governsNext = ofKind('relation', 'direction', 'proviso');
@@ -11,7 +23,7 @@ const isLimiting = ofKind('direction', 'relation', 'ground', 'region');
 
 /** Where the bracket that a clause opens with closes; Infinity if it has none. */
 function bracketEnd(opener, text) {
-  if (!linked(opener, link.OPEN)) return Infinity;
+  if (!linked(opener, OPEN)) return Infinity;
   let depth = 1;
   for (let at = opener.start; at < Math.min(text.length, opener.start + LONGEST_BRACKET); at += 1) {
     if ('(['.includes(text[at])) depth += 1;
@@ -26,7 +38,7 @@ export const openClause = (cursor) => ({
   limit: bracketEnd(cursor.peek(), cursor.report.text),
 });
 
-export const isException = (item) => item?.kind === 'exclusion' && item.value === 'firm';
+const isException = (item) => item?.kind === 'exclusion' && item.value !== 'weak';
 
 /** Whether an item lies beyond a clause, whatever the words in it are. */
 export const isBeyond = (item, clause) =>
@@ -99,7 +111,7 @@ export function skipMentions(cursor, clause, stopsAt, followsLand = false) {
     if (!isFirst && (isClosed || item.kind === 'proviso' || stopsAt(item, found))) break;
     if (isPlace(item) || item.kind === 'pin') {
       cursor.keep();
-    } else if (isSection(item) || isTownshipRange(item)) {
+    } else if (isAddress(item)) {
       const phraseCount = cursor.phrases.length;
       if (!skipAddress(cursor, followsMention)) break;
       if (cursor.phrases.length === phraseCount) found.end = item.end;

@@ -1,9 +1,10 @@
 import { SECTION } from '../../land.js';
 import { isPart, isSection, isTownshipRange, ofKind, readAs } from '../items.js';
 import { AND, APART, COMMA, linked, NEW_LINE, OF, OPEN, SAID, startsAfresh } from '../links.js';
+import { opensGroup } from './joins.js';
 import { aliasAt } from './lots.js';
 import { landOfSteps } from './termLand.js';
-import { leadsToAddress, namesLand, opensGroup, termAt } from './terms.js';
+import { leadsToAddress, namesLand, termAt } from './terms.js';
 
 const opensPortion = ofKind('direction', 'region');
 
@@ -32,6 +33,16 @@ function shareLand(items, term) {
   const isShared = term.steps.length === 1 && next?.kind === 'strip' && linked(next, AND);
   const other = isShared && term.steps[0].kind === 'strip' && termAt(items, term.next);
   return other ? { ...term, steps: [...term.steps, ...other.steps.slice(1)] } : term;
+}
+
+/** In "the north 330 feet of the NE/4 and of the NW/4", the second has the strip too. */
+function repeatHead(term, { last }) {
+  const [first] = term.steps;
+  if (first.link !== (AND | OF) || last?.kind !== 'piece') return term;
+  const head = last.steps.slice(0, -term.steps.length);
+  if (head.length === 0) return term;
+  const steps = head.map((step) => ({ ...step, start: first.start, end: first.start }));
+  return { ...term, steps: [{ ...steps[0], link: AND }, ...steps.slice(1), ...term.steps] };
 }
 
 /** "NENE (Lot 1)" names one piece twice, and the lot is the surveyed one. */
@@ -101,7 +112,7 @@ export function readPiece(cursor, findTerm = termAt) {
   const { items, context, report } = cursor;
   const found = findTerm(items, cursor.at);
   if (!found) return false;
-  const term = preferLot(items, shareLand(items, found));
+  const term = preferLot(items, shareLand(items, repeatHead(found, context)));
   const [first] = term.steps;
   // The "(All)" after a list of lots and parts sums them up.
   if (first.kind === 'all' && linked(first, OPEN) && term.steps.length === 1) return false;

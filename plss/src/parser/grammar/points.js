@@ -1,5 +1,5 @@
 import { OPPOSITE } from '../../layout.js';
-import { isProse, isSection, isTownshipRange, readAs } from '../items.js';
+import { isAddress, isProse, isSection, readAs } from '../items.js';
 import { APART, linked, linkedByOf, NEW_LINE } from '../links.js';
 import { openClause, skipMentions } from './mentions.js';
 import { completeSaid } from './pieces.js';
@@ -9,17 +9,20 @@ import { termAt } from './terms.js';
  * point = (calls ["from"] [corner] | corner [calls]) ["of" (term | section)]
  */
 
-/** "north 200 feet" before a corner is an offset from it, and no strip. */
-const asCall = (item) =>
-  item.kind === 'strip'
-    ? {
-        ...readAs(item, 'call', { feet: item.value.size.feet, from: OPPOSITE[item.value.side] }),
-        isOffset: true,
-      }
-    : item;
+/** Before a corner, "north 200 feet" and "1/4 mile north" are offsets from it. */
+function asCall(item) {
+  if (item.kind === 'call') return item;
+  const value =
+    item.kind === 'strip'
+      ? { feet: item.value.size.feet, from: OPPOSITE[item.value.side] }
+      : item.value;
+  return { ...readAs(item, 'call', value), isOffset: true };
+}
 
 const isDistance = (item) =>
-  item?.kind === 'call' || (item?.kind === 'strip' && item.value.size.feet > 0);
+  item?.kind === 'call' ||
+  (item?.kind === 'strip' && item.value.size.feet > 0) ||
+  (item?.kind === 'travel' && item.value !== null);
 
 /** The calls and the corner that start at an item, as `{calls, corner, next}`, or null. */
 function pointAt(items, at) {
@@ -27,7 +30,11 @@ function pointAt(items, at) {
   let corner = null;
   let next = at;
   for (;;) {
-    const skips = calls.length > 0 && !corner && ['relation', 'aside'].includes(items[next]?.kind);
+    const isBetween =
+      calls.length === 1 && items[next]?.kind === 'thereof' && items[next + 1]?.kind === 'call';
+    const skips =
+      isBetween ||
+      (calls.length > 0 && !corner && ['relation', 'aside'].includes(items[next]?.kind));
     const item = items[skips ? next + 1 : next];
     const isCenter = item?.kind === 'center' && calls.length > 0 && (skips || linkedByOf(item));
     if (isDistance(item) && calls.length < 2) calls.push(item);
@@ -35,8 +42,10 @@ function pointAt(items, at) {
     else break;
     next += skips ? 2 : 1;
   }
-  const hasStrips = calls.some((call) => call.kind === 'strip');
-  return next === at || (hasStrips && !corner) ? null : { calls: calls.map(asCall), corner, next };
+  const needsCorner = calls.some((call) => call.kind !== 'call');
+  return next === at || (needsCorner && !corner)
+    ? null
+    : { calls: calls.map(asCall), corner, next };
 }
 
 /** Reads a corner or footages. False if a strip is there instead. */
@@ -47,7 +56,14 @@ export function readPoint(cursor) {
   if (!found) return false;
   const { calls, corner, next } = found;
   const object = items[next];
-  // "whence the south quarter corner bears …" only ties the land to it.
+  // "whence the SW corner of Section 20 bears …" gives the corner first, and its distance later.
+  const { point: earlier } = context;
+  if (!corner && calls[0].isOffset && earlier?.calls.length === 0) {
+    Object.assign(earlier, { calls, end: items[next - 1].end });
+    cursor.moveTo(next);
+    return true;
+  }
+  // "the NE corner marker" is no destination.
   if (calls.length === 0 && isProse(object) && object.link === 0) return false;
   const isOf =
     linkedByOf(object) || (corner !== null && object !== undefined && !linked(object, APART));
@@ -57,8 +73,8 @@ export function readPoint(cursor) {
   const namesOther =
     isOf && isSection(section) && !context.lacksSection && !context.isCurrent(section);
   const isNewLand = term && object.kind !== 'thereof' && context.pieces.length === 0;
-  const isAnother = context.hasPoint && ((first.link | cursor.carried) & (APART | NEW_LINE)) !== 0;
-  const leads = !context.hasSubject || namesOther || Boolean(isNewLand) || isAnother;
+  const isAnother = context.point && ((first.link | cursor.carried) & (APART | NEW_LINE)) !== 0;
+  const leads = !context.hasSubject || namesOther || Boolean(isNewLand || isAnother);
 
   const clause = openClause(cursor);
   const point = cursor.emit({
@@ -70,12 +86,11 @@ export function readPoint(cursor) {
     corner,
     leads,
     steps: term ? completeSaid(term.steps, context) : null,
-    isOfSection: isOf && !term && (isSection(object) || isTownshipRange(object)),
+    isOfSection: isOf && !term && isAddress(object),
   });
   point.isElsewhere = linkedByOf(object) && !term && !point.isOfSection;
   cursor.moveTo(term && (!leads || object.kind === 'thereof') ? term.next : next);
-  if (term && !leads)
-    skipMentions(cursor, clause, (item) => !isSection(item) && !isTownshipRange(item), true);
-  context.hasPoint = true;
+  if (term && !leads) skipMentions(cursor, clause, (item) => !isAddress(item), true);
+  context.point = point;
   return true;
 }

@@ -1,6 +1,7 @@
 import { readLimit, readProviso } from './clauses.js';
 import { Cursor } from './cursor.js';
 import { excepts, readException } from './exceptions.js';
+import { readExcluded } from './excluded.js';
 import { readLonePortion, readPiece } from './pieces.js';
 import { readPoint } from './points.js';
 import { easementTerm } from './terms.js';
@@ -10,7 +11,7 @@ import { readTraverse } from './traverses.js';
  * description = {entry | address | piece | rider | words}
  * address     = section | townshipRange | meridian | county | state
  * piece       = term | traverse
- * rider       = exception | limit | traverse | point | pin | acreage | quoted
+ * rider       = exception | limit | only | traverse | point | pin | acreage | quoted
  *
  * A phrase is `{kind, link, start, end}`. An address, an entry, a pin, an acreage, quoted words and
  * a traverse are their own items. The others are:
@@ -19,9 +20,11 @@ import { readTraverse } from './traverses.js';
  *           that reaches it; its `traverse`; `mayContinue` if only a line break or a space parts it
  *           from the piece before
  *   cut     `steps`, or null for mere words; its own `section`, `township`, `traverse` and `quoted`
- *           words; `isLimited` by further words; `isHarmless`; `isSetOff` by a comma; it
+ *           words; `isLimited` by further words; `isHarmless`; `isSetOff` by a comma;
+ *           `isOfSection` if its parts are never those of the land in hand; it
  *           `fixesPortion` if it says which part "that part of" means
  *   limit   `steps` that narrow the land in hand, or null for words that cannot be drawn
+ *   only    "insofar as", before the pieces that are meant
  *   point   `calls` and `corner`, of the land of `steps`, `isOfSection` or `isElsewhere`; it `leads`
  *           if its land comes after it
  *
@@ -30,6 +33,7 @@ import { readTraverse } from './traverses.js';
 
 const keep = (cursor) => cursor.keep();
 const passOver = (cursor) => cursor.passOver();
+const readLand = (cursor) => readExcluded(cursor) || readPiece(cursor);
 const pieceOr = (otherwise) => (cursor) => readPiece(cursor) || otherwise(cursor);
 
 /** An easement is a burden on the land in hand, or else itself the land described. */
@@ -50,7 +54,10 @@ const PHRASE_READERS = {
   quoted: keep,
   acreage: pieceOr(keep),
   portion: pieceOr(readLonePortion),
-  strip: (cursor) => readPoint(cursor) || readPiece(cursor),
+  strip: (cursor) => readPoint(cursor) || readLand(cursor),
+  travel: (cursor) => readPoint(cursor) || passOver(cursor),
+  part: readLand,
+  lots: readLand,
   call: (cursor) => readPoint(cursor) || passOver(cursor),
   corner: (cursor) => readPoint(cursor) || passOver(cursor),
   traverse: readTraverse,

@@ -2,6 +2,7 @@ import { invalidQuery } from '../../errors.js';
 import { aliquot, lot, SECTION, strip, union } from '../../land.js';
 import { LIMITS } from '../../limits.js';
 import { ofKind } from '../items.js';
+import { linked, OF } from '../links.js';
 import { hasUsualSize, sketchAcres } from '../sketch.js';
 
 // "160 acres in the SW/4" is all of it.
@@ -11,7 +12,7 @@ const isVague = ofKind('portion', 'plat', 'acreage', 'corner', 'cornerAcres');
 
 /** A half or a quarter of a land. That of a lot or a strip is measured by area. */
 function partOf(part, land) {
-  if (land.type === 'section' || land.type === 'aliquot')
+  if (land.type === 'section' || (land.type === 'aliquot' && land.parts.length < LIMITS.partLevels))
     return aliquot([part, ...(land.parts ?? [])]);
   const sides = part.endsWith('2') ? [part[0]] : [...part];
   return sides.reduceRight((outer, side) => strip(side, { share: 0.5 }, outer), land);
@@ -85,8 +86,13 @@ export function landOfSteps(steps, base, report) {
       const vague = rest.filter(isVague);
       return { land, isVague: vague.length > 0 && !isAllOf(vague, land), outer };
     }
+    const isTooDeep =
+      steps[index].kind === 'part' &&
+      land.parts?.length === LIMITS.partLevels &&
+      index < steps.length - 1;
     land = smaller;
-    if (land.type === 'aliquot' && land.parts.length > LIMITS.partLevels) {
+    // Without "of", so long a run of parts is likelier a list that lost its commas.
+    if (isTooDeep && !linked(steps[index + 1], OF)) {
       throw invalidQuery(
         `${report.quote(steps[0], steps.at(-1))} has more than ${LIMITS.partLevels} levels of parts. Leave out the first, or put “and” between separate tracts.`,
       );

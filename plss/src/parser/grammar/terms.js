@@ -1,9 +1,28 @@
 import { invalidQuery } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import { isPart, isPlace, isProse, isSection, isTownshipRange, ofKind, readAs } from '../items.js';
-import * as link from '../links.js';
-import { mayOverlap, SQUARE_FEET_PER_ACRE } from '../sketch.js';
-import { aliquot } from '../../land.js';
+import { isAddress, isPart, isProse, isSection, ofKind, readAs } from '../items.js';
+import {
+  ALSO,
+  AND,
+  APART,
+  BREAK,
+  COLON,
+  COMMA,
+  IN,
+  linked,
+  linkedByOf,
+  LYING,
+  NAMELY,
+  NEW_LINE,
+  OF,
+  ON,
+  SEMICOLON,
+  startsAfresh,
+  STOP,
+  THROUGH,
+} from '../links.js';
+import { SQUARE_FEET_PER_ACRE } from '../sketch.js';
+import { followsDirectly, MOST_WORDS_BETWEEN, skipAside, skipProse } from './joins.js';
 import { isPlatLot, readLotsWithAlias } from './lots.js';
 
 /*
@@ -15,13 +34,7 @@ import { isPlatLot, readLotsWithAlias } from './lots.js';
  * lies within the next. These readers only look; the caller moves the cursor.
  */
 
-const { AND, APART, BREAK, COLON, COMMA, IN, linked, linkedByOf, NAMELY, NEW_LINE, OF } = link;
-const MOST_WORDS_BETWEEN = 16;
-const NOT_JOINED = APART | COLON | link.THROUGH | link.OPEN | link.ON | NAMELY | NEW_LINE;
-
-const isFiller = ofKind('word', 'aside', 'unread');
 const isPlatWord = ofKind('plat', 'word', 'aside', 'number', 'lots', 'ground', 'region');
-export const isAddress = (item) => isSection(item) || isTownshipRange(item);
 
 /** Whether an item is the land that the words before it are "of" or "in". */
 const isObject = (item) => linked(item, OF) && !linked(item, BREAK);
@@ -29,46 +42,17 @@ const isObject = (item) => linked(item, OF) && !linked(item, BREAK);
 const join = (step, inner, next) =>
   inner ? { steps: [step, ...inner.steps], next: inner.next } : { steps: [step], next };
 
-/** How many parts are written with no space, from `at` on, in the direction of `step`. */
-function gluedCount(items, at, step) {
-  const touches = (index) =>
-    isPart(items[index - 1]) && isPart(items[index]) && items[index - 1].end >= items[index].start;
-  let count = 1;
-  while (count < 3 && touches(step > 0 ? at + count : at - count + 1)) count += 1;
-  return count;
-}
-
-/** Whether the space before a part lies between two groups, as in "SWNE SENW" and "SE N2SW". */
-export function opensGroup(items, at) {
-  const [before, item] = [items[at - 1], items[at]];
-  if (item.link !== 0 || !isPart(before) || !isPart(item) || before.end >= item.start) return false;
-  if (gluedCount(items, at, 1) === 1) return false;
-  const isHalf = (part) => part.value.endsWith('2');
-  return gluedCount(items, at - 1, -1) > 1 || (isHalf(item) && !isHalf(before));
-}
-
-/** A line that ends in a half which the next line's part would overlap was only wrapped. */
-const isWrapped = (before, item) =>
-  item.link === NEW_LINE &&
-  (!isPart(before) ||
-    (before.value.endsWith('2') &&
-      isPart(item) &&
-      mayOverlap(aliquot([before.value]), aliquot([item.value]))));
-
 /** The term that a part or a strip at `at` is cut from, or null. */
 function innerTerm(items, at, depth) {
-  let next = at + 1;
-  // "N/2 [sic] of the NE/4"
-  while (next < at + 3 && isFiller(items[next]) && !linked(items[next], APART | OF)) next += 1;
+  const next = skipAside(items, at);
   const item = items[next];
   if (!item) return null;
-  if (isObject(item))
-    return next === at + 1 || linkedByOf(item) ? termAt(items, next, depth + 1) : null;
-  if (next > at + 1 || !(isPart(item) || item?.kind === 'strip' || items[at].kind !== 'part'))
-    return null;
-  const isJoined = !linked(item, NOT_JOINED) || isWrapped(items[at], item);
-  if (!isJoined || opensGroup(items, next) || (isPart(items[at]) && !isPart(item))) return null;
-  return item?.kind === 'acreage' ? null : termAt(items, next, depth + 1);
+  // "the west half of a tract described as: Beginning…"
+  if (linkedByOf(item) && item.value === 'parcel' && items[next + 1]?.kind === 'traverse') {
+    return { steps: [readAs(item, 'following')], next: next + 1 };
+  }
+  if (isObject(item)) return termAt(items, next, depth + 1);
+  return followsDirectly(items, next) ? termAt(items, next, depth + 1) : null;
 }
 
 /** "the NE 10 acres of", "the NE 40 of". */
@@ -90,7 +74,7 @@ const partTerm = (items, at, depth) =>
 function allTerm(items, at, depth) {
   const after = items[at + 1];
   const isNoun =
-    isProse(after) && !linked(after, APART | COLON | NEW_LINE) && !linked(after, link.LYING);
+    isProse(after) && !linked(after, APART | COLON | NEW_LINE) && !linked(after, LYING);
   if (isNoun && !isSection(items[at - 1])) return null;
   return join(items[at], innerTerm(items, at, depth), at + 1);
 }
@@ -106,47 +90,26 @@ function lotsTerm(items, at, depth) {
 /** "Lot 3, Block 2, Smith Addition": somewhere in the land named after it. */
 function platTerm(items, at, depth) {
   let next = at + 1;
-  while (
-    next < at + MOST_WORDS_BETWEEN &&
-    isPlatWord(items[next]) &&
-    !link.startsAfresh(items[next])
-  ) {
+  while (next < at + MOST_WORDS_BETWEEN && isPlatWord(items[next]) && !startsAfresh(items[next])) {
     if (items[next].government || (items[next].kind === 'lots' && !isPlatLot(items, next))) break;
     next += 1;
   }
   const step = { ...readAs(items[at], 'plat'), end: items[next - 1].end };
-  const inner =
-    !linked(items[next], BREAK) &&
-    items[next]?.kind !== 'acreage' &&
-    termAt(items, next, depth + 1);
+  const inner = !linked(items[next], BREAK) && termAt(items, next, depth + 1);
   return join(step, inner, next);
-}
-
-/** The index of the first item after `at` that is not prose or a place, unless a link stops it. */
-function skipProse(items, at, stops) {
-  for (let next = at + 1; next <= at + MOST_WORDS_BETWEEN && items[next]; next += 1) {
-    if (linked(items[next], stops)) return 0;
-    if (!isProse(items[next]) && !isPlace(items[next])) return next;
-  }
-  return 0;
 }
 
 /** "part of", "a tract in", "5 acres in". Without land to lie in, they are no term. */
 function portionTerm(items, at, depth) {
   const step = items[at];
   const isPartOf = step.value === 'part';
-  const next = skipProse(
-    items,
-    at,
-    link.SEMICOLON | link.STOP | link.ALSO | (isPartOf ? AND : COLON | NAMELY),
-  );
+  const next = skipProse(items, at, SEMICOLON | STOP | ALSO | (isPartOf ? AND : COLON | NAMELY));
   if (!next) return null;
   const item = items[next];
   const isMore = ['portion', 'acreage', 'square'].includes(item.kind) && !linked(item, AND);
   const isNext = next === at + 1 && !linked(item, APART | NEW_LINE) && step.kind === 'portion';
   const isFrom = isPartOf && next === at + 2 && !linked(item, APART);
-  const isAcross =
-    step.kind !== 'acreage' && linked(item, link.ON | link.THROUGH) && !linked(item, BREAK);
+  const isAcross = step.kind !== 'acreage' && linked(item, ON | THROUGH) && !linked(item, BREAK);
   if (!isObject(item) && !isAcross && !isMore && !isNext && !isFrom) return null;
   if (
     step.kind === 'acreage' &&
@@ -165,6 +128,7 @@ function followingTerm(items, at, depth) {
   let next = skipProse(items, at, 0);
   if (items[next]?.value === 'parcel' && !termAt(items, next, depth + 1))
     next = skipProse(items, next, 0);
+  if (depth > 0 && items[next]?.kind === 'traverse') return { steps: [items[at]], next };
   const inner = depth > 0 && next > 0 && termAt(items, next, depth + 1);
   return inner ? join(items[at], inner) : null;
 }
@@ -176,14 +140,14 @@ const cornerTerm = (items, at, depth) =>
 /** "330 feet square in the NE corner", "one acre in a square in the NE corner": two strips. */
 function squareTerm(items, at, depth) {
   const acres = [items[at - 1], items[at + 1]].find((item) => item?.kind === 'acreage');
-  const feet = items[at].value ?? Math.sqrt(acres?.value * SQUARE_FEET_PER_ACRE);
+  const side = Math.round(Math.sqrt(acres?.value * SQUARE_FEET_PER_ACRE) * 100) / 100;
+  const sides = items[at].value ?? [side, side];
   let cornerAt = acres === items[at + 1] ? at + 2 : at + 1;
   if (items[cornerAt]?.value === 'parcel') cornerAt += 1;
   const corner = items[cornerAt];
-  if (!feet || corner?.kind !== 'corner' || corner.value.length < 2) return null;
-  const size = { feet: Math.round(feet * 100) / 100 };
-  const strips = [...corner.value].map((side) => ({
-    ...readAs(items[at], 'strip', { side, size }),
+  if (!sides[0] || corner?.kind !== 'corner' || corner.value.length < 2) return null;
+  const strips = [...corner.value].map((letter, axis) => ({
+    ...readAs(items[at], 'strip', { side: letter, size: { feet: sides[axis] } }),
     end: corner.end,
   }));
   const inner = innerTerm(items, cornerAt, depth);
@@ -217,7 +181,7 @@ export function easementTerm(items, at) {
 /** "3/4 of", "the back forty of": a share that could not be read. */
 function shareTerm(items, at, depth) {
   const item = items[at + 1];
-  if (!linkedByOf(item) || linked(item, APART)) return null;
+  if (!linkedByOf(item) || linked(item, APART) || items[at - 1]?.kind === 'rights') return null;
   const step = readAs(items[at], 'portion', 'part');
   if (isSection(item)) return { steps: [step], next: at + 1 };
   return isPart(item) || item.kind === 'lots' ? join(step, termAt(items, at + 1, depth + 1)) : null;

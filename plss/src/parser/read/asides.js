@@ -1,4 +1,3 @@
-import { STOP } from '../links.js';
 import { readAmount, skipOrdinalEnding } from './numerals.js';
 
 const MONTH = /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
@@ -6,17 +5,11 @@ const NUMERIC_DATE =
   /\d{1,2}([-/])\d{1,2}\1(?:19|20)\d\d(?![\dnsew])|(?:19|20)\d\d-\d\d-\d\d(?![\dnsew])/iy;
 
 const ENTRY_ON_NEW_LINE = /(?<=\n\s{0,8})\d\d?[.)]\s/y;
-const OF_A_LAW =
-  /(?:\([a-z\d]\)){0,3} ?of (?:the |this |said )?(?!town|twp|t\W{0,2}\d)(?:(?!town|twp)[^;\d]){0,70}?\b(?:act|code|statutes?|title|chapter|article|ordinance|lease|agreement|order)\b/iy;
-const STREET = String.raw`(?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|ct|court|way|hwy|highway|trail|pkwy)\b`;
-const HEADING = String.raw`(?:[ns]\.?[ew]|[nsew]|north|south|east|west)\b\.?`;
-const STREET_NAME = String.raw`(?:\d{1,4}(?:st|nd|rd|th)?|(?!ex|less|ac|feet|ft)[a-z]{2,}(?: (?!ex|less|of)[a-z]{2,})?)`;
-const CONTACT = new RegExp(
-  String.raw`\d{3}\)?[-. ]{1,2}\d{3}[-. ]\d{4}\b(?!-)|\d{3,6} (?:${HEADING} )?${STREET_NAME} ${STREET}(?:\.? [ns][ew]\b(?=,|$))?`,
-  'iy',
+const RAIL = String.raw`(?:[Rr]ail(?:road|way)|RAIL(?:ROAD|WAY)|R\.? ?R\b|R[Yy]\b)`;
+const RAILWAY = new RegExp(
+  String.raw`(?:[A-Z]\. ?){2,4}${RAIL}|(?:[A-Z]\.?,? ?){1,4}& ?(?:St\.? ?)?(?:(?!OF )[A-Z]\.? ?){1,3}${RAIL}`,
+  'y',
 );
-const RAILWAY =
-  /(?:[A-Z]\.?,? ?){1,4}(?:(?:&|and) ?(?:St\.? ?)?(?:[A-Z]\.? ?){1,3})?(?<=[. ])(?<!, |\b[NSEW]\.? )(?:[Rr]ail(?:road|way)|RAIL(?:ROAD|WAY)|R\.? ?R\b|R[Yy]\b)|(?:[A-Z]\.?,? ?){1,4}& ?(?:St\.? ?)?(?:[A-Z]\.? ?){1,3}(?:[Rr]ail|RAIL|R\.? ?R\b|R[Yy]\b)/y;
 
 /** The index after a run of touching figures, letters and dashes, such as "35-073-12345" or "1-14H". */
 function skipCode(scan, at) {
@@ -80,29 +73,9 @@ export function readPlat(scan, at, term) {
   // A statute's "Subd. 2".
   const statuteEnd = /^subd/.test(scan.text(at)) && at === 0 && readReference(scan, at, term);
   if (statuteEnd) return statuteEnd;
-  const numbered = /^(bl|out|filing|c)/.test(scan.text(at));
+  const numbered = /^(bl|out|filing|c|tax|aud)/.test(scan.text(at));
   const next = numbered && skipReferenceCode(scan, scan.skipFiller(term.next));
   return scan.take('plat', at, next || term.next);
-}
-
-/** Whether the section that ends at `next` is a law's: "Section 203 of the … Act", or "Sec. 2. The …". */
-export function isSectionOfLaw(scan, at, next) {
-  if (next >= scan.tokens.length) return false;
-  const opensText =
-    at === 0 && scan.token(next).link & STOP && scan.isUnknownWord(scan.skipFiller(next));
-  return (
-    Boolean(opensText) ||
-    (/^(of|\()$/.test(scan.text(next)) && scan.skipPattern(next, OF_A_LAW) > 0)
-  );
-}
-
-/** A street address, a telephone number or a ZIP code. */
-export function readContact(scan, at) {
-  const { text } = scan.token(at);
-  if (text.length < 3) return 0;
-  const isZip = text.length === 5 && scan.lastItem?.kind === 'state';
-  const next = isZip ? skipCode(scan, at) : scan.skipPattern(at, CONTACT);
-  return next && scan.take('aside', at, next);
 }
 
 /** "C.M. & St. P. Ry": initials that would pass for a meridian, a state or a direction. */
@@ -135,12 +108,13 @@ export function readNumericAside(scan, at) {
   return 0;
 }
 
-/** The index after a lot's acreage in brackets, as in "Lots 1 (40.12), 2 (39.80)"; otherwise 0. */
+/** The index after the brackets of "Lots 1 (40.12), 2 (39.80)" or "Sections 9 (52%)"; otherwise 0. */
 export function skipBracketedAcreage(scan, at) {
-  if (!['lots', 'number'].includes(scan.lastItem?.kind)) return 0;
+  if (!['lots', 'number', 'section'].includes(scan.lastItem?.kind)) return 0;
   const amount = scan.token(at + 1).kind === 'number' && readAmount(scan, at + 1);
   if (!amount) return 0;
   const unit = scan.term(amount.next);
-  const close = unit.type === 'acres' ? unit.next : amount.next;
+  const close = unit.type === 'acres' ? unit.next : scan.skipMark(amount.next, '%');
+  if (scan.lastItem.kind === 'section' && scan.text(close - 1) !== '%') return 0;
   return scan.text(close) === ')' && close > at + 2 ? close + 1 : 0;
 }

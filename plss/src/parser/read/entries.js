@@ -33,10 +33,16 @@ export function readPortion(scan, at, term) {
     return term.next;
   }
   const after = scan.text(next);
+  // A tax parcel's number is only a reference.
+  if (after !== ':' && /\d{4}|\d[-.]\d+[-.]\d/.test(scan.quote(at, next)))
+    return scan.take('aside', at, next);
   if (after === ':' || after === '-') return addEntry(scan, at, next + 1);
   const isHeading = opensLine(scan, at) && !/^(of|in|,|located|lying|situated)$/.test(after);
   const endsLine = (scan.token(next).link & (NEW_LINE | STOP)) !== 0 || after === '(';
-  return isHeading && endsLine ? addEntry(scan, at, next) : scan.take('plat', at, next);
+  const opensRow = scan.term(next).type === 'compass' && scan.hasLines;
+  return isHeading && (endsLine || opensRow)
+    ? addEntry(scan, at, next)
+    : scan.take('plat', at, next);
 }
 
 /** The "1." or "2)" that numbers an entry of a list. Entries count up from 1. */

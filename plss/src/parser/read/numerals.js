@@ -1,6 +1,7 @@
 import { invalidQuery } from '../../errors.js';
 import { DENOMINATORS } from '../words/vocabulary.js';
 
+const OTHER_FRACTION = /(?:[12]\/3|[1357]\/8)(?![\w/-])/y;
 const KEYWORDS = ['section', 'township', 'range', 'lot'];
 
 const numeral = (value, next, digits) => ({ value, next, digits, direction: null });
@@ -169,6 +170,10 @@ function readAmountInFigures(scan, at) {
     return numeral(Number(`${text}.${scan.text(next)}`), next + 1, text.length);
   }
   const fractionAt = scan.skipMark(next, '-');
+  if (scan.text(fractionAt + 1) === '/' && scan.matchPattern(fractionAt, OTHER_FRACTION)) {
+    const share = scan.token(fractionAt).value / scan.token(fractionAt + 2).value;
+    return numeral(Number(text) + share, fractionAt + 3, text.length);
+  }
   const fraction = scan.token(fractionAt).kind === 'fraction' ? scan.token(fractionAt).value : 0;
   return numeral(Number(text) + fraction, fraction ? fractionAt + 1 : next, text.length);
 }

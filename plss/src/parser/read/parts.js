@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits.js';
-import { readAmount } from './numerals.js';
+import { readBearing } from './calls.js';
 import { readSection } from './sectionsAndLots.js';
 import { readStrip } from './strips.js';
 
@@ -54,26 +54,13 @@ function skipRepeatedCompass(scan, at, term) {
   return inner.next + 1;
 }
 
-/** The index after a bearing such as `N 45°30'10" E`, from its first number; otherwise 0. */
-function skipBearing(scan, at) {
-  const degrees = readAmount(scan, at);
-  if (!degrees) return 0;
-  let next = degrees.next;
-  if (scan.text(next) !== '°' && scan.term(next).type !== 'degrees') return 0;
-  while (next < at + 10 && /^(\d+|[°'"]|deg\w*|min\w*|sec|seconds)$/.test(scan.text(next)))
-    next += 1;
-  return scan.term(next).type === 'compass' ? next + 1 : next;
-}
-
 /** Anything that starts with a compass word: a part, a corner, a strip, a bearing or "S14". */
 export function readCompassPhrase(scan, at, term) {
   const letters = term.value;
   const worded = scan.text(at).length > 2;
   if (letters.length === 1) {
-    const bearingEnd = skipBearing(scan, term.next);
-    if (bearingEnd) return scan.take('unread', at, bearingEnd);
-    const stripEnd = readStrip(scan, at, term);
-    if (stripEnd) return stripEnd;
+    const end = readBearing(scan, at) || readStrip(scan, at, term);
+    if (end) return end;
   }
 
   const afterWord = skipRepeatedCompass(scan, at, term);
@@ -96,7 +83,8 @@ export function readCompassPhrase(scan, at, term) {
     }
     return addPart(scan, at, next, letters, { signed: sign !== null, worded });
   }
-  if (sign?.value === 0.5) {
+  // The two "north quarters" are the north half.
+  if (sign?.value === 0.5 || scan.text(next - 1) === 'quarters') {
     addPart(scan, at, next, `${letters}2`, { worded });
     scan.lastItem.maybeSection =
       scan.text(at) === 's' && next === at + 2 && scan.text(at + 1) === '2';

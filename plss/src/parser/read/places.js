@@ -1,4 +1,4 @@
-import { readAs } from '../items.js';
+import { isProse, readAs } from '../items.js';
 import { COMMA } from '../links.js';
 import { COUNTIES } from '../words/counties.js';
 import { WORDLIKE_STATE_CODES } from '../words/placeWords.js';
@@ -56,7 +56,12 @@ export function readCountyWord(scan, at, term) {
   if (scan.text(at) === 'co' && /^(rd|road|hwy)$/.test(scan.text(at + 1)))
     return scan.take('ground', at, at + 1);
   const before = scan.lastItem;
-  const followsName = before?.kind === 'word' && scan.link === 0;
+  const followsName =
+    before?.kind === 'word' && scan.link === 0 && !/^acres?$/.test(scan.text(at - 1));
+  // "Acme Oil Co."
+  const isCompany =
+    isProse(before) && scan.link === 0 && scan.report.source(scan.token(at)) === 'Co';
+  if (isCompany && !followsName) return scan.take('aside', at, at + 1);
   const postalCode =
     term.type === 'co' &&
     (!followsName ||

@@ -1,28 +1,19 @@
-import { CLOSE, COLON, COMMA, DASH, IN, OF, OPEN, SAID, SEMICOLON, SLASH } from '../links.js';
-import {
-  readContact,
-  readGround,
-  readNumericAside,
-  readPlat,
-  readRailway,
-  readReference,
-  skipBracketedAcreage,
-} from './asides.js';
+import { CLOSE, IN, OF, SAID } from '../links.js';
+import { readGround, readNumericAside, readPlat, readRailway, readReference } from './asides.js';
 import { readBlmId } from './blmId.js';
-import { readEntryMark, readEntryNumber, readEntryWord, readPortion } from './entries.js';
-import {
-  readAcresFirst,
-  readDimensions,
-  readLineFirstCall,
-  readMeasuredPhrase,
-} from './measures.js';
+import { readLineFirstCall } from './calls.js';
+import { readLetteredCode } from './codes.js';
+import { readEntryWord, readPortion } from './entries.js';
+import { readMark } from './marks.js';
+import { readAcresFirst, readMeasuredPhrase } from './measuredPhrases.js';
 import {
   readMeridianWord,
   readNamedMeridian,
   readNumberedMeridian,
   unknownMeridian,
 } from './meridians.js';
-import { readAmount, readLabelledNumber, readNumeral } from './numerals.js';
+import { readFigures, readNumberPhrase } from './numbers.js';
+import { readLabelledNumber } from './numerals.js';
 import { readCompassPhrase, readSideWord } from './parts.js';
 import {
   readBareCounty,
@@ -33,72 +24,12 @@ import {
 } from './places.js';
 import { Scanner } from './scanner.js';
 import { readDuplicateCode, readLot, readSection } from './sectionsAndLots.js';
-import { readBareDivision, readHeading, readLabelledDivision } from './townshipRange.js';
-import { readWellLocation, readWellLogCode } from './wellLogs.js';
-
-const MARK_LINKS = {
-  ',': COMMA,
-  '|': COMMA,
-  ';': SEMICOLON,
-  '•': SEMICOLON,
-  ':': COLON,
-  '=': COLON,
-  '-': DASH,
-  _: DASH,
-  '/': SLASH,
-  '(': OPEN,
-  ')': CLOSE,
-};
-const DECORATION = `"'\`*!@±<>…·#`;
-
-function passOver(scan, at, next, link = 0) {
-  scan.link |= scan.token(at).link | link;
-  return next;
-}
+import { readHeading, readLabelledDivision } from './townshipRange.js';
+import { readWellLogCode } from './wellLogs.js';
 
 const asItem = (kind) => (scan, at, term) => scan.take(kind, at, term.next, term.value);
-const asNothing = (scan, at, term) => passOver(scan, at, term.next);
-const asLink = (scan, at, term) => passOver(scan, at, term.next, term.value);
-
-function readBareNumber(scan, at) {
-  const amount = readAmount(scan, at);
-  const following = scan.token(at + 1);
-  // "47.5" is no section, though the stops in "14.12N.5W" and "12.5.14" only part the numbers.
-  const isDecimal =
-    following.kind === 'number' &&
-    following.dotted &&
-    !scan.token(at).dotted &&
-    !scan.token(at + 2).dotted &&
-    !scan.token(at + 2).glued;
-  if (isDecimal || (amount.value < 1 && amount.value > 0))
-    return scan.take('unread', at, amount.next);
-  const number = readNumeral(scan, at);
-  if (!number) return scan.take('unread', at, at + 1);
-  scan.add('number', at, number.next, number.value).digits = number.digits;
-  return number.next;
-}
-
-const readNumberPhrase = (scan, at) =>
-  readWellLocation(scan, at) ||
-  readNumericAside(scan, at) ||
-  readDimensions(scan, at) ||
-  readMeasuredPhrase(scan, at) ||
-  readBareDivision(scan, at) ||
-  readNumberedMeridian(scan, at) ||
-  readBareNumber(scan, at);
-
-function readFigures(scan, at) {
-  const following = scan.token(at + 1);
-  // Most numbers of a canonical string are followed by nothing that could be a unit or a direction.
-  const standsAlone =
-    following.kind === 'end' || (following.kind === 'number' && !following.dotted);
-  const isLong = scan.text(at).length > 2;
-  return (
-    readEntryNumber(scan, at) ||
-    readContact(scan, at) ||
-    (standsAlone && !isLong ? readBareNumber : readNumberPhrase)(scan, at)
-  );
-}
+const asNothing = (scan, at, term) => scan.passOver(at, term.next);
+const asLink = (scan, at, term) => scan.passOver(at, term.next, term.value);
 
 /** A fraction on its own is harmless only as a label ("Quarter:") or a repeat ("NE¼ quarter"). */
 function readLoneFraction(scan, at) {
@@ -122,8 +53,14 @@ function readBackReference(scan, at, term) {
     return scan.take('thereof', at, term.next, term.value);
   }
   const lastAt = term.next - 1;
-  return passOver(scan, at, lastAt, scan.text(at + 1) === 'the' ? OF : OF | SAID);
+  return scan.passOver(at, lastAt, scan.text(at + 1) === 'the' ? OF : OF | SAID);
 }
+
+/** "of Section" with no number is the section in hand. */
+const readLoneSection = (scan, at, term) =>
+  scan.link === OF && scan.lastItem?.kind === 'call'
+    ? scan.take('thereof', at, term.next, 'section')
+    : asNothing(scan, at, term);
 
 const WORD_READERS = {
   // The letter of "Sec 14A" is not the word "a".
@@ -136,7 +73,7 @@ const WORD_READERS = {
   harmless: (scan, at, term) =>
     scan.text(term.next - 1) === 'all' &&
     (scan.text(term.next) === 'of' || scan.term(term.next).type === 'section')
-      ? passOver(scan, at, at + 1, IN | OF)
+      ? scan.passOver(at, at + 1, IN | OF)
       : scan.take('aside', at, term.next, term.value),
   region: readSideWord,
   heading: readSideWord,
@@ -149,9 +86,10 @@ const WORD_READERS = {
   plat: readPlat,
   exclusion: asItem('exclusion'),
   proviso: asItem('proviso'),
+  unsure: (scan, at, term) => scan.take('unread', at, term.next, 'unsure'),
   courses: asItem('courses'),
   thereof: readBackReference,
-  following: (scan, at, term) => scan.take('following', passOver(scan, at, at, OF), term.next),
+  following: (scan, at, term) => scan.take('following', scan.passOver(at, at, OF), term.next),
   square: asItem('square'),
   all: asItem('all'),
   center: asItem('center'),
@@ -160,7 +98,7 @@ const WORD_READERS = {
   order: asItem('heading'),
   acres: readAcresFirst,
   section: (scan, at, term) =>
-    readHeading(scan, at) || readSection(scan, at, term) || asNothing(scan, at, term),
+    readHeading(scan, at) || readSection(scan, at, term) || readLoneSection(scan, at, term),
   township: readDivision,
   range: readDivision,
   duplicate: readDuplicateCode,
@@ -183,6 +121,7 @@ function readWord(scan, at) {
   const term = scan.term(at);
   const next =
     readBlmId(scan, at) ||
+    readLetteredCode(scan, at, term) ||
     readNamedCounty(scan, at) ||
     readNamedMeridian(scan, at) ||
     readCountyWord(scan, at, term) ||
@@ -196,32 +135,6 @@ function readWord(scan, at) {
     return at + 1;
   }
   return WORD_READERS[term.type]?.(scan, at, term) || scan.take('unread', at, term.next);
-}
-
-/** The semicolons of "151N;96W;22" only part its fields. */
-const partsFields = (scan, at) =>
-  scan.token(at).glued &&
-  scan.token(at + 1).glued &&
-  scan.token(at + 1).kind === 'number' &&
-  ['township', 'range', 'number'].includes(scan.lastItem?.kind);
-
-function readMark(scan, at) {
-  const mark = scan.text(at);
-  if (mark === ';' && partsFields(scan, at)) return passOver(scan, at, at + 1, COMMA);
-  // A sum of money, or a scanned digit that cannot be told: "Range $7".
-  if (mark === '$' && scan.token(at + 1).glued && scan.token(at + 1).kind === 'number') {
-    return scan.take('aside', at, readAmount(scan, at + 1).next);
-  }
-  const next =
-    (mark === '(' && readEntryMark(scan, at)) ||
-    (mark === '(' && skipBracketedAcreage(scan, at)) ||
-    (mark === '#' && readReference(scan, at, { next: at + 1 }));
-  if (next) return next;
-  const endsAQuestion = mark === '?' && at === scan.tokens.length - 1;
-  if (MARK_LINKS[mark] || DECORATION.includes(mark) || endsAQuestion) {
-    return passOver(scan, at, at + 1, MARK_LINKS[mark]);
-  }
-  return scan.take('unread', at, at + 1);
 }
 
 function readPassage(scan, at) {

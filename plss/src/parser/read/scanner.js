@@ -25,6 +25,7 @@ export class Scanner {
     this.items = [];
     this.link = 0;
     this.entries = 0;
+    this.hasLines = report.text.includes('\n');
   }
 
   token(at) {
@@ -78,14 +79,25 @@ export class Scanner {
     return this.report.quote(this.tokens[from], this.tokens[to - 1]);
   }
 
+  /** Moves past tokens that make no item, adding `link` to what parts the next from the last. */
+  passOver(at, next, link = 0) {
+    this.link |= this.tokens[at].link | link;
+    return next;
+  }
+
   notice(at, sentence) {
     this.report.notice(this.tokens[at], sentence);
   }
 
+  /** What a sticky pattern matches in the text from a token on, or null. */
+  matchPattern(at, pattern) {
+    pattern.lastIndex = this.tokens[at].start;
+    return pattern.exec(this.report.text);
+  }
+
   /** The index after what a sticky pattern matches in the text from a token on; otherwise 0. */
   skipPattern(at, pattern) {
-    pattern.lastIndex = this.tokens[at].start;
-    if (!pattern.test(this.report.text)) return 0;
+    if (!this.matchPattern(at, pattern)) return 0;
     let next = at + 1;
     while (next < this.tokens.length && this.tokens[next].start < pattern.lastIndex) next += 1;
     return next;

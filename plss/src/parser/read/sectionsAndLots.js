@@ -1,4 +1,4 @@
-import { isSectionOfLaw } from './asides.js';
+import { skipSectionOfLaw } from './codes.js';
 import { readLabelledNumber } from './numerals.js';
 import { readDuplicateNote } from './townshipRange.js';
 
@@ -6,7 +6,8 @@ import { readDuplicateNote } from './townshipRange.js';
 export function readSection(scan, at, term) {
   const number = readLabelledNumber(scan, term.next);
   if (!number) return 0;
-  if (isSectionOfLaw(scan, at, number.next)) return scan.take('aside', at, number.next);
+  const lawEnd = term.type === 'section' && skipSectionOfLaw(scan, at, number.next);
+  if (lawEnd) return scan.take('aside', at, lawEnd);
   const suffix = scan.token(number.next);
   const southOfUteLine = suffix.glued && suffix.text === 'u';
   const next = southOfUteLine ? number.next + 1 : number.next;

@@ -4,6 +4,13 @@ import { readMeasure } from './measures.js';
 import { readAmount } from './numerals.js';
 
 const ENDING = /(?:rd|th)s?\b/iy;
+const SIDE = String.raw`\s+(?:the\s+)?(?:entire\s+|full\s+)?(?:north|south|east|west|[nsew])\.?\s+`;
+const OFF = String.raw`(?:,? more or less,?\s*|of land\s+)?(?:taken\s+)?(?:evenly\s+)?off(?: of)?${SIDE}(?:side|end)\b`;
+const ACRES_OFF_SIDE = new RegExp(OFF, 'iy');
+const WIDTH_ALONG_SIDE = new RegExp(
+  String.raw`${OFF}|(?:wide|in (?:even |uniform )?width|strip(?: of land)?),?\s+(?:lying\s+|running\s+)?(?:along|across|on|off(?: of)?)${SIDE}(?:side|end|line|edge|boundary)\b`,
+  'iy',
+);
 const USUAL_ACRES = [10, 20, 30, 40, 60, 80, 120, 160];
 
 /** "third", "two-thirds", "1/3", "3/4": a share other than a half, as `{value, next}`, or null. */
@@ -24,7 +31,7 @@ function readShare(scan, at) {
   const counted = term.type === 'numberWord';
   const lowerAt = counted ? scan.skipMark(term.next, '-') : at;
   const value = (counted ? term.value : 1) / DENOMINATORS.get(scan.text(lowerAt));
-  if (!(value < 1) || scan.text(lowerAt) === 'half') return null;
+  if (!(value < 1) || scan.text(lowerAt) === 'half' || scan.text(at) === 'quarters') return null;
   const repeat = scan.text(lowerAt + 1) === '(' && readShare(scan, lowerAt + 2);
   return { value, next: repeat && scan.text(repeat.next) === ')' ? repeat.next + 1 : lowerAt + 1 };
 }
@@ -53,4 +60,17 @@ export function readStrip(scan, at, { value: side, next }) {
   if (!amount || !USUAL_ACRES.includes(amount.value)) return 0;
   if (!isOfPart && (scan.text(at) === 's' || amount.value < 40)) return 0;
   return add(amount.next, { acres: amount.value });
+}
+
+/** "20 acres off the east side", "33 feet wide along the north line". */
+export function readStripOffSide(scan, at, { amount, unit, scale, next }) {
+  const isAcres = unit === 'acres' && scale === 'land';
+  if ((!isAcres && unit !== 'length') || next >= scan.tokens.length || !(amount > 0)) return 0;
+  const end = scan.skipPattern(next, isAcres ? ACRES_OFF_SIDE : WIDTH_ALONG_SIDE);
+  if (!end) return 0;
+  const side = scan.text(end - 2)[0].toUpperCase();
+  return scan.take('strip', at, end, {
+    side,
+    size: isAcres ? { acres: amount } : { feet: amount },
+  });
 }

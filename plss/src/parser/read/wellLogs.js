@@ -13,15 +13,10 @@ function addCode(scan, at, next, code) {
   return next;
 }
 
-function matchAt(scan, at, pattern) {
-  pattern.lastIndex = scan.token(at).start;
-  return pattern.exec(scan.report.text);
-}
-
 /** North Dakota's "15109622DA", or the "14add" of "154-097-14add". */
 export function readWellLocation(scan, at) {
   const { text, kind } = scan.token(at);
-  const packed = kind === 'number' && text.length === 8 && matchAt(scan, at, PACKED);
+  const packed = kind === 'number' && text.length === 8 && scan.matchPattern(at, PACKED);
   if (packed) {
     const [, township, range, section, code] = packed;
     const division = { direction: null, digits: 3 };
@@ -31,7 +26,7 @@ export function readWellLocation(scan, at) {
     return code ? addCode(scan, at + 1, scan.skipPattern(at, PACKED), code) : at + 1;
   }
   const isThird = scan.text(at - 1) === '-' && /^[-nsew]$/.test(scan.text(at - 3));
-  const dashed = isThird && matchAt(scan, at, CODE_AFTER_DASH);
+  const dashed = isThird && scan.matchPattern(at, CODE_AFTER_DASH);
   if (!dashed) return 0;
   scan.add('number', at, at + 1, Number(text)).digits = text.length;
   return addCode(scan, at + 1, scan.skipPattern(at, CODE_AFTER_DASH), dashed[1]);

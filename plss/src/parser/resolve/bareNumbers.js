@@ -6,6 +6,7 @@ import {
   COLON,
   COMMA,
   linked,
+  NEW_LINE,
   OPEN,
   SEMICOLON,
   separation,
@@ -115,7 +116,8 @@ export function claimBesideParts(items) {
       (after?.kind === 'part' || after?.kind === 'all' || after?.kind === 'lots') &&
       !linked(after, BREAK) &&
       (linked(after, COLON) || linked(item, SEMICOLON | COMMA | AND)) &&
-      ['part', 'all', 'lots', 'section'].includes(before?.kind);
+      (['part', 'all', 'lots', 'section'].includes(before?.kind) ||
+        (linked(after, COLON) && linked(item, NEW_LINE)));
     const crowdsASection =
       (isSection(after) && after.link === 0) || (!isFigure(after) && linked(after, SLASH));
     if ((afterPart && !crowdsASection) || beforePart) readAsSection(items, index);

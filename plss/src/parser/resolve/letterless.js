@@ -1,7 +1,7 @@
 import { invalidQuery } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { asSection, isFigure } from '../items.js';
-import { BREAK, CLOSE, COMMA, linked, OPEN, DASH, THROUGH, TIE } from '../links.js';
+import { BREAK, CLOSE, COMMA, IN, linked, OPEN, DASH, THROUGH, TIE } from '../links.js';
 import { meridianCode } from '../../states.js';
 import { asDivision } from './townships.js';
 
@@ -28,7 +28,7 @@ function cutAtTies(items, run) {
 
 /** Runs of bare numbers as `{from, to}`. */
 function numberRuns(items) {
-  const isNear = (item) => !linked(item, BREAK | THROUGH | OPEN | CLOSE);
+  const isNear = (item) => !linked(item, BREAK | THROUGH | OPEN | CLOSE | IN);
   return runsOf(items, 0, items.length, isNear).flatMap((run) => cutAtTies(items, run));
 }
 
@@ -104,7 +104,7 @@ export function labelLetterless(items, preferred, report) {
       const order = before?.kind === 'section' ? 'section' : heading;
       if (labelThree(items, from, order, preferred, report)) twoWays = [first, numbers[2]];
     } else if (
-      hasSection &&
+      (hasSection || (linked(first, IN) && isFigure(before) && items[from - 2]?.kind === 'part')) &&
       (numbers.length === 2 || opensTownship(before, numbers, to === items.length))
     ) {
       label(items, from, ORDERS.township.slice(0, numbers.length));

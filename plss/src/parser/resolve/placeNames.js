@@ -1,5 +1,5 @@
 import { invalidQuery } from '../../errors.js';
-import { ofKind, readAs } from '../items.js';
+import { isPlace, ofKind, readAs } from '../items.js';
 import { AND, APART, IN, linked, NEW_LINE, OF, STOP } from '../links.js';
 
 const LONGEST_LIST = 8;
@@ -17,6 +17,8 @@ const continuesName = ofKind(
 );
 const pointsAway = ofKind('travel', 'region', 'unread', 'direction', 'relation', 'ground');
 const startsName = ofKind('word', 'unread', 'relation', 'exclusion');
+const isDoubtful = ofKind('name', 'otherState', 'principal');
+const isLand = ofKind('section', 'townshipRange', 'part', 'lots');
 const isAddress = ofKind('townshipRange', 'section', 'meridian', 'county', 'unknownCounty');
 
 const isJoined = (item) => !linked(item, APART | IN | NEW_LINE);
@@ -59,15 +61,42 @@ function resolvePrincipal(item, named) {
   return isMontanas ? readAs(item, 'meridian', 20) : readAs(item, 'aside');
 }
 
+/** For each item, how many unknown words part it from the nearest land. A full stop counts as two. */
+function wordsFromLand(items) {
+  const counts = items.map(() => Infinity);
+  for (const step of [1, -1]) {
+    let count = Infinity;
+    for (let index = step > 0 ? 0 : items.length - 1; items[index]; index += step) {
+      if (isLand(items[index])) count = 0;
+      else if (items[index].kind === 'word') count += 1;
+      if (step > 0 && !isLand(items[index]) && linked(items[index], STOP)) count += 2;
+      counts[index] = Math.min(counts[index], count);
+      if (step < 0 && linked(items[index], STOP)) count += 2;
+    }
+  }
+  return counts;
+}
+
+/** Where a state or a county stands beside the land, those that stand apart are a party's or a notary's. */
+function dropDistantPlaces(items) {
+  const counts = wordsFromLand(items);
+  for (const kind of ['state', 'county']) {
+    const indexes = [...items.keys()].filter((index) => items[index].kind === kind);
+    if (!indexes.some((index) => counts[index] <= 1)) continue;
+    for (const index of indexes)
+      if (counts[index] > 1) items[index] = readAs(items[index], 'aside');
+  }
+}
+
 /** Resolves bare county names, states, and "Principal Meridian" with no name. */
 export function resolvePlaceNames(items, report) {
-  const named = new Set();
-  let hasAddressState = false;
+  if (!items.some(isDoubtful) && items.filter(isPlace).length < 2) return;
+  const named = new Set(
+    items
+      .filter((item) => item.kind === 'state' || item.kind === 'meridian')
+      .map((item) => item.value),
+  );
   const hasCounty = items.some((item) => item.kind === 'county');
-  items.forEach((item, index) => {
-    if (item.kind === 'state' || item.kind === 'meridian') named.add(item.value);
-    if (item.kind === 'state' && isInAddress(items, index)) hasAddressState = true;
-  });
   items.forEach((item, index) => {
     if (item.kind === 'name') {
       const isCounty = !isOtherName(items, index) && (!hasCounty || isListedCounty(items, index));
@@ -76,10 +105,7 @@ export function resolvePlaceNames(items, report) {
       items[index] = resolveOtherState(items, index, named, report);
     } else if (item.kind === 'principal') {
       items[index] = resolvePrincipal(item, named);
-    } else if (item.kind === 'state' && hasAddressState && !isInAddress(items, index)) {
-      if (continuesName(items[index - 1]) || continuesName(items[index + 1])) {
-        items[index] = readAs(item, 'aside');
-      }
     }
   });
+  if (items.some((item) => item.kind === 'word')) dropDistantPlaces(items);
 }

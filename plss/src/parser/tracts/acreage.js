@@ -34,9 +34,10 @@ export class Acreages {
   choose(acreage, { near, wide }, all) {
     const before = all.filter((draft) => draft.start < acreage.start);
     const since = before.filter((draft) => draft.start > this.lastStart);
+    const isLast = before.length === all.length;
     // The only acreage, on a line of its own after the last tract, is the total whatever it adds up to.
     const standsApart = this.count === 1 && linked(acreage, NEW_LINE | STOP);
-    const isTotal = (acreage.isTotal || standsApart) && before.length === all.length;
+    const isTotal = (acreage.isTotal || standsApart) && isLast;
     const isFirst = before.length === 0;
     const runs = isTotal
       ? [all]
@@ -56,7 +57,11 @@ export class Acreages {
     fitting.sort(
       (one, other) => misfit(acreage.value, one.acres) - misfit(acreage.value, other.acres),
     );
-    return fitting[0] ?? sized.find(mayHold) ?? sized[0];
+    return (
+      fitting[0] ??
+      sized.find(mayHold) ??
+      (isLast && acreage.value > sized[0]?.acres ? sized.at(-1) : sized[0])
+    );
   }
 
   apply(acreage, scope, all) {
@@ -67,6 +72,8 @@ export class Acreages {
     // A small acreage after an exception is that of what is left out.
     const isSmall = acreage.value < acres / 2 && !first.isVague && !first.traverse;
     if (isSmall && (acreage.isInClause || first.cuts.length > 0)) return;
+    const mayMisfit = acreage.isUnsure || (drafts.length === 1 && first.statedAcres);
+    if (mayMisfit && isUsual && !acresAgree(acreage.value, acres)) return;
     this.lastStart = acreage.start;
     if (isUsual && !acresAgree(acreage.value, acres)) {
       if (drafts.length === 1 && acreage.value < acres) first.doubts.push(acreage);

@@ -7,7 +7,7 @@ import { checkNumbers } from './checks.js';
 import { applyCut } from './cuts.js';
 import { landOfDraft, noticesOfLand, wordsOf } from './draftLand.js';
 import { draftTracts, standing } from './drafts.js';
-import { applyLimit, applyQuoted, applyTraverse } from './limits.js';
+import { applyLimit, applyOnly, applyQuoted, applyTraverse } from './limits.js';
 import { MOST_NOTICES, shareNotices } from './notices.js';
 import { applyPin, applyPoint } from './points.js';
 import { refuseForeignMeridian } from './regions.js';
@@ -24,6 +24,7 @@ function applyRiders(phrases, drafted, report) {
     limit: (limit, scope) => applyLimit(limit, scope, report),
     point: (point, scope) => applyPoint(point, scope, report, isCanonical),
     pin: (pin, scope) => applyPin(pin, scope, report),
+    only: (only, scope) => applyOnly(only, scope, drafted.drafts),
     quoted: applyQuoted,
     traverse: applyTraverse,
     acreage: (acreage, scope) => void acreages.push({ acreage, scope }),

@@ -30,13 +30,17 @@ function unplaced(cut, holder, report) {
   return { ...cut.traverse.value.node, within: land, ...(statedAcres && { statedAcres }) };
 }
 
+/** Of the drafts that a traverse may be cut from, those in the section where it starts, or in the last. */
+function besideStart({ value }, drafts) {
+  const section = value.references.find((each) => each.section)?.section;
+  const host = drafts.findLast((draft) => draft.address.section === section) ?? drafts.at(-1);
+  return drafts.filter((draft) => draft.isBeside(host));
+}
+
 function cutSomewhere(cut, drafts, report) {
-  // A traverse lies in one section.
-  const targets = cut.traverse ? drafts.filter((draft) => draft.isBeside(drafts.at(-1))) : drafts;
-  const isShared = cut.traverse && targets.length > 1;
-  for (const draft of isShared ? [mergeDrafts(targets)] : targets)
-    addCut(draft, unplaced(cut, draft.core, report));
-  return drafts;
+  const targets = cut.traverse ? [mergeDrafts(besideStart(cut.traverse, drafts))] : drafts;
+  for (const draft of targets) addCut(draft, unplaced(cut, draft.core, report));
+  return targets;
 }
 
 /** Takes whole aliquots and lots out of a draft's own, which may leave nothing of it. */
@@ -92,13 +96,10 @@ function draftsNamedBy({ section, township }, drafts) {
   );
 }
 
-/** The drafts in which a cut's land may lie: those of its own section, or of the one in hand. */
+/** The drafts in which a cut's land may lie: those of its own section, or those in hand. */
 function candidatesFor(cut, land, scope, allDrafts) {
   if (cut.section) return draftsNamedBy(cut, standing(allDrafts));
-  const wide = standing(scope.wide);
-  const inHand = wide.every((draft) => draft.section === wide[0].section)
-    ? wide
-    : standing(scope.near);
+  const inHand = standing(scope.wide);
   const isSaid =
     cut.steps.some((step) => linked(step, SAID)) &&
     !inHand.some((draft) => mayOverlap(draft.core, land));
@@ -125,41 +126,49 @@ function cutFromEach(cut, [{ township }], allDrafts, report) {
     .flatMap((draft) => cutFromSubject(cut, [draft], report));
 }
 
+/** The candidates that a land overlaps. A lot may lie in any part that is named just before it. */
+function draftsUnder(land, candidates, own) {
+  const overlapped = candidates.filter((draft) => mayOverlap(draft.core, land));
+  if (overlapped.length > 0 || membersOf(land).some(({ type }) => type !== 'lot'))
+    return overlapped;
+  return candidates.filter((draft) => draft.core.type === 'aliquot' && own.includes(draft));
+}
+
+/** A cut whose land is named within a section: "except the NE/4 NE/4", "less Lot 1 of Section 4". */
+function cutFromSection(cut, scope, own, allDrafts, report) {
+  const { land, isVague } = landOfSteps(cut.steps, SECTION, report);
+  const candidates = candidatesFor(cut, land, scope, allDrafts);
+  const under = draftsUnder(land, candidates, own);
+  const targets = cut.traverse && under.length > 0 ? besideStart(cut.traverse, under) : under;
+  const isOfOneSection = cut.section || targets.every((draft) => draft.isBeside(targets[0]));
+  const isFixed = !isVague && !cut.isLimited && !cut.traverse && isOfOneSection;
+  const isGone = (draft) => targets.includes(draft) && holdsAll(land, draft.core);
+  const leavesNothing =
+    isFixed && isWhole(land) && (cut.section ? standing(allDrafts) : candidates).every(isGone);
+
+  if (targets.length > 0 && !leavesNothing) {
+    for (const draft of targets) {
+      if (isFixed && isWhole(land)) cutWhole(draft, land);
+      else addCut(draft, isFixed ? land : unplaced(cut, land, report));
+    }
+    return targets;
+  }
+  if (targets.length === 0 && cut.isOfSection) return [];
+  if (!cut.section && isPartOfSubject(cut, own)) return cutFromSubject(cut, own, report);
+  if (!cut.section || leavesNothing) return cutSomewhere(cut, own, report);
+  report.notice(cut, `${report.quote(cut)} names none of this land, so nothing is left out.`);
+  return [];
+}
+
 /** Takes a cut out of the drafts that it lies in, and returns them. */
 export function applyCut(cut, scope, report, allDrafts) {
   const own = standing(followsList(cut, scope) ? scope.wide : scope.own);
   if (cut.isHarmless || own.length === 0) return [];
   if (!cut.steps) return cutSomewhere(cut, own, report);
-  if (cut.steps.at(-1)?.value === 'each') return cutFromEach(cut, own, allDrafts, report);
-  const isOfSubject = cut.steps.length > 0 && !namesLand(cut);
-  if (isOfSubject && (!cut.section || cut.steps.at(-1).kind === 'thereof'))
-    return cutFromSubject(cut, own, report);
-
-  const { land, isVague } = landOfSteps(cut.steps, SECTION, report);
-  const candidates = candidatesFor(cut, land, scope, allDrafts);
-  const isFixed = !isVague && !cut.isLimited && !cut.traverse;
-  const mayHoldLot = (draft) =>
-    membersOf(land).every(({ type }) => type === 'lot') &&
-    draft.core.type === 'aliquot' &&
-    own.includes(draft);
-  const overlapped = candidates.filter((draft) => mayOverlap(draft.core, land));
-  const targets = overlapped.length > 0 ? overlapped : candidates.filter(mayHoldLot);
-  const leavesNothing =
-    isFixed &&
-    isWhole(land) &&
-    standing(cut.section ? allDrafts : candidates).every(
-      (draft) => targets.includes(draft) && holdsAll(land, draft.core),
-    );
-
-  if (targets.length === 0 || leavesNothing) {
-    if (!cut.section && isPartOfSubject(cut, own)) return cutFromSubject(cut, own, report);
-    if (!cut.section || leavesNothing) return cutSomewhere(cut, own, report);
-    report.notice(cut, `${report.quote(cut)} names none of this land, so nothing is left out.`);
-    return [];
-  }
-  for (const draft of targets) {
-    if (isFixed && isWhole(land) && isWhole(draft.core)) cutWhole(draft, land);
-    else addCut(draft, isFixed ? land : unplaced(cut, land, report));
-  }
-  return targets;
+  const last = cut.steps.at(-1);
+  if (last?.value === 'each') return cutFromEach(cut, own, allDrafts, report);
+  const isOfSubject = last && !namesLand(cut) && (!cut.section || last.kind === 'thereof');
+  return isOfSubject
+    ? cutFromSubject(cut, own, report)
+    : cutFromSection(cut, scope, own, allDrafts, report);
 }

@@ -14,6 +14,9 @@ import { readPieceList } from './pieces.js';
 // A tract's words are quoted from at most this many stretches of the text.
 const MOST_SPANS = 12;
 
+// In characters. A township further than this from the last is no rival for its section.
+const FURTHEST_RIVAL = 200;
+
 const isPiece = (phrase) => phrase.kind === 'piece';
 
 /** A tract in the making: one piece, or all, of one section. */
@@ -90,7 +93,7 @@ function townshipFamilies(phrases, onDoubt, report) {
     if (children.length > 0) return true;
     const neighbor = families[index - 1] ?? families[index + 1];
     if (sameTownship(parent, neighbor.parent)) return index === 0 && neighbor.children.length === 0;
-    if (index > 0 && linked(parent, GAP)) {
+    if (index > 0 && (linked(parent, GAP) || parent.start > neighbor.parent.end + FURTHEST_RIVAL)) {
       report.notice(
         parent,
         `Did not use ${report.quote(parent)}. Check that this is the land you mean.`,

@@ -2,7 +2,11 @@ import { membersOf, union } from '../../land.js';
 import { joinWithAnd } from '../../wording.js';
 import { acresOfSteps, landOfSteps } from '../grammar/termLand.js';
 import { COLON, linked, NAMELY } from '../links.js';
+import { mayOverlap } from '../sketch.js';
 import { standing } from './drafts.js';
+
+// In characters.
+const NEAREST_LAND = 80;
 
 /** The drafts that words of limit speak of: those said to be only a part, or else all in scope. */
 function limited(drafts) {
@@ -55,6 +59,17 @@ export function applyLimit(limit, scope, report) {
   const isFixed = limit.steps && drafts.length === 1 && narrow(drafts[0], limit, report);
   if (!isFixed) for (const draft of drafts) leaveOpen(draft, limit);
   return drafts;
+}
+
+/** "…, insofar as it covers the S/2 NW/4": the land that follows stands for that before it. */
+export function applyOnly(only, scope, allDrafts) {
+  const next = allDrafts.find((draft) => draft.start > only.start);
+  if (!next?.piece || next.start > only.end + NEAREST_LAND) return [];
+  for (const draft of standing(scope.wide)) {
+    if (draft.isBeside(next) && draft.start < only.start && mayOverlap(draft.core, next.core))
+      draft.replacement = true;
+  }
+  return [];
 }
 
 /** Our own wording of land that could not be drawn. */

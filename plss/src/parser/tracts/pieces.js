@@ -82,6 +82,7 @@ function shareHolder(piece, next, { isStated, report }) {
   if (!isPair || !linked(next.steps[levels], OF)) return piece;
   const steps = [...piece.steps, ...next.steps.slice(levels)];
   const shared = { ...pieceOf(steps, report), link: piece.link, end: piece.end };
+  if (/(quarters|halves)$/i.test(report.source(next.steps[0]))) return shared;
   if (mayOverlap(shared.land, next.land) || isStated(totalAcres([piece, next]))) return piece;
   if (mayOverlap(piece.land, next.land) || isStated(totalAcres([shared, next]))) return shared;
   if (piece.steps.every((step, level) => isHalf(step) === isHalf(next.steps[level]))) {
@@ -105,7 +106,8 @@ function doubtBetween(before, piece, { section, report }) {
   ) {
     return `Read ${both()} as both together. If the lot lies in that part, write “of”.`;
   }
-  const isUnderHeading = section && section.start < before.start && piece.link !== 0;
+  const isUnderHeading =
+    section && section.start < before.start && piece.link !== 0 && !linked(before, COMMA);
   const isOneALine = piece.link !== 0 && before.steps.length > 1 && piece.steps.length > 1;
   const mayBeOne =
     piece.mayContinue &&

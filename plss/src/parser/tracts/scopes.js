@@ -6,7 +6,16 @@ import { isSection, isTownshipRange, ofKind } from '../items.js';
  * adds the pieces listed earlier in the same section.
  */
 
-export const isRider = ofKind('cut', 'limit', 'point', 'pin', 'quoted', 'traverse', 'acreage');
+export const isRider = ofKind(
+  'cut',
+  'limit',
+  'only',
+  'point',
+  'pin',
+  'quoted',
+  'traverse',
+  'acreage',
+);
 
 const NO_SCOPE = { near: [], own: [], wide: [] };
 const scopeOf = (drafts) => ({ near: drafts, own: drafts, wide: drafts });

@@ -4,7 +4,8 @@ export const SKIPPED_WORDS = `
   more or less, m or l, m o l, m l, about, approximately, approx, app, apx, located, situated, situate,
   no, nos, number, numbers, numbered, num, aliquot, aliq, state of, of land, of ground, entire, whole,
   therefrom, however, hereby, expressly, specifically, wholly, entirely, not more than, not to exceed,
-  not exceeding, but not limited to, sic`;
+  not exceeding, but not limited to, sic, bears,
+  less than, not less than, no less than`;
 
 export const NAMELY_WORDS = `
   being, namely, to wit, viz, described as, desc as, described as follows, as follows, consisting of,
@@ -12,7 +13,7 @@ export const NAMELY_WORDS = `
 
 /** Words of deeds, records and messages that never change which land is meant. */
 export const HARMLESS_WORDS = `
-  according, acreage, address, america, are, area, areas, as, at, be, bought, by, can,
+  according, acreage, address, america, are, area, areas, as, at, be, bought, can,
   called, comprising, consisting, contain, containing, contains, cont, leaving, coordinates, county,
   counties, cnty, cty, covering, covers, deed, desc, described, description, directions, drilling,
   elevation, estate, farm, farmland, field, filed, find, following, follows, for, go, got, government,
@@ -24,7 +25,9 @@ export const HARMLESS_WORDS = `
   take, thank, thanks, there, these, this, type, unit, united states, u s, u s a, usgs, was, we, well,
   wells, what, where, which, with, you, your, unto, grantor, grantors, grantee, lessor, lessee, herein,
   hereto, hereof, therein, thereon, thereto, first part, second part, part hereof, any, only, further,
-  national forest, national grassland, acres not shown, from, state park, distance, cropland, irrigated, dryland, tillable, crp`;
+  national forest, national grassland, acres not shown, from, state park,
+  after exceptions, no exceptions, every part thereof, any part thereof, partly unsurveyed,
+  partially surveyed, partly surveyed, distance, cropland, irrigated, dryland, tillable, crp`;
 
 /** After these, an acreage is that of everything named. */
 export const TOTAL_WORDS = `
@@ -47,9 +50,12 @@ export const PARCEL_WORDS = `
   edge, end, side, upper, lower, top, bottom, back, front, triangle`;
 
 export const EXCLUSION_WORDS = `
-  except, excepting, excepted, exception, exceptions, exc, ex, exct, excpt, excl, exclude, excludes,
+  except, excepting, xc, ls, l e, exception, exceptions, exc, ex, exct, excpt, excl, exclude, excludes,
   excluding, exclusive of, less, saving, minus, other than, reserving, apart from, aside from, omitting,
   not including, but not including, but not, l and e, excet`;
+
+/** These may also follow the land that they leave out. */
+export const EXCLUDED_WORDS = 'excepted, excluded, omitted, not included, not conveyed, not sold';
 
 /** Everyday words, which leave land out only when they stand right before it. */
 export const WEAK_EXCLUSION_WORDS = 'save, but, not, without, w o, outside, expect, accept';
@@ -60,6 +66,9 @@ export const BURDEN_WORDS = `
 export const ALIAS_WORDS = `
   also known as, a k a, a d a, also described as, otherwise described as, otherwise known as,
   sometimes described as, commonly known as, f k a, formerly known as, formerly described as`;
+
+/** What follows these is all that is meant of the land before them. */
+export const ONLY_WORDS = 'insofar, in so far, only insofar, limited to, only as to, but only';
 
 /** Things that may be kept back from a sale without changing its outline. */
 export const RIGHTS_WORDS = `
@@ -93,7 +102,8 @@ export const BOUND_WORDS = 'above, below, between';
 
 export const PLAT_WORDS = `
   block, blocks, blk, blks, addition, addn, add, subdivision, subdiv, subd, sub, estates, filing,
-  replat, townsite, original town, out lot, out lots, auditors, condominium, minor plat,
+  replat, townsite, original town, out lot, out lots, auditors, auditors lot, aud lot, tax lot,
+  condominium, minor plat,
   c o s, certificate of survey`;
 
 /** Words whose number belongs to a document, not to the land. */
@@ -101,6 +111,6 @@ export const REFERENCE_WORDS = `
   book, bk, page, pages, pg, volume, vol, document, doc, instrument, reception, file, case, cause, cd,
   order, docket, permit, api, serial, patent, pin, pid, apn, parcel id, parcel number, tax id, account,
   well no, well number, unit no, lease no, id number, property id,
-  zip, box, phone, ticket, job, exhibit, dated, date,
+  elev, zip, box, phone, ticket, job, exhibit, dated, date,
   january, february, march, april, may, june, july, august, september, october, november, december,
   jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec`;

@@ -28,6 +28,8 @@ define('portion', prose.PARTS_WORDS, 'parts');
 define('portion', prose.PARCEL_WORDS, 'parcel');
 define('exclusion', prose.EXCLUSION_WORDS, 'firm');
 define('exclusion', prose.WEAK_EXCLUSION_WORDS, 'weak');
+define('exclusion', prose.EXCLUDED_WORDS, 'past');
+define('proviso', prose.ONLY_WORDS, 'only');
 define('proviso', prose.BURDEN_WORDS, 'burden');
 define('proviso', prose.ALIAS_WORDS, 'alias');
 define('rights', prose.RIGHTS_WORDS);
@@ -36,13 +38,17 @@ define('ground', prose.GROUND_WORDS);
 define('ground', prose.WAY_WORDS, 'way');
 define('ground', prose.SITE_WORDS, 'site');
 define('relation', prose.RELATION_WORDS);
-define('unsure', 'maybe, perhaps, possibly, probably, just');
+define(
+  'unsure',
+  'maybe, perhaps, possibly, probably, erroneously, incorrectly, mistakenly, resides, residing',
+);
 define('relation', prose.BOUND_WORDS, 'bound');
+define('relation', 'just');
 define('plat', prose.PLAT_WORDS);
 define('reference', prose.REFERENCE_WORDS);
 
 define('link', 'and, plus, as well as', AND);
-define('link', 'also, together with, along with', AND | ALSO);
+define('link', 'also, together with, along with, but including', AND | ALSO);
 define('link', 'or, either', AND | OR);
 define('link', 'of, out of, off of, off the', OF);
 define('link', 'in, within, inside, all in, all being in, all lying in, all within', IN | OF);
@@ -52,7 +58,7 @@ define(
   IN | OF,
 );
 define('link', 'through, thru, to', THROUGH);
-define('link', 'on, upon, over, across, under, underlying', ON);
+define('link', 'on, upon, over, across, under, underlying, crossing, by', ON);
 const PREPOSITIONS = list('in, on, upon, over, across, under, through, to');
 for (const first of PREPOSITIONS) {
   for (const second of PREPOSITIONS)
@@ -96,10 +102,10 @@ defineEach('compass', {
   S: 's, south, so, sth',
   E: 'e, east',
   W: 'w, west',
-  NE: 'n e, north east',
-  NW: 'n w, north west',
-  SE: 's e, south east',
-  SW: 's w, south west',
+  NE: 'n e, north east, no east',
+  NW: 'n w, north west, no west',
+  SE: 's e, south east, so east',
+  SW: 's w, south west, so west',
 });
 define('fraction', 'quarter, quarters, quater, qtr, qtrs, qrtr, qr, q, one quarter', 0.25);
 define('fraction', 'one fourth, quarter quarter', 0.25);
@@ -131,6 +137,7 @@ define('length', 'inches, inch', 1 / 12);
 define('length', 'meters, metres, meter, metre, m', 1 / 0.3048);
 define('miles', 'miles, mile, mi, km, kilometers, kilometres');
 define('acres', 'acres, acre, ac, acs, gross acres, surface acres, deeded acres', 'land');
+define('acres', 'tillable acres, crop acres, cropland acres, irrigated acres, base acres', 'share');
 define('acres', 'square acre, square acres', 'square');
 define('acres', 'acre interest, acres interest, acre mineral interest', 'share');
 define('acres', 'square feet, sq ft, square rods', 'share');

@@ -1,0 +1,58 @@
+import { STOP } from '../links.js';
+import { readAmount } from './numerals.js';
+
+// Numbers that are not the land's: those of laws, records, streets and telephones.
+
+const STREET = String.raw`(?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|ct|court|way|hwy|highway|trail|pkwy)\b`;
+const HEADING = String.raw`(?:[ns]\.?[ew]|[nsew]|north|south|east|west)\b\.?`;
+const STREET_NAME = String.raw`(?:\d{1,4}(?:st|nd|rd|th)?|(?!ex|less|ac|feet|ft)[a-z]{2,}(?: (?!ex|less|of)[a-z]{2,})?)`;
+const STREET_ADDRESS = String.raw`\d{3,6} (?:${HEADING} )?${STREET_NAME} ${STREET}(?:\.? [ns][ew]\b(?=,|$))?`;
+const PHONE = String.raw`\d{3}\)?[-. ]{1,2}\d{3}[-. ]\d{4}\b(?!-)`;
+// Groups of figures, of which one is too long for a township; or a book and page.
+const RECORD = String.raw`(?=[\d.-]{0,30}\d{4})\d+(?:(?:-\d+)+|(?:[-.]\d+){2,})(?![\w-])|(?:[3-9]\d\d|\d{4})/\d+\b`;
+const NUMBERED_CODE = new RegExp(`${PHONE}|${STREET_ADDRESS}|${RECORD}`, 'iy');
+const LETTERED_CODE = /[A-Z]{1,4}-\d{4,}(?:-\d+)*\b|[A-Z]{2,4}\d{5,}\b/y;
+
+const OF_A_LAW =
+  /(?:\([a-z\d]\)){0,3} ?of (?:the |this |said )?(?!town|twp|t\W{0,2}\d)(?:(?!town|twp)[^;\d]){0,70}?\b(?:act|code|statutes?|title|chapter|article|ordinance|lease|agreement|order)\b/iy;
+const LAW_BEFORE =
+  /\b(?:code|statutes?|stat|laws|u\.? ?s\.? ?c|c\.? ?[fr]\.? ?[rs]|o\.s|k\.s\.a|pursuant to|paragraph \d+ and)\W{1,3}$/i;
+const LAW_NUMBER =
+  /\d+[A-Z]?(?:\.\d+[A-Z]?)+(?:\(\w+\))*(?=[,;]|\.?(?:\s+(?![tnsr]\b|t\d|twp|town|\d)|$))|\d+(?:\([a-z]\))+/iy;
+
+/** A street address, a telephone number, a ZIP code, a percentage or a record's number. */
+export function readCode(scan, at) {
+  const { text } = scan.token(at);
+  const following = scan.token(at + 1);
+  if (text.length < 3 && !following.glued && !following.dotted) return 0;
+  const isZip = text.length === 5 && scan.lastItem?.kind === 'state';
+  const amountEnd = readAmount(scan, at).next;
+  const isPercent = scan.text(amountEnd) === '%';
+  const next =
+    (isZip && at + 1) || (isPercent && amountEnd + 1) || scan.skipPattern(at, NUMBERED_CODE);
+  return next && scan.take('aside', at, next);
+}
+
+/** "ND-0412", "CO00018233". */
+export function readLetteredCode(scan, at, term) {
+  const mayBeCode =
+    scan.token(at + 1).glued && [null, 'state', 'co', 'skipped'].includes(term.type);
+  const next = mayBeCode && scan.skipPattern(at, LETTERED_CODE);
+  return next && scan.take('aside', at, next);
+}
+
+/**
+ * The index after a section that is a law's, or 0: "Section 92.45", "Code Section 7", "Section 203 of
+ * the … Act", and a bill's opening "Sec. 2. The". `next` follows its number.
+ */
+export function skipSectionOfLaw(scan, at, next) {
+  const { start } = scan.token(at);
+  const numbered = scan.token(next - 1).kind === 'number' && scan.skipPattern(next - 1, LAW_NUMBER);
+  if (numbered) return numbered;
+  const opensText =
+    at === 0 && scan.token(next).link & STOP && scan.isUnknownWord(scan.skipFiller(next));
+  const isOfLaw = /^(of|\()$/.test(scan.text(next)) && scan.skipPattern(next, OF_A_LAW);
+  const followsLaw =
+    at > 0 && LAW_BEFORE.test(scan.report.text.slice(Math.max(start - 20, 0), start));
+  return opensText || isOfLaw || followsLaw ? next : 0;
+}

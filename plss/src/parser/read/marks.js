@@ -1,0 +1,46 @@
+import { CLOSE, COLON, COMMA, DASH, OPEN, SEMICOLON, SLASH } from '../links.js';
+import { readReference, skipBracketedAcreage } from './asides.js';
+import { readEntryMark } from './entries.js';
+import { readAmount } from './numerals.js';
+
+const MARK_LINKS = {
+  ',': COMMA,
+  '|': COMMA,
+  ';': SEMICOLON,
+  '•': SEMICOLON,
+  ':': COLON,
+  '=': COLON,
+  '-': DASH,
+  _: DASH,
+  '/': SLASH,
+  '(': OPEN,
+  ')': CLOSE,
+};
+const DECORATION = `"'\`*!@±<>…·#`;
+
+/** The semicolons of "151N;96W;22" only part its fields. */
+const partsFields = (scan, at) =>
+  scan.token(at).glued &&
+  scan.token(at + 1).glued &&
+  scan.token(at + 1).kind === 'number' &&
+  ['township', 'range', 'number'].includes(scan.lastItem?.kind);
+
+/** Punctuation is a link between items. */
+export function readMark(scan, at) {
+  const mark = scan.text(at);
+  if (mark === ';' && partsFields(scan, at)) return scan.passOver(at, at + 1, COMMA);
+  // A sum of money, or a scanned digit that cannot be told: "Range $7".
+  if (mark === '$' && scan.token(at + 1).glued && scan.token(at + 1).kind === 'number') {
+    return scan.take('aside', at, readAmount(scan, at + 1).next);
+  }
+  const next =
+    (mark === '(' && readEntryMark(scan, at)) ||
+    (mark === '(' && skipBracketedAcreage(scan, at)) ||
+    (mark === '#' && readReference(scan, at, { next: at + 1 }));
+  if (next) return next;
+  const endsAQuestion = mark === '?' && at === scan.tokens.length - 1;
+  if (MARK_LINKS[mark] || DECORATION.includes(mark) || endsAQuestion) {
+    return scan.passOver(at, at + 1, MARK_LINKS[mark]);
+  }
+  return scan.take('unread', at, at + 1);
+}
