@@ -1,4 +1,4 @@
-import { membersOf } from './land.js';
+import { holdersOf, membersOf } from './land.js';
 
 /** After these words, legal wording quotes what could not be drawn. The parser reads them back. */
 export const QUOTE_LEAD = 'described in the words';
@@ -61,9 +61,12 @@ function unionWords(lands, style) {
     if (joins) last.push(land);
     else groups.push([land]);
   }
-  const groupWords = (group) => {
+  const groupWords = (group, index) => {
     const [{ type, parts }] = group;
-    if (type !== 'lot') return plainWords(group[0], style);
+    // The last one's "of Section 9" follows anyway.
+    const isOfSection = index < groups.length - 1 && holdersOf(group[0])[0].type === 'section';
+    if (type !== 'lot')
+      return joinOf(plainWords(group[0], style), isOfSection ? 'the section' : '');
     const place = parts && !style.isShort ? ` (${describeParts(parts)})` : '';
     return describeLots(group.map((land) => land.lot)) + place;
   };

@@ -196,6 +196,15 @@ const TEXTS = rows(`
   The NE/4 of Section 9, T12S R18W, Ellis County, Kansas. IN WITNESS WHEREOF signed this day. STATE OF COLORADO, County of Denver, ss. => 9 NE
   Township 12 South, Range 18 West⏎§ 9: E½NE¼ (80.00)⏎§ 10: NW¼ (160.00) => 9 E2NE [80] + 10 NW [160]
   Sections 9 (52%) and 16 (48%), T16N, R7W => 9 all + 16 all
+  SECTION 1. CONVEYANCE AUTHORIZED. The board may sell the NW1/4 of section 22, T151N R96W. SECTION 2. EMERGENCY. => 22 NW
+  SE/4 of 20-6N-64W, as replacement property in a Section 1031 exchange, Tax ID R0412286 => 20 SE
+  SE/4 of 20-6N-64W. Seller keeps the NE/4 SE/4. => 20 (SE - NESE)
+  SE/4 of 20-6N-64W, which is pooled with other lands in the E/2 of Section 20 => 20 SE
+  SE/4 of 20-6N-64W, and water is hauled to the E/2 of Section 20 => 20 SE + 20 E2 !
+  SE/4 of 20-6N-64W: 121 acres irrigated, 30 acres dryland corners => 20 SE
+  one-half mile north and 300 feet east of the SW corner of Section 20, T6N, R64W => 20 all @2640S,300W
+  T6N R64W⏎20 - S2SE⏎21 - SWSW => 20 S2SE + 21 SWSW
+  two-thirds of the West Half of the SE/4 of 20-6N-64W => 20 ~W2SE
 `);
 
 test.each(TEXTS)('%j is %s', (text, lands) => {

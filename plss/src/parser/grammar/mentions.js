@@ -129,7 +129,8 @@ export function skipMentions(cursor, clause, stopsAt, followsLand = false) {
       const next = term ? term.next : cursor.at + 1;
       for (const each of items.slice(cursor.at, next)) noteWord(found, each);
       found.hasMention ||= Boolean(isLand);
-      found.end = items[next - 1].end;
+      const leadsToAcreage = item.kind === 'aside' && items[next]?.kind === 'acreage';
+      if (!leadsToAcreage) found.end = items[next - 1].end;
       followsMention = Boolean(term);
       cursor.moveTo(next);
     }

@@ -133,7 +133,7 @@ export function readPiece(cursor, findTerm = termAt) {
   piece.mayContinue =
     context.last?.kind === 'piece' &&
     cursor.carried === 0 &&
-    (first.link === NEW_LINE || opensGroup(items, cursor.at));
+    (first.link === NEW_LINE || (first.link === 0 && opensGroup(items, cursor.at)));
   const { section } = context;
   const emitted = cursor.emit(piece);
   context.portion = passesOn(emitted) ? emitted : emitted.portion;

@@ -1,4 +1,5 @@
 import { STOP } from '../links.js';
+import { COUNTIES } from '../words/counties.js';
 import { readAmount } from './numerals.js';
 
 // Numbers that are not the land's: those of laws, records, streets and telephones.
@@ -11,12 +12,13 @@ const PHONE = String.raw`\d{3}\)?[-. ]{1,2}\d{3}[-. ]\d{4}\b(?!-)`;
 // Groups of figures, of which one is too long for a township; or a book and page.
 const RECORD = String.raw`(?=[\d.-]{0,30}\d{4})\d+(?:(?:-\d+)+|(?:[-.]\d+){2,})(?![\w-])|(?:[3-9]\d\d|\d{4})/\d+\b`;
 const NUMBERED_CODE = new RegExp(`${PHONE}|${STREET_ADDRESS}|${RECORD}`, 'iy');
-const LETTERED_CODE = /[A-Z]{1,4}-\d{4,}(?:-\d+)*\b|[A-Z]{2,4}\d{5,}\b/y;
+const LETTERED_CODE = /[A-Z]{1,4}-\d{4,}(?:-\d+)*\b|[A-Z]{2,4}\d{5,}\b|[A-Z]\d{7,}\b/y;
 
 const OF_A_LAW =
-  /(?:\([a-z\d]\)){0,3} ?of (?:the |this |said )?(?!town|twp|t\W{0,2}\d)(?:(?!town|twp)[^;\d]){0,70}?\b(?:act|code|statutes?|title|chapter|article|ordinance|lease|agreement|order)\b/iy;
+  /(?:\([a-z\d]\)){0,3} ?of (?:the |this |said )?(?!town|twp|t\W{0,2}\d)(?:(?!town|twp)[^;\d]){0,70}?\b(?:act|code|statutes?|title|chapter|article|ordinance|lease|agreement|order|deed|mortgage|contract)\b/iy;
 const LAW_BEFORE =
   /\b(?:code|statutes?|stat|laws|u\.? ?s\.? ?c|c\.? ?[fr]\.? ?[rs]|o\.s|k\.s\.a|pursuant to|paragraph \d+ and)\W{1,3}$/i;
+const TITLED_SECTION = /(?<=\.\s)SECTION \d+\. [A-Z ]{5,60}\./y;
 const LAW_NUMBER =
   /\d+[A-Z]?(?:\.\d+[A-Z]?)+(?:\(\w+\))*(?=[,;]|\.?(?:\s+(?![tnsr]\b|t\d|twp|town|\d)|$))|\d+(?:\([a-z]\))+/iy;
 
@@ -36,23 +38,31 @@ export function readCode(scan, at) {
 /** "ND-0412", "CO00018233". */
 export function readLetteredCode(scan, at, term) {
   const mayBeCode =
-    scan.token(at + 1).glued && [null, 'state', 'co', 'skipped'].includes(term.type);
+    scan.token(at + 1).glued && [null, 'state', 'co', 'skipped', 'range'].includes(term.type);
   const next = mayBeCode && scan.skipPattern(at, LETTERED_CODE);
   return next && scan.take('aside', at, next);
 }
 
 /**
  * The index after a section that is a law's, or 0: "Section 92.45", "Code Section 7", "Section 203 of
- * the … Act", and a bill's opening "Sec. 2. The". `next` follows its number.
+ * the … Act", and a bill's heading "Sec. 2. The". `next` follows its number.
  */
 export function skipSectionOfLaw(scan, at, next) {
   const { start } = scan.token(at);
   const numbered = scan.token(next - 1).kind === 'number' && scan.skipPattern(next - 1, LAW_NUMBER);
   if (numbered) return numbered;
-  const opensText =
-    at === 0 && scan.token(next).link & STOP && scan.isUnknownWord(scan.skipFiller(next));
+  const wordAt = scan.skipFiller(next);
+  const isOwnSentence = (at === 0 || scan.token(at).link & STOP) && scan.token(next).link & STOP;
+  const isHeading =
+    isOwnSentence && scan.isUnknownWord(wordAt) && !COUNTIES.match(scan.tokens, wordAt);
+  const isTitled =
+    scan.matchPattern(at, TITLED_SECTION) &&
+    scan.isUnknownWord(next) &&
+    !COUNTIES.match(scan.tokens, next);
+  const isTooHigh =
+    scan.token(next - 1).value > 999 && scan.token(next).kind === 'word' && !scan.token(next).glued;
   const isOfLaw = /^(of|\()$/.test(scan.text(next)) && scan.skipPattern(next, OF_A_LAW);
   const followsLaw =
     at > 0 && LAW_BEFORE.test(scan.report.text.slice(Math.max(start - 20, 0), start));
-  return opensText || isOfLaw || followsLaw ? next : 0;
+  return isHeading || isTitled || isTooHigh || isOfLaw || followsLaw ? next : 0;
 }

@@ -18,7 +18,7 @@ const MEASURES_LAND = /^(contain|cont$|compris|consist|cover|leaving|acreage|are
 function mayBeOfUse(scan, from, to) {
   const isNoun = (at) =>
     scan.token(at).kind === 'word' &&
-    (scan.term(at).type === 'harmless' ||
+    (['harmless', 'ground'].includes(scan.term(at).type) ||
       (scan.term(at).type === null && !COUNTIES.match(scan.tokens, at)));
   const isLed =
     isNoun(from - 1) && !MEASURES_LAND.test(scan.text(from - 1)) && scan.token(from).link === 0;

@@ -4,6 +4,7 @@ import { readEntryNumber } from './entries.js';
 import { addAcreage, readDimensions, readMeasuredPhrase } from './measuredPhrases.js';
 import { readNumberedMeridian } from './meridians.js';
 import { readAmount, readNumeral } from './numerals.js';
+import { readShare } from './strips.js';
 import { readBareDivision } from './townshipRange.js';
 import { readWellLocation } from './wellLogs.js';
 
@@ -28,6 +29,12 @@ function readBareNumber(scan, at) {
   return number.next;
 }
 
+/** "two-thirds" with no side. */
+function readLoneShare(scan, at) {
+  const share = scan.token(at).kind === 'word' && readShare(scan, at);
+  return share ? scan.take('fraction', at, share.next) : 0;
+}
+
 /** Anything that starts with a number, in figures or words. */
 export const readNumberPhrase = (scan, at) =>
   readWellLocation(scan, at) ||
@@ -36,6 +43,7 @@ export const readNumberPhrase = (scan, at) =>
   readMeasuredPhrase(scan, at) ||
   readBareDivision(scan, at) ||
   readNumberedMeridian(scan, at) ||
+  readLoneShare(scan, at) ||
   readBareNumber(scan, at);
 
 export function readFigures(scan, at) {

@@ -128,6 +128,8 @@ export function readLabelledNumber(scan, afterKeyword, withFraction = false) {
 
 /** "forty (40)", "six and one-half", "eight and forty one-hundredths (8.40)". */
 function readAmountInWords(scan, at) {
+  const part = scan.fraction(at);
+  if (part) return numeral(part.value, part.next, 0);
   const whole = plainNumber(scan, at);
   if (!whole) return null;
   let amount = addFraction(scan, whole);

@@ -14,7 +14,9 @@ export function readNamedCounty(scan, at) {
   if (
     scan.term(name.next).type === 'ground' ||
     /^(rd|road|hwy|highway)$/.test(scan.text(name.next + 1)) ||
-    (scan.text(name.next + 1) === ':' && COUNTIES.match(scan.tokens, name.next + 2))
+    (scan.text(name.next) === 'county' &&
+      scan.text(name.next + 1) === ':' &&
+      COUNTIES.match(scan.tokens, name.next + 2))
   )
     return 0;
   // "Weld CO" says Colorado whichever way it is read.

@@ -14,7 +14,7 @@ const WIDTH_ALONG_SIDE = new RegExp(
 const USUAL_ACRES = [10, 20, 30, 40, 60, 80, 120, 160];
 
 /** "third", "two-thirds", "1/3", "3/4": a share other than a half, as `{value, next}`, or null. */
-function readShare(scan, at) {
+export function readShare(scan, at) {
   const token = scan.token(at);
   if (token.kind === 'fraction') return token.value === 0.75 ? { value: 0.75, next: at + 1 } : null;
   if (token.kind === 'number') {

@@ -5,6 +5,7 @@ import {
   BREAK,
   COLON,
   COMMA,
+  DASH,
   linked,
   NEW_LINE,
   OPEN,
@@ -108,6 +109,7 @@ export function claimBesideParts(items) {
   items.forEach((item, index) => {
     if (!isFigure(item) || item.value > LIMITS.section.max || lastTownship < 0) return;
     const [before, after] = [items[index - 1], items[index + 1]];
+    const isRowLabel = linked(item, NEW_LINE) && linked(after, COLON | DASH);
     const afterPart =
       before?.kind === 'part' &&
       !linked(item, BREAK | OPEN) &&
@@ -115,9 +117,8 @@ export function claimBesideParts(items) {
     const beforePart =
       (after?.kind === 'part' || after?.kind === 'all' || after?.kind === 'lots') &&
       !linked(after, BREAK) &&
-      (linked(after, COLON) || linked(item, SEMICOLON | COMMA | AND)) &&
-      (['part', 'all', 'lots', 'section'].includes(before?.kind) ||
-        (linked(after, COLON) && linked(item, NEW_LINE)));
+      (isRowLabel || linked(after, COLON) || linked(item, SEMICOLON | COMMA | AND)) &&
+      (['part', 'all', 'lots', 'section'].includes(before?.kind) || isRowLabel);
     const crowdsASection =
       (isSection(after) && after.link === 0) || (!isFigure(after) && linked(after, SLASH));
     if ((afterPart && !crowdsASection) || beforePart) readAsSection(items, index);

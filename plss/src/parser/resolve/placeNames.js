@@ -46,7 +46,9 @@ function resolveOtherState(items, index, named, report) {
   const [item, after] = [items[index], items[index + 1]];
   const county = item.value;
   const isName = continuesName(after) && after.kind !== 'aside' && isJoined(after);
-  if (isName || (named.size > 0 && !isInAddress(items, index))) return readAs(item, 'word');
+  const isTheirs = named.size > 0 && items[index - 1]?.kind === 'unknownCounty';
+  if (isName || isTheirs || (named.size > 0 && !isInAddress(items, index)))
+    return readAs(item, 'word');
   if (county && [...named].some((value) => county.states.includes(value))) {
     return readAs(item, 'county', county);
   }
@@ -80,8 +82,8 @@ function wordsFromLand(items) {
 /** Where a state or a county stands beside the land, those that stand apart are a party's or a notary's. */
 function dropDistantPlaces(items) {
   const counts = wordsFromLand(items);
-  for (const kind of ['state', 'county']) {
-    const indexes = [...items.keys()].filter((index) => items[index].kind === kind);
+  for (const isOfKind of [ofKind('state'), ofKind('county', 'unknownCounty')]) {
+    const indexes = [...items.keys()].filter((index) => isOfKind(items[index]));
     if (!indexes.some((index) => counts[index] <= 1)) continue;
     for (const index of indexes)
       if (counts[index] > 1) items[index] = readAs(items[index], 'aside');

@@ -5,6 +5,9 @@ import { landOfDraft } from './draftLand.js';
 // Sections on a township's edge, and so their parts, run well over and under the standard size.
 const TOLERANCE = 1.35;
 
+// An acreage that may be a crop's counts only if it is about that of the land.
+const UNSURE_MISFIT = 0.08;
+
 export const acresAgree = (stated, usual) =>
   stated <= usual * TOLERANCE && stated >= usual / TOLERANCE;
 
@@ -72,8 +75,9 @@ export class Acreages {
     // A small acreage after an exception is that of what is left out.
     const isSmall = acreage.value < acres / 2 && !first.isVague && !first.traverse;
     if (isSmall && (acreage.isInClause || first.cuts.length > 0)) return;
-    const mayMisfit = acreage.isUnsure || (drafts.length === 1 && first.statedAcres);
-    if (mayMisfit && isUsual && !acresAgree(acreage.value, acres)) return;
+    if (acreage.isUnsure && isUsual && misfit(acreage.value, acres) > UNSURE_MISFIT) return;
+    const isSecond = drafts.length === 1 && first.statedAcres;
+    if (isSecond && isUsual && !acresAgree(acreage.value, acres)) return;
     this.lastStart = acreage.start;
     if (isUsual && !acresAgree(acreage.value, acres)) {
       if (drafts.length === 1 && acreage.value < acres) first.doubts.push(acreage);

@@ -97,7 +97,7 @@ export function buildTracts(phrases, isSpot, report) {
   const drafted = draftTracts(phrases, isSpot, report);
   const { acreages, marks } = applyRiders(phrases, drafted, report);
   let statedAcres = drafted.drafts[0].statedAcres;
-  if (drafted.drafts.length > 1) dropMentioned(drafted.drafts);
+  if (drafted.drafts.length > 1) dropMentioned(drafted.drafts, report);
   if (drafted.drafts.length > 1 || acreages.length > 0)
     statedAcres = stateAcreages(acreages, drafted.drafts, report);
   const drafts = standing(drafted.drafts);

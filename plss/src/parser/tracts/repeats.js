@@ -1,6 +1,6 @@
 import { membersOf } from '../../land.js';
-import { linked, NAMELY, SAID } from '../links.js';
-import { holdsAll, isWhole } from '../sketch.js';
+import { GAP, linked, NAMELY, SAID } from '../links.js';
+import { holdsAll, isWhole, mayOverlap } from '../sketch.js';
 import { standing } from './drafts.js';
 import { mergeDrafts } from './limits.js';
 
@@ -43,6 +43,23 @@ function dropRestated(before, draft) {
   else if (onlyHolds(draft, before)) replace(draft, before);
 }
 
+/** Land that a sentence names inside or around the land before it may be only mentioned, or left out. */
+function noteOverlap(before, draft, report) {
+  const isInProse =
+    before.piece && linked(draft.piece ?? undefined, GAP) && !linked(draft.piece, NAMELY);
+  if (!isInProse || before.replacement || draft.replacement || !isPlain(before) || !isPlain(draft))
+    return;
+  if (
+    draft.section === before.section ||
+    !draft.isBeside(before) ||
+    !mayOverlap(before.core, draft.core)
+  )
+    return;
+  draft.notices.push(
+    `${report.quote(draft.piece)} overlaps ${report.quote(before.piece)}; showing both.`,
+  );
+}
+
 /** Drops a piece that is named twice, and makes one of two unplaced parts of the same land. */
 function dropTwins(group) {
   const seen = new Map();
@@ -63,9 +80,12 @@ function dropTwins(group) {
 }
 
 /** Drops land that is only mentioned again: "of said Section 14". */
-export function dropMentioned(drafts) {
+export function dropMentioned(drafts, report) {
   for (const group of bySection(standing(drafts))) {
-    group.slice(1).forEach((draft, index) => dropRestated(group[index], draft));
+    group.slice(1).forEach((draft, index) => {
+      dropRestated(group[index], draft);
+      noteOverlap(group[index], draft, report);
+    });
     const named = group.find((draft) => draft.piece && !draft.replacement) ?? group[0];
     for (const draft of group) {
       const isBare = !draft.piece && draft.cuts.length === 0 && !draft.isVague && !draft.traverse;

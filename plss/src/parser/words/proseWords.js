@@ -51,7 +51,7 @@ export const PARCEL_WORDS = `
 
 export const EXCLUSION_WORDS = `
   except, excepting, xc, ls, l e, exception, exceptions, exc, ex, exct, excpt, excl, exclude, excludes,
-  excluding, exclusive of, less, saving, minus, other than, reserving, apart from, aside from, omitting,
+  excluding, exclusive of, less, saving, minus, other than, reserving, apart from, aside from, omitting, keeps, keeping, retains, retaining,
   not including, but not including, but not, l and e, excet`;
 
 /** These may also follow the land that they leave out. */
@@ -62,13 +62,15 @@ export const WEAK_EXCLUSION_WORDS = 'save, but, not, without, w o, outside, expe
 
 /** What follows these is only mentioned. */
 export const BURDEN_WORDS = `
-  subject to, subj to, sub to, s t e, subject however to, subject, subj, including, according to`;
+  subject to, subj to, sub to, s t e, subject however to, subject, subj, including, according to,
+  pooled with, unitized with, communitized with`;
 export const ALIAS_WORDS = `
   also known as, a k a, a d a, also described as, otherwise described as, otherwise known as,
   sometimes described as, commonly known as, f k a, formerly known as, formerly described as`;
 
 /** What follows these is all that is meant of the land before them. */
-export const ONLY_WORDS = 'insofar, in so far, only insofar, limited to, only as to, but only';
+export const ONLY_WORDS =
+  'insofar, in so far, only insofar, limited to, only as to, only to, but only';
 
 /** Things that may be kept back from a sale without changing its outline. */
 export const RIGHTS_WORDS = `
