@@ -76,7 +76,7 @@ function unionWords(lands, style) {
 const joinOf = (inner, outer) => (inner && outer ? `${inner} of ${outer}` : inner || outer);
 
 /** Aliquots, lots and strips of them. The section itself has no words. */
-export function plainWords(land, style) {
+function plainWords(land, style) {
   if (land.type === 'section') return '';
   if (land.type === 'aliquot') return style.parts(land.parts);
   if (land.type === 'strip') return joinOf(stripWords(land, style), plainWords(land.land, style));

@@ -26,6 +26,7 @@ test.each([
   'lat: 47.8025 long: -103.2875',
   'lon -103.2875 lat 47.8025',
   'geo:47.8025,-103.2875',
+  'https://www.google.com/maps/search/?api=1&query=47.802500,-103.287500\nPoint: 47.802500, -103.287500\nAccurate to 5 m',
   'geo:0,0?q=47.8025,-103.2875(Gate)',
   'https://www.google.com/maps/place/47.8025,-103.2875/@47.79,-103.31,13z',
   'https://www.google.com/maps/place/Gate/@47.79,-103.31,13z/data=!4m4!3m3!8m2!3d47.8025!4d-103.2875',

@@ -136,6 +136,16 @@ test.each([parseDescription, parseCoordinates])('%p throws nothing but invalid_q
   );
 });
 
+test('a text that is read names at least one tract', () => {
+  fc.assert(
+    fc.property(wordSalad, (text) => {
+      fc.pre(!refusalOf(parseDescription, text));
+      expect(parseDescription(text).tracts).not.toEqual([]);
+    }),
+    SETTINGS,
+  );
+});
+
 function resolvedItems(text) {
   const report = new Report(text);
   try {

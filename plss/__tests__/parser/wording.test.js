@@ -92,6 +92,20 @@ test('legal wording reads back to the same corner', () => {
   );
 });
 
+const COURSES =
+  'beginning at the NE corner of the NE/4; thence S 330 feet; thence W 660 feet; thence N 330 feet; thence E 660 feet to beginning';
+
+test.each([
+  `A tract in the NE/4 of 14-12S-5W, ${COURSES}, containing 5 acres`,
+  `NE/4 of 14-12S-5W, less 5 acres ${COURSES}, and less the south 33 feet`,
+  `The west half of the following described tract: part of the NE/4 of 14-12S-5W, ${COURSES}`,
+  `Lot 2, Block 1, in the NE/4 of 14-12S-5W, ${COURSES}, except the east 33 feet`,
+])('the legal wording of %j reads back to the same land', (text) => {
+  const [{ notices: _notices, ...tract }] = parseDescription(text).tracts;
+  expect(JSON.stringify(tract.land)).toContain('traverse');
+  expectReadBack(tract);
+});
+
 test.each([
   [
     'N 40 AC OF SW4 14-12S-5W 6th PM',

@@ -1,5 +1,6 @@
 import { isInCoverageBox } from '../limits.js';
 import { unlink } from './mapLinks.js';
+import { unshareFix } from './sharedText.js';
 import { plainTypography } from './typography.js';
 
 const LONGEST_TEXT = 300;
@@ -92,7 +93,7 @@ function canCut(text, cut) {
 /** The two angles of a text that is a coordinate pair and nothing else, or null. */
 export function findAnglePair(text) {
   if (typeof text !== 'string' || PLAINLY_A_DESCRIPTION.test(text)) return null;
-  let tidied = tidy(unlink(text));
+  let tidied = tidy(unlink(unshareFix(text)));
   if (/[^\d\s.,;/|:+°'"NSEWLATO-]/.test(tidied)) return null;
   if (/^-?\d+,\d+[,;]? -?\d+,\d+$/.test(tidied)) tidied = tidied.replace(/(\d),(\d)/g, '$1.$2');
   for (let cut = 1; cut < tidied.length; cut += 1) {

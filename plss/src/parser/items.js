@@ -93,6 +93,3 @@ export const readAs = ({ link, start, end }, kind, value = null) => ({
 });
 
 export const asSection = (number) => readAs(number, 'section', [number.value]);
-
-/** The words from one item to another. */
-export const spanOf = (first, last = first) => ({ start: first.start, end: last.end });

@@ -29,3 +29,10 @@ export function unshare(text) {
     lines.some((line) => LINK_LINE.test(line));
   return isShare ? landOfMessage(lines) : text;
 }
+
+/** The link of a message that shares a position with no land. Other text is returned as it is. */
+export function unshareFix(text) {
+  if (!text.includes('Point: ') || text.includes('MTRS: ')) return text;
+  const [link, point] = text.trim().split(/\s*\n\s*/);
+  return LINK_LINE.test(link) && POINT_LINE.test(point) ? link : text;
+}

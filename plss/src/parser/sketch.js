@@ -8,7 +8,7 @@ export const SQUARE_FEET_PER_ACRE = 43_560;
 const SECTION_ACRES = 640;
 const USUAL_LOT_ACRES = 40;
 
-export const acresOfBox = ({ west, south, east, north }) =>
+const acresOfBox = ({ west, south, east, north }) =>
   SECTION_ACRES * Math.max(east - west, 0) * Math.max(north - south, 0);
 
 const common = (one, other) => ({

@@ -59,7 +59,8 @@ const isWrapped = (before, item) =>
 export function skipAside(items, at) {
   for (let next = at + 1; next < at + MOST_WORDS_BETWEEN && items[next]; next += 1) {
     const item = items[next];
-    if (linked(item, BREAK | STOP | LYING | NEW_LINE) && !linkedByOf(item)) break;
+    const isPair = item.kind === 'direction' && items[next - 1].kind === 'direction';
+    if (linked(item, BREAK | STOP | LYING | NEW_LINE) && !linkedByOf(item) && !isPair) break;
     if (isAsideWord(item) && !(item.kind === 'thereof' && next === at + 1)) continue;
     const isShort = next < at + 4 || linked(item, COMMA) || items[at].kind === 'strip';
     const before = items[next - 1];

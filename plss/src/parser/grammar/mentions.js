@@ -19,6 +19,7 @@ import { termAt } from './terms.js';
 const LONGEST_BRACKET = 2000;
 
 const governsNext = ofKind('relation', 'direction', 'proviso');
+const isGround = ofKind('ground', 'plat', 'portion', 'courses');
 const isLimiting = ofKind('direction', 'relation', 'ground', 'region');
 
 /** Where the bracket that a clause opens with closes; Infinity if it has none. */
@@ -79,13 +80,7 @@ function skipAddress(cursor, followsMention) {
 
 function noteWord(found, item) {
   if (item.kind === 'rights') found.hasRights = true;
-  if (
-    item.kind === 'ground' ||
-    item.kind === 'plat' ||
-    item.kind === 'portion' ||
-    item.kind === 'courses'
-  )
-    found.hasGround = true;
+  if (isGround(item)) found.hasGround = true;
   if (item.kind === 'all' && linked(item, NAMELY)) found.isRestated = true;
   if (item.value === 'way') found.hasWay = true;
   if (item.value === 'site') found.hasSite = true;
@@ -98,7 +93,8 @@ function noteWord(found, item) {
 /**
  * Moves past the words of a clause, and the land that they only mention, up to the next tract or
  * until `stopsAt` an item. A section, township, place or acreage that the land in hand needs is kept.
- * Returns what was `found` in the words, and where they `end`.
+ * `followsLand` says that the words come right after land, which an address may then complete.
+ * Returns where they `end`, and what was found in them (see `noteWord`).
  */
 export function skipMentions(cursor, clause, stopsAt, followsLand = false) {
   const { items, context } = cursor;

@@ -33,20 +33,21 @@ export class Acreages {
     return this.sizes.get(draft);
   }
 
-  /** The run of drafts that an acreage fits best: the nearest, its list, all since the last, or all. */
-  choose(acreage, { near, wide }, all) {
+  /** The runs of drafts that an acreage may measure, likeliest first. */
+  runsFor(acreage, { near, wide }, all) {
     const before = all.filter((draft) => draft.start < acreage.start);
     const since = before.filter((draft) => draft.start > this.lastStart);
-    const isLast = before.length === all.length;
     // The only acreage, on a line of its own after the last tract, is the total whatever it adds up to.
     const standsApart = this.count === 1 && linked(acreage, NEW_LINE | STOP);
-    const isTotal = (acreage.isTotal || standsApart) && isLast;
-    const isFirst = before.length === 0;
-    const runs = isTotal
-      ? [all]
-      : acreage.isTotal || isFirst
-        ? [all, since, wide, near]
-        : [near, wide, since, all];
+    if ((acreage.isTotal || standsApart) && before.length === all.length) return [all];
+    const runs = [near, wide, since, all];
+    return acreage.isTotal || before.length === 0 ? runs.reverse() : runs;
+  }
+
+  /** The run that an acreage fits best. One too large for the last tract is taken for the total. */
+  choose(acreage, scope, all) {
+    const isLast = all.every((draft) => draft.start < acreage.start);
+    const runs = this.runsFor(acreage, scope, all);
     const sized = runs
       .filter((drafts) => drafts.length > 0)
       .map((drafts) => ({

@@ -42,7 +42,7 @@ export function readAddresses(phrases, report) {
 const mayBeSame = (one, other) => !one || !other || one === other;
 
 /** Whether two addresses may be in one township: what both say, they say alike. */
-export const mayShareTownship = (one, other) =>
+const mayShareTownship = (one, other) =>
   FIELDS.every((field) => mayBeSame(one[field], other[field])) &&
   (!one.counties || !other.counties || one.counties.some((name) => other.counties.includes(name)));
 
