@@ -1,12 +1,11 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { parseEnv } = require('node:util');
-const iconv = require('iconv-lite');
 
 const ROOT = path.join(__dirname, '../..');
 
 // PowerShell writes UTF-16.
-const textOf = (bytes) => iconv.decode(bytes, bytes.includes(0) ? 'utf-16' : 'utf8');
+const textOf = (bytes) => new TextDecoder(bytes.includes(0) ? 'utf-16le' : 'utf-8').decode(bytes);
 
 /** The settings of a phone build, from the environment and then the repository's one .env. */
 function buildSettings() {

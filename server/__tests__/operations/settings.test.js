@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import iconv from 'iconv-lite';
 import { loadSecret } from '../../src/auth/secret.js';
 import { ownOrigins } from '../../src/origins.js';
 import { serverSettings } from '../../src/settings/server.js';
@@ -65,7 +64,9 @@ describe('.env', () => {
     ['utf-16le', false],
     ['utf-16be', true],
   ])('is read in %s (with a byte order mark: %s)', async (encoding, addBOM) => {
-    const bytes = iconv.encode('NODE_ENV=production\r\n', encoding, { addBOM });
+    const text = `${addBOM ? '\ufeff' : ''}NODE_ENV=production\r\n`;
+    const bytes =
+      encoding === 'utf-16be' ? Buffer.from(text, 'utf16le').swap16() : Buffer.from(text, encoding);
     fs.writeFileSync(path.join(storage.env.DATA_DIR, '.env'), bytes);
     const { stderr } = await runAccountCommand(storage.env, 'purge');
     expect(stderr).toContain('AUTH_SECRET is required in production');
