@@ -245,6 +245,18 @@ const TEXTS = rows(`
   The South Half of Section 9 less the South Half of the South Half, T4N R3E => 9 (S2 - S2S2)
   W½, less the N 40 rods, Section 9, T4N R3E => 9 (W2 - N660ft/W2)
   Ten (10) acres, being the East Half of the East Half of the Northeast Quarter of the Southeast Quarter, in Section 9, T4N R3E => 9 E2E2NESE [10]
+  Cass County, Iowa; about 2 miles south of Atlantic; 792 feet north and 66 feet east of the center of sec. 20, T. 76 N., R. 36 W. => 20 all @C(66,792)/all
+  1,056 feet east and 165 feet south of the west quarter corner of section 9, T. 2 S., R. 14 E. => 9 all @W(1056,-165)/all
+  500 feet east and 200 feet north of the SW corner of the NW1/4 of Sec. 9, T. 2 S., R. 14 E. => 9 NW @200S,500W/NW
+  138-080-22ADD1 => 22 SESENE !
+  one well (85 feet deep) located in the approximate center of the SW 1/4 Section 4 for irrigation of 132 acres located in the SW 1/4 Section 4; all in T112N-R62W => 4 SW + 4 ~SW [132]
+  Lots 1 and 2 (NE 1/4 NE 1/4) Section 4-T112N-R62W => 4 {L1=NENE,L2=NENE}
+  An undivided 1/8th interest in and to the SE/4 of 17-11N-7E => 17 SE
+  An undivided 10 acre mineral interest in the W/2 SW/4 of 3-9N-6E => 3 W2SW
+  2.5 net mineral acres in the NE/4 SW/4 of 3-9N-6E => 3 NESW
+  Fifth Principal Meridian, Minnesota⏎T. 143 N., R. 31 W.,⏎Sec. 6, lot 7 and SE\1/4\SW\1/4\.⏎The area described contains 76.42 acres, according to the official plat of the survey on file with the BLM. => 6 {SESW,L7} [76.42]
+  portions of Sections 4, 5, 8 and 9 of Township 3 South, Range 64 West, and Section 33 of Township 2 South, Range 64 West, Adams County => 4 ~all + 5 ~all + 8 ~all + 9 ~all + 33 ~all
+  Part of Section 4 and Section 5, and all of Section 9, T3S R64W => 4 ~all + 5 ~all + 9 all
 `);
 
 test.each(TEXTS)('%j is %s', (text, lands) => {

@@ -76,7 +76,7 @@ export class Context {
     if (this.section === null && this.pieces.length === 0) this.townshipsFirst = true;
     this.township = township;
     this.lacksTownship = false;
-    this.portion = null;
+    if (!this.portion?.steps.some((step) => step.several)) this.portion = null;
   }
 
   replacePieces(pieces) {

@@ -1,6 +1,17 @@
 import { SECTION } from '../../land.js';
 import { isPart, isSection, isTownshipRange, ofKind, readAs } from '../items.js';
-import { AND, APART, COMMA, linked, NEW_LINE, OF, OPEN, SAID, startsAfresh } from '../links.js';
+import {
+  AND,
+  APART,
+  COLON,
+  COMMA,
+  linked,
+  NEW_LINE,
+  OF,
+  OPEN,
+  SAID,
+  startsAfresh,
+} from '../links.js';
 import { opensGroup } from './joins.js';
 import { aliasAt } from './lots.js';
 import { landOfSteps } from './termLand.js';
@@ -158,4 +169,20 @@ export function readLonePortion(cursor) {
   const isFresh = startsAfresh({ link }) && !context.pieces.at(-1)?.isVague;
   if ((link & AND || isFresh) && !linked(item, SAID) && !context.openCut) context.forgetSubject();
   cursor.passOver();
+}
+
+/** In "parts of Section 4 and Section 5", the second is only a part too. */
+export function readSectionPhrase(cursor) {
+  const { context, report } = cursor;
+  const section = cursor.peek();
+  const { portion } = context;
+  const isListed =
+    portion?.land === SECTION && context.last.kind !== 'piece' && !linked(cursor.peek(1), COLON);
+  if (isListed && (section.link | cursor.carried) & AND && !startsAfresh(section)) {
+    const piece = pieceOf([{ ...readAs(section, 'portion', 'part'), end: section.start }], report);
+    cursor.emit({ ...piece, portion });
+    cursor.emit({ ...cursor.take(), link: OF });
+  } else {
+    cursor.keep();
+  }
 }

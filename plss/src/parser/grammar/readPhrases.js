@@ -2,7 +2,7 @@ import { readLimit, readProviso } from './clauses.js';
 import { Cursor } from './cursor.js';
 import { excepts, readException } from './exceptions.js';
 import { readExcluded } from './excluded.js';
-import { readLonePortion, readPiece } from './pieces.js';
+import { readLonePortion, readPiece, readSectionPhrase } from './pieces.js';
 import { readPoint } from './points.js';
 import { easementTerm } from './terms.js';
 import { readTraverse } from './traverses.js';
@@ -45,7 +45,7 @@ function readRights(cursor) {
 
 const PHRASE_READERS = {
   entry: keep,
-  section: keep,
+  section: readSectionPhrase,
   townshipRange: keep,
   meridian: keep,
   county: keep,
