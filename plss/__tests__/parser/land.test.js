@@ -1,7 +1,7 @@
 import { landsOf, rows } from './readings.js';
 
 // Texts in the styles of deeds, leases, statutes, tax rolls, notices, well records and messages.
-const TEXTS = rows(`
+const TEXTS = rows(String.raw`
   The NW/4 of Section 12, Township 9 North, Range 3 West, I.M., Cleveland County, Oklahoma, LESS AND EXCEPT the North 330 feet of the West 660 feet thereof, AND LESS AND EXCEPT the Southeast Quarter of the Southeast Quarter of said Northwest Quarter. => 12 (NW - N330ft/W660ft/NW - SESENW)
   KNOW ALL MEN BY THESE PRESENTS: That John A. Lincoln and Mary Lincoln, husband and wife, of Dallas, Texas, party of the first part, in consideration of the sum of Ten Dollars ($10.00), do hereby grant, bargain, sell and convey unto Prairie Holdings, LLC, a Delaware limited liability company, whose address is 1200 N. Main Street, Suite 4, Wichita, Kansas 67203, the following described real estate situated in Reno County, Kansas, to-wit: The South Half of the Northeast Quarter (S/2 NE/4) of Section Twenty-two (22), Township Twenty-three (23) South, Range Six (6) West of the 6th P.M., together with all the improvements thereon and the appurtenances thereunto belonging, and warrant the title to the same. Dated this 5th day of March, 2019. => 22 S2NE
   Township 152 North, Range 95 West, 5th P.M.⏎Section 3: Lots 1 (40.05), 2 (40.11), S/2NE/4⏎Section 4: SE/4, less a 3.2 acre tract in the SE/4SE/4 described in Book 44, Page 12⏎Section 10: N/2⏎⏎Township 153 North, Range 95 West, 5th P.M.⏎Section 34: W/2, SE/4⏎Section 35: All⏎⏎containing 1,756.96 acres, more or less, McKenzie County, North Dakota => 3 {S2NE,L1,L2} + 4 (SE - ~SESE) + 10 N2 + 34 W2 + 34 SE + 35 all
