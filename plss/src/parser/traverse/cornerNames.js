@@ -4,6 +4,10 @@ const middleOf = (side, toward) =>
   `middle of the ${side} line of the ${quarterBetween(side, toward)}/4`;
 const CORNER_NAMES = [
   [
+    /(?<=\b([nsew]) (?:section )?line\b.{0,60} the )(?=(?:quarter|1\/4) (?:corner|post)(?! (?:on|in|common|between)))/,
+    '$1 ',
+  ],
+  [
     /\b(?:quarter|1\/4) (?:section )?(?:corner|post) (?:on|in) the ([nsew]) (?:line|side|boundary)/,
     '$1 quarter corner',
   ],

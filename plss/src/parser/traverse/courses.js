@@ -8,7 +8,7 @@ import { AZIMUTHS, movesIn } from './marks.js';
 const HEADING =
   /(?<!\b(?:the|said|its|that|such|\w+'s|of) |\d )\b([nsew]|[ns][ew])(ly)?\b(?! (?:of|line|boundary|corner|quarter|half|section|side|bank|rightofway)\b| ?[\d¼½/])/;
 const DISTANCE =
-  /(?<!\b(?:radius of|the [nsew]) )#([\d.]+)#(?! (?:(?:due )?[nsew]{1,2}(?:ly)? (?:of|from|and #)|from\b|of\b|radius|distant|wide))/;
+  /(?<!\b(?:radius of|the [nsew]|at) )#([\d.]+)#(?! (?:(?:due )?[nsew]{1,2}(?:ly)? (?:of|from|and #)|from\b|of\b|radius|distant|wide))/;
 const ARRIVAL =
   /(?<!\b(?:parallel|angles?|perpendicular|tangent|adjacent|next|keeping|common) )\b(?:to(?! (?:the )?(?:right|left)\b)|until|reaching|meeting|arriving|intersecting|for (?:a|the) (?:true )?pob)\b/;
 const AT_BEGINNING = /(?<!\b(?:of|from) (?:the |said )?(?:true )?)\bpob\b/;

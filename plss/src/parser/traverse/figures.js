@@ -133,7 +133,7 @@ export function markFigures(respelt) {
     .replace(/ +/g, ' ')
     // "10 chains 25 links" is one length. A sign says whether a unit is over, at or under a foot.
     .replace(
-      /#([\d.]+)#[+=] (?:, |and )?#([\d.]+)#-/g,
+      /#([\d.]+)#(?:[+=](?=[^#]*#[\d.]+#-)|\+(?=[^#]*#[\d.]+#=)) (?:, |and )?#([\d.]+)#[-=]/g,
       (_, large, small) => `#${Number(large) + Number(small)}#`,
     )
     .replace(/(?<=[#@~][+=-]?) ?\([^()]*[#@~][^()]*\)/g, '');

@@ -10,7 +10,7 @@ import { landAround } from './references.js';
 export const AZIMUTHS = { n: 0, ne: 45, e: 90, se: 135, s: 180, sw: 225, w: 270, nw: 315 };
 
 const SPOT = new RegExp(
-  String.raw`\b(?:([ns][ew])(?:ly)? (section )?corner|([nsew]) ?(?:one )?(?:quarter|qtr|1/4|¼|/4|4)(?: \([^()]*\))? (?:section )?(?:corner|post)|(?:middle|center|centre|mid ?point) (?:point )?of (?:the )?([nsew]) (?:line|side|boundary)|(center|centre)(?: (?:quarter|1/4) corner)?(?= of)|(quarter |1/4 )?(?:section )?(?:corner|post) (?:common to|between|of) sections ((?:\d+(?:,? and |, ?)){1,3}\d+))`,
+  String.raw`\b(?:([ns][ew])(?:ly)? (section )?corner|([nsew]) ?(?:one )?(?:quarter|qtr|1/4|¼|/4|4)(?: \([^()]*\))? (?:section )?(?:corner|post)|(?:middle|center|centre|mid ?point) (?:point )?of (?:the )?([nsew]) (?:line|side|boundary)|(center|centre)(?: (?:quarter|1/4) corner)?(?= of (?:the |said |that |its )*(?:sec|s ?\d|[ns][ew]\b|[ns][ew][\d/¼]|[nsew] half|quarter|forty|gov|lot|\d))|(quarter |1/4 )?(?:section )?(?:corner|post) (?:common to|shared by|between|of) sections ((?:\d+(?:,? and |, ?)){1,3}\d+))`,
 );
 const LINE =
   /(?:#([\d.]+)# (?:due )?([nsew])(?:ly)? (?:of|from) |#([\d.]+)# from )?(?:the |said |its |that |such )?(?:\w+'?s )?\b([nsew])(?:ly)? (section |boundary )?(?:line|boundary)/g;
@@ -19,6 +19,7 @@ const MOVE = new RegExp(
   String.raw`#([\d.]+)#[ ,]*(?:due |in an? )?${HEADING}(?! (?:line|quarter))|${HEADING}[ ,]*(?:(?:along|on) [^#]{0,60}?)?(?:for )?(?:a distance of )?#([\d.]+)#`,
   'g',
 );
+const SIGHTING = /\b(?:from which|whence)\b/;
 const AWAY_FROM =
   /\b(?:[nsew]{1,2}(?:ly)? of|\w \w+ from|opposite|where|between|beyond|toward\w*)\b/;
 const RENAMING =
@@ -108,7 +109,7 @@ export function createMarkReader(referenceOf) {
     const lines = linesIn(before);
     const spot = match ? spotOf(text, match) : crossingOf(lines);
     if (!spot?.of) return null;
-    const moves = spot.moves ?? movesIn(text, /\b(?:from which|whence)\b/.test(before));
+    const moves = spot.moves ?? movesIn(text, SIGHTING.test(before));
     if (moves.length === 0) moves.push(...movesAlong(lines, spot, text));
     // A length that is not used, or a point only said to be near a corner, fixes nothing.
     const lengths = text.split('#').length >> 1;
@@ -120,6 +121,10 @@ export function createMarkReader(referenceOf) {
 
   /** The point that a clause names, perhaps twice over, or null. */
   function pointIn(clause) {
+    // A corner that is known needs no bearing to another; that is only the basis of the bearings.
+    const [known, sighting] = clause.split(SIGHTING);
+    const corner = sighting && SPOT.test(known) && pointIn(known);
+    if (corner) return corner;
     for (const text of clause.split(RENAMING)) {
       const point = namedPoint(text);
       if (point || text.includes('#')) return point;

@@ -23,7 +23,7 @@ function splitUnmarked(text) {
   let from = 0;
   for (const { index } of text.matchAll(UNMARKED_COURSE)) {
     const piece = text.slice(from, index);
-    const isComplete = /\b(?:corner|post)\b/.test(piece)
+    const isComplete = /\b(?:corner|post|center of)\b/.test(piece)
       ? /^\W*(?:beg|com|start|from)|#/.test(piece)
       : WHOLE_COURSE.test(piece);
     if (!isComplete) continue;
@@ -59,8 +59,11 @@ export function readTraverse(passage, referenceOf) {
     .filter((text, index) => index === 0 || /\w/.test(text));
   const start = marks.pointIn(opening);
   const courses = texts.map((text) => withoutGaps(readCourse(text, marks)));
+  texts.forEach((text, index) => {
+    if (/\b(?:like|same) distance\b/.test(text)) courses[index].feet ??= courses[index - 1]?.feet;
+  });
   const address = referenceOf(ADDRESS.exec(passage)?.[0] ?? '');
-  const opensAtBeginning = !/^\W*(?:com|refer)/.test(opening) || /\bpob\b/.test(opening);
+  const opensAtBeginning = !/^\W*(?:com|refer|taking)/.test(opening) || /\bpob\b/.test(opening);
   return {
     type: 'traverse',
     words: passage.replace(/\s+/g, ' ').trim(),

@@ -9,6 +9,7 @@ const NOT_DAMAGE = new Set(
   wet corners corder quarters sections degree minute second distances among long alone hundreds
   hundredth eat paint joint print pint`.split(/\s+/),
 );
+const MILE_PARTS = { half: 2, quarter: 4, eighth: 8 };
 const COMPASS = { north: 'n', south: 's', east: 'e', west: 'w' };
 
 const mendBearing = (start) => start.replace(/^5/, 's').replace(/o/g, '0').replace(/l/g, '1');
@@ -35,7 +36,7 @@ const SYNONYMS = [
   [/(?<![a-z\d])(?:th(?! +p)|thn|thnc|then|thense|th[a-z\d]{2,3}(?<!ri)ce)(?![a-z])/g, 'thence'],
   [/thence[;:,]?/g, ' thence '],
   [
-    /\b(?:point|place|pt|pl)[ -]*of[ -]*(?:\w+ )?(?:begi \S+|beg[a-z]*|commencement|start\w*)|\bt?p\.? ?o\.? ?b\b|(?<=\bto (?:the )?)(?:beginning|beg|start(?:ing point)?)\b(?! of)/g,
+    /\b(?:point|place|pt|pl)[ -]*of[ -]*(?:\w+ )?(?:begi \S+|beg[a-z]*|commencement|start\w*|origin)|(?<=\b(?:a|true) )(?:starting|beginning) point|\bwhere (?:\w+ ){1,2}beg[aiu]ns?\b|\bt?p\.? ?o\.? ?b\b|(?<=\bto (?:the )?)(?:beginning|beg|start(?:ing point)?)\b(?! of)/g,
     'pob',
   ],
   [
@@ -54,6 +55,15 @@ const SYNONYMS = [
   [/\b(?:alg|al)\b/g, 'along'],
   [/\b(?:ln|li)\b/g, 'line'],
   [/\b(bearing|course|direction) of\b/g, '$1'],
+  [
+    /\b(?:an? |one[ -])?(half|quarter|eighth)[ -](?:of )?(?:a )?mile\b/g,
+    (_, part) => `1/${MILE_PARTS[part]} mile`,
+  ],
+  [/\bbelow\b/g, 's of'],
+  [/\babove(?= (?:the|its|said) (?:[nsew]{1,2}) )/g, 'n of'],
+  [/\bto(?:wards?)? the ([nsew])(?=,| and | \d| for )/g, '$1'],
+  [/\b([nsew]) of and parallel (?:to|with)\b/g, '$1 of'],
+  [/\bright-angle/g, 'right angle'],
   [/\bsd\b/g, 'said'],
   [/\bfr\b/g, 'from'],
   [/ ?& ?/g, ' and '],
