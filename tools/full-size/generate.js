@@ -8,8 +8,10 @@ const BEND_DEGREES = 1e-5;
 const FEATURES_PER_WRITE = 500;
 
 /** The sixteen forties, from the south-west corner eastward and then northward. */
-const FORTIES =
+export const FORTIES =
   'SWSW SESW SWSE SESE NWSW NESW NWSE NESE SWNW SENW SWNE SENE NWNW NENW NWNE NENE'.split(' ');
+
+const ANTICLOCKWISE = [[1, 0], [0, 1], [-1, 0], [0, -1]]; // prettier-ignore
 
 /** BLM has almost no forties in these states. */
 const UNDIVIDED_STATES = ['KS', 'NE'];
@@ -28,31 +30,37 @@ function sectionIdOf(tract) {
   return `${state}${padded(meridian, 2)}${lines}${townshipDup}SN${padded(section, 2)}${sectionDup}`;
 }
 
+const between = (from, to, quarters) => (from * (4 - quarters) + to * quarters) / 4;
+const bent = (degrees, sway) => Math.round((degrees + sway * BEND_DEGREES) * 1e6) / 1e6;
+
 /** The point `east` and `north` quarters of the way across. Neighbours get the same point. */
 function pointIn([southWest, southEast, northEast, northWest], east, north) {
-  const between = (from, to, quarters) => (from * (4 - quarters) + to * quarters) / 4;
-  const [lon, lat] = [0, 1].map((axis) =>
+  const along = (axis) =>
     between(
       between(southWest[axis], southEast[axis], east),
       between(northWest[axis], northEast[axis], east),
       north,
-    ),
-  );
+    );
+  const lon = along(0);
+  const lat = along(1);
   const phase = lon * 9001 + lat * 7001;
-  const bent = [lon + Math.sin(phase) * BEND_DEGREES, lat + Math.cos(phase) * BEND_DEGREES];
-  return bent.map((degrees) => Math.round(degrees * 1e6) / 1e6);
+  return [bent(lon, Math.sin(phase)), bent(lat, Math.cos(phase))];
 }
 
 /** The ring of a square that is `size` quarters wide, with a vertex at each quarter. */
 function ringIn(corners, west, south, size) {
-  const steps = Array.from({ length: size }, (_, step) => step);
-  return [
-    ...steps.map((step) => [west + step, south]),
-    ...steps.map((step) => [west + size, south + step]),
-    ...steps.map((step) => [west + size - step, south + size]),
-    ...steps.map((step) => [west, south + size - step]),
-    [west, south],
-  ].map(([east, north]) => pointIn(corners, east, north));
+  const ring = [];
+  let east = west;
+  let north = south;
+  for (const step of ANTICLOCKWISE) {
+    for (let left = size; left > 0; left -= 1) {
+      ring.push(pointIn(corners, east, north));
+      east += step[0];
+      north += step[1];
+    }
+  }
+  ring.push(ring[0]);
+  return ring;
 }
 
 /** A row of BLM's section layer. Its ring is made on demand, to save a gigabyte of memory. */
