@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { boundsOf, containsPoint, metresToEdge, padBounds } from '#plss';
-import { areaOf, edgesOf, sharedArea } from './overlap.js';
+import { areaOf, chainsOf, edgesFor, edgesOf, sharedArea } from './overlap.js';
 
 const SLIVER_SHARE = 0.02;
 
@@ -35,10 +35,10 @@ export function createCountyIndex(counties, { isFine }) {
       .sort((a, b) => a.distance - b.distance)
       .map(({ county }) => county);
 
-  const edgesByCounty = new Map();
-  function edgesOfCounty(county) {
-    if (!edgesByCounty.has(county)) edgesByCounty.set(county, edgesOf(county.polygons).slice());
-    return edgesByCounty.get(county);
+  const chainsByCounty = new Map();
+  function edgesNear(county, bounds) {
+    if (!chainsByCounty.has(county)) chainsByCounty.set(county, chainsOf(county.polygons));
+    return edgesFor(chainsByCounty.get(county), bounds);
   }
 
   function sharing(candidates, polygons, bounds) {
@@ -46,7 +46,7 @@ export function createCountyIndex(counties, { isFine }) {
     const whole = areaOf(edges);
     const shares = [];
     for (const county of candidates) {
-      const share = sharedArea(edgesOfCounty(county), edges, bounds) / whole;
+      const share = sharedArea(edgesNear(county, bounds), edges, bounds) / whole;
       if (share > 1 - SLIVER_SHARE) return [county];
       if (share >= SLIVER_SHARE) shares.push({ county, share });
     }

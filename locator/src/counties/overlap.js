@@ -1,16 +1,56 @@
 // The area that two shapes share, without making their intersection: clipping a detailed county
 // costs as much as fifty lookups. A shape is the signed sum of the trapezoids under its edges, so
 // the shared area is the signed sum of what each pair of trapezoids shares.
+import { boundsOf } from '#plss';
+
+function addEdges(edges, line) {
+  for (let index = 1; index < line.length; index += 1) {
+    edges.push(line[index - 1][0], line[index - 1][1], line[index][0], line[index][1]);
+  }
+}
 
 /** Four numbers an edge: the longitude and latitude of its start, then of its end. */
 export function edgesOf(polygons) {
   const edges = [];
   for (const rings of polygons) {
-    for (const ring of rings) {
-      for (let index = 1; index < ring.length; index += 1) {
-        edges.push(ring[index - 1][0], ring[index - 1][1], ring[index][0], ring[index][1]);
-      }
-    }
+    for (const ring of rings) addEdges(edges, ring);
+  }
+  return edges;
+}
+
+const EDGES_PER_CHAIN = 12;
+
+/**
+ * A detailed shape as short chains of edges, for `edgesFor`: each one's `positions`, and in
+ * `outlines` its box and then the edge from its start to its end.
+ */
+export function chainsOf(polygons) {
+  const positions = polygons
+    .flat()
+    .flatMap((ring) =>
+      Array.from({ length: Math.ceil((ring.length - 1) / EDGES_PER_CHAIN) }, (_, chain) =>
+        ring.slice(chain * EDGES_PER_CHAIN, (chain + 1) * EDGES_PER_CHAIN + 1),
+      ),
+    );
+  const outlines = positions.flatMap((chain) => [
+    ...boundsOf([[chain]]),
+    ...chain[0],
+    ...chain.at(-1),
+  ]);
+  return { positions, outlines: new Float64Array(outlines) };
+}
+
+/**
+ * As few edges as give the same `sharedArea` within `bounds`. A chain that passes north of them
+ * counts as one straight edge, and one that passes on another side not at all.
+ */
+export function edgesFor({ positions, outlines }, bounds) {
+  const edges = [];
+  for (let at = 0; at < outlines.length; at += 8) {
+    if (outlines[at] > bounds[2] || outlines[at + 2] < bounds[0]) continue;
+    if (outlines[at + 1] > bounds[3]) {
+      edges.push(outlines[at + 4], outlines[at + 5], outlines[at + 6], outlines[at + 7]);
+    } else if (outlines[at + 3] >= bounds[1]) addEdges(edges, positions[at / 8]);
   }
   return edges;
 }
