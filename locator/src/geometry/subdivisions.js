@@ -87,10 +87,12 @@ export function piecesFilling(subdivisions, box, frame, cut) {
 
 /** The surveyed forty or lot in which a point lies, as `{parts, lot}`, or null. */
 export function subdivisionAt(subdivisions, lon, lat) {
-  const here = subdivisions.filter(({ polygons }) => containsPoint(polygons, lon, lat));
-  const lot = here.find((piece) => piece.lot)?.lot;
-  if (lot) return { parts: [], lot };
-  const forty = here.map((piece) => piece.parts?.slice(-2)).find(isForty);
+  let forty;
+  for (const { polygons, lot, parts } of subdivisions) {
+    if (!containsPoint(polygons, lon, lat)) continue;
+    if (lot) return { parts: [], lot };
+    if (!forty && isForty(parts?.slice(-2))) forty = parts.slice(-2);
+  }
   return forty ? { parts: forty, lot: null } : null;
 }
 

@@ -130,10 +130,19 @@ export class Division {
     };
   }
 
+  /** The surveyed forty or lot at a position, as `{parts, lot}`, or null. */
+  #pieceAt(position) {
+    const { pieces } = this.section;
+    const parts = pieces?.length === 1 && this.#survey.fortyAt(pieces[0], position);
+    if (parts) return { parts, lot: null };
+    const { subdivisions } = this;
+    return subdivisions.length > 0 ? subdivisionAt(subdivisions, position[0], position[1]) : null;
+  }
+
   /** A result's `point`: a position with its forty or lot, and its footages. */
   pointAt(lon, lat) {
-    const piece = this.subdivisions.length > 0 ? subdivisionAt(this.subdivisions, lon, lat) : null;
     const position = [lon, lat];
+    const piece = this.#pieceAt(position);
     const metres = metresByAxis(lat);
     const northSouth = this.#nearerCall('N', 'S', position, metres);
     const eastWest = this.#nearerCall('E', 'W', position, metres);

@@ -85,3 +85,15 @@ export function tractOfKey(key) {
   if (sectionDup) tract.sectionDup = duplicateCode(sectionDup);
   return tract;
 }
+
+/** Where a key is, or would go, among ascending `keys`. */
+export function firstIndexFrom(keys, key) {
+  let low = 0;
+  let high = keys.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (keys[middle] < key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

@@ -1,13 +1,16 @@
 import { boundsOf, containsPoint } from '#plss';
+import { fortyByMargins, MARGIN_BYTES } from './fortyMargins.js';
 import { firstKeyOfMtrs, keyOf, keyRangeFrom, keyRangeOf, tractOfKey } from './keys.js';
 import { decodeBundle, decodeShape, decodeSubdivisions } from './shapes.js';
 import { loadSpatialIndex } from './spatialIndex.js';
+
+export { MARGIN_BYTES, marginsOf } from './fortyMargins.js';
 
 // Tables are `{sections, subdivisions, extras}`, and `damaged(cause)`, which makes their error. Each
 // has `get(key)` for a record's bytes, and `between(first, last)` for `[key, bytes]` pairs in order.
 
 /** The keys of the `extras` table. */
-export const EXTRAS = { states: 1, counties: 2, indexTree: 3, indexKeys: 4 };
+export const EXTRAS = { states: 1, counties: 2, indexTree: 3, indexKeys: 4, fortyMargins: 5 };
 
 const NO_RECORDS = { get: () => undefined, between: () => [], inOrder: () => [] };
 export const NO_TABLES = {
@@ -32,12 +35,22 @@ export const readJson = (tables, table, key) => JSON.parse(readText(tables, tabl
 export const readStates = (tables) =>
   tables === NO_TABLES ? {} : readJson(tables, 'extras', EXTRAS.states);
 
-function spatialIndexOf(tables, states) {
-  if (!Object.values(states).some(({ sections }) => sections > 0)) return () => [];
-  return loadSpatialIndex({
+/** `keysIn` and `fortyAt`, as `surveyOver` takes them. */
+function indexesOf(tables, states) {
+  if (!Object.values(states).some(({ sections }) => sections > 0)) return { keysIn: () => [] };
+  const { keysIn, placeOf } = loadSpatialIndex({
     tree: required(tables, 'extras', EXTRAS.indexTree),
     keys: required(tables, 'extras', EXTRAS.indexKeys),
   });
+  const margins = tables.extras.get(EXTRAS.fortyMargins);
+  if (!margins?.length) return { keysIn };
+
+  function fortyAt({ tract, polygons }, position) {
+    if (!states[tract.state].subdivisions) return null;
+    const start = placeOf(keyOf(tract)) * MARGIN_BYTES;
+    return fortyByMargins(margins, start, boundsOf(polygons), position);
+  }
+  return { keysIn, fortyAt };
 }
 
 // V8 learns from where an array is made whether it will last. If lasting shapes came straight from
@@ -72,10 +85,18 @@ const ascending = (a, b) => a - b;
 
 /**
  * The locator's queries on tables of sections and subdivisions. `keysIn(bounds, limit)` is their
- * spatial index, whose order does not matter.
+ * spatial index, whose order does not matter. `fortyAt(record, position)` names a section's
+ * surveyed forty where that is known without reading its subdivisions.
  */
-export function surveyOver(tables, { states, keysIn: unsortedKeysIn, readCounties }) {
-  const keysIn = (bounds, limit = Infinity) => unsortedKeysIn(bounds, limit).sort(ascending);
+export function surveyOver(
+  tables,
+  { states, keysIn: unsortedKeysIn, fortyAt = () => null, readCounties },
+) {
+  function keysIn(bounds, limit = Infinity) {
+    const keys = unsortedKeysIn(bounds, limit);
+    // Most points have one key, and starting a sort is slow.
+    return keys.length > 1 ? keys.sort(ascending) : keys;
+  }
   const recordOf = (key, shape) => ({ tract: tractOfKey(key), polygons: decodeShape(shape) });
   const sectionsIn = (bounds, limit) =>
     keysIn(bounds, limit).map((key) => recordOf(key, required(tables, 'sections', key)));
@@ -94,16 +115,23 @@ export function surveyOver(tables, { states, keysIn: unsortedKeysIn, readCountie
       return keyRange ? recordsIn(keyRange) : [];
     },
     /** For each section whose box holds the point, every record of its MTRS. */
-    namesakesAround: (lon, lat) =>
-      [...new Set(keysIn([lon, lat, lon, lat]).map(firstKeyOfMtrs))].map((first) =>
-        recordsIn(keyRangeFrom(first)),
-      ),
+    namesakesAround(lon, lat) {
+      const groups = [];
+      let previous;
+      for (const key of keysIn([lon, lat, lon, lat])) {
+        const first = firstKeyOfMtrs(key);
+        if (first !== previous) groups.push(recordsIn(keyRangeFrom(first)));
+        previous = first;
+      }
+      return groups;
+    },
     subdivisionsOf(tract) {
       if (!states[tract.state]?.subdivisions) return [];
       const key = keyOf(tract);
       const bundle = key && tables.subdivisions.get(key);
       return bundle ? decodeSubdivisions(bundle) : [];
     },
+    fortyAt,
     counties() {
       if (counties === undefined) counties = readCounties();
       return counties;
@@ -114,6 +142,6 @@ export function surveyOver(tables, { states, keysIn: unsortedKeysIn, readCountie
 /** The survey in the tables of a survey file. */
 export function readSurvey(tables) {
   const states = readStates(tables);
-  const keysIn = spatialIndexOf(tables, states);
-  return surveyOver(tables, { states, keysIn, readCounties: () => countiesOf(tables) });
+  const readCounties = () => countiesOf(tables);
+  return surveyOver(tables, { states, ...indexesOf(tables, states), readCounties });
 }

@@ -105,6 +105,18 @@ test('forties and lots are found without their section', async () => {
   ]);
 });
 
+test("a point's forty follows each import, whichever layer comes first", async () => {
+  const position = square(4.1, 0.1)[0];
+  const fortyOf = (store) => store.fortyAt(store.findSections(tractOf(4))[0], position);
+  await folder.importRows([subdivisionRow(4, 'ASWSW')]);
+  await folder.importRows([sectionRow(4)]);
+  expect(fortyOf(folder.open())).toEqual(['SW', 'SW']);
+  await folder.importRows([sectionRow(1)]);
+  expect(fortyOf(folder.open())).toEqual(['SW', 'SW']);
+  await folder.importRows([subdivisionRow(4, 'L2')]);
+  expect(fortyOf(folder.open())).toBeNull();
+});
+
 test('an open store follows imports, and outlasts a damaged replacement', async () => {
   const store = folder.open();
   await folder.importRows([sectionRow(1)]);

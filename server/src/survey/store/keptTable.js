@@ -1,18 +1,7 @@
-import { firstKeyOfTier, lastKeyOfTier } from '#locator';
+import { firstIndexFrom, firstKeyOfTier, lastKeyOfTier } from '#locator';
 
 /** Keeping a tier costs about a hundred single reads, which a short command would not win back. */
 const READS_BEFORE_KEEPING = 20;
-
-function firstIndexFrom(keys, key) {
-  let low = 0;
-  let high = keys.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (keys[middle] < key) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 /**
  * A table that keeps what it reads, a tier of townships at a time, until `maxBytes` are kept. A

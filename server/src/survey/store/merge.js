@@ -2,6 +2,7 @@ import { bundleSize, decodeBundle, decodeShape, EXTRAS, readStates, stateOfKey }
 import { boundsOf, STATE_CODES } from '#plss';
 import { OperatorError } from '../../operatorError.js';
 import { encodeBundle, encodeShape } from './encodeShapes.js';
+import { fortyMarginsBuilder } from './fortyMargins.js';
 import { spatialIndexBuilder } from './spatialIndex.js';
 
 /** Walks two key-ordered sequences together, as `[key, stored, staged]`. */
@@ -55,6 +56,7 @@ export function mergeChange(stored, next, { staging, replace, complete = [], cou
   const stagedCount = staging?.sectionRows() ?? 0;
   const keepsIndex = stagedCount === 0 && replace?.table !== 'sections';
   const index = keepsIndex ? null : spatialIndexBuilder(storedCount + stagedCount);
+  const margins = fortyMarginsBuilder(storedCount + stagedCount);
   const removed = new Set();
   for (const [key, storedShape, staged] of pairsOf('sections')) {
     const shape = staged?.get('') ?? (isReplaced('sections', key) ? undefined : storedShape);
@@ -62,7 +64,9 @@ export function mergeChange(stored, next, { staging, replace, complete = [], cou
     if (staged) outcome.sections += 1;
     if (shape) {
       states[stateOfKey(key)].sections += 1;
-      index?.add(key, boundsOf(decodeShape(shape)));
+      const bounds = boundsOf(decodeShape(shape));
+      index?.add(key, bounds);
+      margins.addSection(key, bounds);
     } else removed.add(key);
   }
   outcome.removedSections = removed.size;
@@ -81,13 +85,16 @@ export function mergeChange(stored, next, { staging, replace, complete = [], cou
       outcome.subdivisions += staged.size;
     }
     write('subdivisions', key, storedBundle, bundle);
-    if (bundle) states[stateOfKey(key)].subdivisions += bundleSize(bundle);
+    if (!bundle) continue;
+    states[stateOfKey(key)].subdivisions += bundleSize(bundle);
+    margins.addBundle(key, bundle);
   }
 
   const extras = {
     states: Buffer.from(JSON.stringify(states)),
     ...(counties && { counties: encodeCounties(counties) }),
     ...index?.finish(),
+    fortyMargins: margins.finish(),
   };
   for (const [name, key] of Object.entries(EXTRAS)) {
     const storedRecord = stored.extras.get(key);

@@ -113,6 +113,8 @@ export function openSurveyFile(file, { cacheKib = SCAN_CACHE_KIB } = {}) {
     database.pragma('locking_mode = EXCLUSIVE');
     checkFormat(database, file);
     database.pragma(`cache_size = -${cacheKib}`);
+    // For the same reason, all queries share one transaction.
+    database.exec('BEGIN');
     return {
       ...byTable((table) => tableReader(database, file, table)),
       damaged: (cause) => damagedFile(file, cause),

@@ -80,6 +80,7 @@ export function openSurveyStore(dataDir) {
     namesakesAround: (lon, lat) => current().namesakesAround(lon, lat),
     sectionsIn: (bounds, limit) => current().sectionsIn(bounds, limit),
     subdivisionsOf: (tract) => current().subdivisionsOf(tract),
+    fortyAt: (record, position) => current().fortyAt(record, position),
     isComplete: (state) => current().isComplete(state),
     counties: () => current().counties(),
     status() {
