@@ -44,8 +44,11 @@ async function createCluster(folder, user) {
   return password;
 }
 
-/** Starts a throwaway PostgreSQL on loopback. `stop()` ends it and deletes its files. */
-export async function startPostgres() {
+/**
+ * Starts a throwaway PostgreSQL on loopback, with `settings` by their names in postgresql.conf.
+ * `stop()` ends it and deletes its files.
+ */
+export async function startPostgres(settings = {}) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'land-locator-postgres-'));
   let server;
   async function stop() {
@@ -58,7 +61,9 @@ export async function startPostgres() {
     const password = await createCluster(folder, user);
     const port = String(await freePort());
     const address = ['-h', '127.0.0.1', '-p', port];
-    server = spawn(program('postgres'), ['-D', 'data', '-k', '', '-N', '300', ...address], {
+    const chosen = Object.entries(settings).map(([name, value]) => `--${name}=${value}`);
+    const options = ['-D', 'data', '-k', '', '-N', '300', ...address, ...chosen];
+    server = spawn(program('postgres'), options, {
       cwd: folder,
       stdio: 'ignore',
       ...user,

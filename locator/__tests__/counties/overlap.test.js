@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { boundsOf } from '#plss';
-import { areaOf, edgesOf, sharedArea } from '../../src/counties/overlap.js';
+import { areaOf, chainsOf, edgesFor, edgesOf, sharedArea } from '../../src/counties/overlap.js';
 import { intersect } from '../../src/geometry/clip.js';
 import { acresOf } from '../../src/geometry/measure.js';
 
@@ -35,4 +35,18 @@ test('the shared area is that of the intersection, whichever way the county is w
     expect(shared / areaOf(edgesOf(land))).toBeCloseTo(expected, 3);
   });
   fc.assert(isSame, { seed: 14, numRuns: 300 });
+});
+
+test("a county's chains share the same area with land as all of its edges", () => {
+  const county = fc.array(step(60, 100), { minLength: 30, maxLength: 200 });
+  const isSame = fc.property(county, shape, step(-99, 99), step(-99, 99), (radii, land, x, y) => {
+    const polygons = [[star([-98 + x, 39 + y], radii)]];
+    const bounds = boundsOf(land);
+    const shareBy = (edges) => sharedArea(edges, edgesOf(land), bounds) / areaOf(edgesOf(land));
+    expect(shareBy(edgesFor(chainsOf(polygons), bounds))).toBeCloseTo(
+      shareBy(edgesOf(polygons)),
+      8,
+    );
+  });
+  fc.assert(isSame, { seed: 15, numRuns: 500 });
 });
