@@ -167,6 +167,7 @@ export function boundaryOf(beginning, written) {
   }
   const misclosureFeet = feetBetween(ring.pop(), beginning);
   const isAssumed =
-    isSquared || open.some((leg) => leg.azimuth === undefined && leg.along === 'other');
+    isSquared ||
+    open.some((leg) => leg.azimuth === undefined && !leg.feet && leg.along === 'other');
   return { ring: [...ring, beginning], feet, misclosureFeet, isAssumed };
 }

@@ -6,13 +6,16 @@
 import { AZIMUTHS, movesIn } from './marks.js';
 
 const HEADING =
-  /(?<!\b(?:the|said|its|that|such|\w+'s|of) |\d )\b([nsew]|[ns][ew])(ly)?\b(?! (?:of|line|boundary|corner|quarter|half|section|side|bank|rightofway)\b| ?[\d¼½/])/;
+  /(?<!\b(?:the|said|its|that|such|\w+'s|of) |\d |\w')\b([nsew]|[ns][ew])(ly)?\b(?! (?:of|line|boundary|corner|quarter|half|section|side|bank|rightofway)\b| ?[\d¼½/])/;
 const DISTANCE =
-  /(?<!\b(?:radius of|the [nsew]|at) )#([\d.]+)#(?! (?:(?:due )?[nsew]{1,2}(?:ly)? (?:of|from|and #)|from\b|of\b|radius|distant|wide))/;
+  /(?<!\b(?:radius of|the [nsew]|at) )#([\d.]+)#(?! (?:in width|(?:due )?[nsew]{1,2}(?:ly)? (?:of|from|and #)|from\b|of\b|radius|distant|wide))/;
 const ARRIVAL =
   /(?<!\b(?:parallel|angles?|perpendicular|tangent|adjacent|next|keeping|common) )\b(?:to(?! (?:the )?(?:right|left)\b)|until|reaching|meeting|arriving|intersecting|for (?:a|the) (?:true )?pob)\b/;
 const AT_BEGINNING = /(?<!\b(?:of|from) (?:the |said )?(?:true )?)\bpob\b/;
 const BROKEN_BEARING = /^ ?[ns] ~[\d.]+~(?![^#]*\b(?:right|left|of)\b)/;
+const CURVE = /\b(?:curve|arc|radius)\b/;
+const LEAVES_CURVE =
+  /^(?:(?!curve|radius).)*\b(?:line (?:that is )?tangent|tangent (?:to|with) (?:the|said))/;
 const WATER =
   /\b(?:river|creek|stream|shore\w*|lake\w*|slough|bank|meander\w*|water'?s?|channel|thread|ditch|canal|coulee|draw|bluff)\b/;
 const FOLLOWS = /\b(?:along|on|upon|with|by|following|in)\b(?! an? )/;
@@ -39,7 +42,8 @@ function headingOf(text) {
   if (bearing !== undefined) return { azimuth: bearing };
   const [, letters, roughly] = HEADING.exec(text) ?? [];
   if (!letters) return {};
-  const isFirm = letters.length === 1 && !(roughly && FEATURE.test(text));
+  const isFirm =
+    letters.length === 1 && !(roughly && (FEATURE.test(text) || LEAVES_CURVE.test(text)));
   return isFirm ? { azimuth: AZIMUTHS[letters], isCardinal: true } : { toward: AZIMUTHS[letters] };
 }
 
@@ -53,7 +57,9 @@ function turnsOf(text) {
       !/angles? (?:to|with) (?!the last|the right|the left)/.test(text)
     )
       return side ? [side * 90] : [90, -90];
-    return /\b(?:continu\w+|same (?:line|course|bearing))\b/.test(text) ? [0] : undefined;
+    return /\b(?:continu\w+|keeping to|tangent|same (?:line|course|bearing))\b/.test(text)
+      ? [0]
+      : undefined;
   }
   const turn = /\b(?:interior|included|inside)\b/.test(text) ? 180 - angle : angle;
   if (side) return [side * turn];
@@ -63,7 +69,7 @@ function turnsOf(text) {
 }
 
 function curveOf(text) {
-  const radius = numberAfter(text, /\bradius[^#@~]{0,12}#([\d.]+)#|#([\d.]+)# radius/);
+  const radius = numberAfter(text, /#([\d.]+)# radius|\bradius[^#@~]{0,12}#([\d.]+)#/);
   const side = sideOf(text);
   const concave = AZIMUTHS[/\bconcave (?:to (?:the )?)?([nsew]{1,2})(?:ly)?\b/.exec(text)?.[1]];
   const curve = radius && (side || concave !== undefined) ? { radius, side, concave } : undefined;
@@ -111,9 +117,12 @@ export function readCourse(text, marks) {
   const split = text.search(ARRIVAL);
   const [way, arrival] = split < 0 ? [text, ''] : [text.slice(0, split), text.slice(split)];
   const to = AT_BEGINNING.test(text) ? 'beginning' : undefined;
-  if (/\b(?:curve|arc|radius)\b/.test(way)) return { ...curveOf(text), to };
+  if (CURVE.test(way) && !LEAVES_CURVE.test(way)) return { ...curveOf(text), to };
 
-  const heading = headingOf(way);
+  // "Parallel to the south line to a point 32 rods west".
+  const heading = headingOf(
+    /^to a point #[\d.]+# [nsew]\b(?! of| from)/.test(arrival) ? text : way,
+  );
   const feet = numberAfter(text, DISTANCE);
   const along = alongOf(way, marks);
   const isHeadless =

@@ -1,28 +1,15 @@
 // Gives a passage one spelling for each word that the course grammar needs.
+import { mendDamage } from './damage.js';
 
-const KEY_WORDS = `thence north south east west northeast northwest southeast southwest northerly
-  southerly easterly westerly corner quarter section beginning degrees minutes seconds distance
-  parallel point along hundred hundredths`.split(/\s+/);
-// Real words that are one letter from a key word.
-const NOT_DAMAGE = new Set(
-  `whence hence forth worth mouth youth last past fast cast vast ease easy best rest test nest went
-  wet corners corder quarters sections degree minute second distances among long alone hundreds
-  hundredth eat paint joint print pint`.split(/\s+/),
-);
 const MILE_PARTS = { half: 2, quarter: 4, eighth: 8 };
 const COMPASS = { north: 'n', south: 's', east: 'e', west: 'w' };
-
-const mendBearing = (start) => start.replace(/^5/, 's').replace(/o/g, '0').replace(/l/g, '1');
 
 const REWRITES = [
   [/([a-z])-\s*\n\s*(?=[a-z])/g, '$1'],
   [/[#@~]/g, '?'],
   [/\s+/g, ' '],
   [/%%d/g, '°'],
-  [/\bcomer\b/g, 'corner'],
-  [/(?<=\d)\. (?=\d\d ?f)/g, '.'],
-  [/(?<=\b[ns5] ?[\dol]{1,2})[?e\ufffd](?=\d\d')/g, '°'],
-  [/\b(?:5(?=\d\d°)|[ns](?= ?[\dol]{1,2}°)) ?[\dol]+/g, mendBearing],
+  [/\bth\.e(?= [a-z]{3})/g, 'the'],
   [/(?<=[:;] )(?:and )?\(?\d\d?\) /g, ' thence '],
   [/\bthence,? (?:\w+ ){0,12}?the following [^:;]*:/g, ''],
   [/(\d),(?=\d{3}(?!\d))/g, '$1'],
@@ -30,6 +17,7 @@ const REWRITES = [
   [/\b(?:first|second|third|fourth|fifth|sixth|\w+th|\d+\w\w) course\b[,:]?/g, ''],
   [/\b(deg|min|sec|ft|cor|pt|beg|th|rds?|chs?|lks?|[nsew])\.(?!\d)/g, '$1 '],
   [/ ?(?:,? more o[rf] less\b|m\/l\b|\+\/-|±|\+(?= ?f))/g, ' '],
+  [/ +/g, ' '],
 ];
 
 const SYNONYMS = [
@@ -64,33 +52,15 @@ const SYNONYMS = [
   [/\bto(?:wards?)? the ([nsew])(?=,| and | \d| for )/g, '$1'],
   [/\b([nsew]) of and parallel (?:to|with)\b/g, '$1 of'],
   [/\bright-angle/g, 'right angle'],
+  [/ of the same\b/g, ' thereof'],
   [/\bsd\b/g, 'said'],
   [/\bfr\b/g, 'from'],
   [/ ?& ?/g, ' and '],
   [/ +/g, ' '],
 ];
 
-function isOneSlipFrom(word, key) {
-  if (Math.abs(word.length - key.length) > 1) return false;
-  let same = 0;
-  while (same < key.length && word[same] === key[same]) same += 1;
-  const skip = (longer, shorter) => same + (longer.length >= shorter.length ? 1 : 0);
-  return word.slice(skip(word, key)) === key.slice(skip(key, word));
-}
-
-function mend(word) {
-  if (KEY_WORDS.includes(word) || NOT_DAMAGE.has(word) || /\d\d/.test(word)) return word;
-  const keys = KEY_WORDS.filter((key) => isOneSlipFrom(word, key) && !word.startsWith(key));
-  return keys.length === 1 ? keys[0] : word;
-}
-
 const rewrite = (text, rules) => rules.reduce((so, [form, to]) => so.replace(form, to), text);
 
 /** Lower case, with compass words as letters ("ne", "nly") and "pob" for the point of beginning. */
-export function respell(passage) {
-  const mended = rewrite(passage.toLowerCase(), REWRITES).replace(
-    /[a-z][a-z\d\ufffd]{2,}[a-z\ufffd]/g,
-    mend,
-  );
-  return rewrite(mended, SYNONYMS);
-}
+export const respell = (passage) =>
+  rewrite(mendDamage(rewrite(passage.toLowerCase(), REWRITES)), SYNONYMS);
