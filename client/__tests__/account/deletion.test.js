@@ -82,3 +82,44 @@ test('a sign-in that had already ended is not taken for a deletion', async () =>
   expect(accountKeys()).not.toEqual([]);
   expect(noticeOf(phone)).toBe('expired');
 });
+
+test('a phone that was signed out clears its copy at its next launch with a signal', async () => {
+  await phone.run((app) => app.signOut());
+  const tablet = await world.addDevice();
+  await tablet.run((app) => app.requestDeletion());
+  phone.offline = true;
+  await phone.restart();
+  expect(accountKeys()).not.toEqual([]);
+  phone.offline = false;
+  await phone.restart();
+  expectErased();
+});
+
+describe('a later account with the same email', () => {
+  const notes = () => phone.live().map(({ note }) => note);
+
+  test('gets nothing of one that was deleted', async () => {
+    await phone.run((app) => app.signOut());
+    const tablet = await world.addDevice();
+    await tablet.run((app) => app.requestDeletion());
+    world.server.forget(EMAIL);
+    await phone.signIn();
+    expect(notes()).toEqual([]);
+    expect([...phone.phone.storage.values()].join()).not.toMatch('gate code');
+  });
+
+  test('gets those of a lost account that was signed out, once the email is confirmed', async () => {
+    await phone.run((app) => app.signOut());
+    world.server.forget(EMAIL);
+    const { profile, favorites } = world.server.accountOf(EMAIL);
+    profile.emailConfirmed = false;
+    await phone.signIn();
+    expect(notes()).toEqual([]);
+
+    profile.emailConfirmed = true;
+    await phone.run((app) => app.checkAccessQuietly());
+    await phone.restart();
+    expect(notes()).toEqual(['gate code']);
+    expect(favorites.live()).toHaveLength(1);
+  });
+});

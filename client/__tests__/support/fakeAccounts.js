@@ -62,6 +62,11 @@ export function createFakeAccounts(now) {
 
   return {
     accountOf,
+    /** Frees the email, as a purge or a restore does. */
+    forget(email) {
+      accounts.set(Symbol(email), accountOf(email));
+      accounts.delete(email);
+    },
     issueTokens,
     revoke,
     bearerOf,

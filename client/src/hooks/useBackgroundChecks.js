@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { checkAccessQuietly } from '../services/accessService';
 import { sendRevocations } from '../services/auth/revocations';
 import { catchUpFavorites } from '../services/favorites/sync';
+import { settleFormerAccounts } from '../services/formerAccounts';
 import { onReconnect } from '../services/network';
 import { catchUpPacks } from '../services/packs/downloads';
 import { useAccessStatus } from '../stores/accessStore';
@@ -16,8 +17,12 @@ export function useBackgroundChecks(signedIn) {
     function catchUp() {
       retryFailedWrites();
       sendRevocations();
-      if (!signedIn) return;
-      checkAccessQuietly();
+      if (!signedIn) {
+        settleFormerAccounts();
+        return;
+      }
+      // After the check, which may find that the email has been confirmed.
+      checkAccessQuietly().then(settleFormerAccounts);
       catchUpFavorites({ retryFailed: true });
       catchUpPacks();
     }

@@ -15,6 +15,7 @@ export const rememberProfile = (profile) =>
   useAccessStore.save({
     lastCheck: { profile, checkedAt: Date.now() },
     refused: false,
+    cutOff: false,
   });
 
 export const AccessService = {

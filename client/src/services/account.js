@@ -1,3 +1,4 @@
+import { useAccessStore } from '../stores/accessStore';
 import { useClockStore } from '../stores/clockStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useStorageHealthStore } from '../stores/storageHealthStore';
@@ -16,7 +17,7 @@ import {
   storeSession,
 } from './auth/session';
 import { reportError } from './crashReports';
-import { adoptOrphans } from './favorites/lifecycle';
+import { settleFormerAccounts } from './formerAccounts';
 
 const showSignIn = (notice = null) => useSessionStore.setState({ phase: 'signedOut', notice });
 const showApp = () => useSessionStore.setState({ phase: 'signedIn', notice: null });
@@ -30,6 +31,7 @@ function unloadAccount() {
 async function closeSession(reason) {
   const { accountId } = currentSession();
   useSessionStore.setState({ phase: 'starting' });
+  if (reason === 'expired') useAccessStore.save({ cutOff: true });
   unloadAccount();
   dismissToast();
   useStorageHealthStore.setState({ foundNewerData: false, foundDamagedData: false });
@@ -49,7 +51,6 @@ async function openNewSession(grant) {
     session.accountId = profile.id;
     await loadAccountData(profile.id);
     await rememberProfile(profile);
-    await adoptOrphans(profile);
   } catch (error) {
     unloadAccount();
     throw error;
@@ -89,13 +90,17 @@ export async function launch() {
     reportError(error);
     unloadAccount();
     useSessionStore.setState({ phase: 'unreadable' });
+    return;
   }
+  settleFormerAccounts();
 }
 
 /** `prompt` is 'login' or 'create'. Does nothing if the user leaves the hosted page. */
 export async function signIn(prompt) {
   const grant = await visitHostedPage(prompt);
-  if (grant) await openNewSession(grant);
+  if (!grant) return;
+  await openNewSession(grant);
+  settleFormerAccounts();
 }
 
 export async function signOut() {

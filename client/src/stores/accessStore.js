@@ -9,7 +9,7 @@ const CLOCK_SLACK = 5 * millisecondsInMinute;
 
 /**
  * `lastCheck` is `{profile, checkedAt}`: the last reply of /me, and the phone's time then.
- * `refused` is set by a 402, and cleared by the next check.
+ * `refused` is set by a 402, and `cutOff` when the server ends the sign-in. The next check clears both.
  */
 export const useAccessStore = createPersistedStore({
   name: 'access',
@@ -20,7 +20,7 @@ export const useAccessStore = createPersistedStore({
     key === 'lastCheck'
       ? typeof value.profile.email === 'string' && Number.isFinite(value.checkedAt)
       : typeof value === 'boolean',
-  defaults: { lastCheck: null, refused: false },
+  defaults: { lastCheck: null, refused: false, cutOff: false },
 });
 
 /** 'active', 'ended', or 'unverified' when the last check is too old to trust. */

@@ -48,5 +48,15 @@ export const refreshTokens = ({ accountId, tokens }) =>
     account_id: accountId ?? '',
   });
 
+/** Asks with a refresh that cannot succeed. Rejects unless the sign-in service has answered. */
+export const wasDeleted = (accountId) =>
+  refreshTokens({ accountId, tokens: { refreshToken: 'none' } }).then(
+    () => false,
+    (error) => {
+      if (error.code !== 'unauthenticated') throw error;
+      return error.accountDeleted;
+    },
+  );
+
 export const revokeToken = (refreshToken) =>
   post('revoke', { token: refreshToken, token_type_hint: 'refresh_token' });

@@ -1,12 +1,22 @@
-import { useAccessStore } from '../../stores/accessStore';
-import { eraseAccountStorage, storedAccountIds } from '../../stores/createPersistedStore';
 import { useDraftStore } from '../../stores/draftStore';
-import { useFavoritesStore, usePositionCheckStore, useSyncCursorStore } from '../../stores/favoritesStore';
+import {
+  storeFavorites,
+  useFavoritesStore,
+  usePositionCheckStore,
+  useSyncCursorStore,
+} from '../../stores/favoritesStore';
+import { stillIn } from './inSession';
+import { asPending } from './stamps';
+import { syncFavorites } from './sync';
 
 const STORES = [useSyncCursorStore, useDraftStore, usePositionCheckStore, useFavoritesStore];
 
 export async function loadFavorites(accountId) {
-  await Promise.all([useSyncCursorStore, useDraftStore, usePositionCheckStore].map((store) => store.load(accountId)));
+  await Promise.all(
+    [useSyncCursorStore, useDraftStore, usePositionCheckStore].map((store) =>
+      store.load(accountId),
+    ),
+  );
   const allReadable = await useFavoritesStore.load(accountId);
   // Reading the server's list from the start brings back what the phone could not read.
   if (!allReadable) await useSyncCursorStore.save({ cursor: null });
@@ -14,23 +24,18 @@ export async function loadFavorites(accountId) {
 
 export const unloadFavorites = () => STORES.forEach((store) => store.unload());
 
-const copyMissingRows = async (store, accountId) =>
-  store.save({ ...Object.fromEntries(await store.rowsOf(accountId)), ...store.getState() });
+const rowsMissingFrom = (store, rows) => rows.filter(([id]) => !store.getState()[id]);
 
-/**
- * A restore loses the accounts made since the backup, and signing up again gives a new id. This
- * takes over what the phone holds under the same email's older id.
- */
-export async function adoptOrphans({ id, email }) {
-  for (const accountId of await storedAccountIds()) {
-    if (accountId === id) continue;
-    const { lastCheck } = Object.fromEntries(await useAccessStore.rowsOf(accountId));
-    if (lastCheck?.profile.email !== email) continue;
-    const copied = [
-      await useSyncCursorStore.save({ cursor: null }),
-      await copyMissingRows(useFavoritesStore, accountId),
-      await copyMissingRows(useDraftStore, accountId),
-    ];
-    if (copied.every(Boolean)) await eraseAccountStorage(accountId);
-  }
+/** Copies another account's favorites and drafts into this sign-in's. Resolves to whether all are stored. */
+export async function adoptFavorites(accountId, session) {
+  const [favorites, drafts] = await stillIn(
+    session,
+    Promise.all([useFavoritesStore.rowsOf(accountId), useDraftStore.rowsOf(accountId)]),
+  );
+  const stored = await Promise.all([
+    storeFavorites(rowsMissingFrom(useFavoritesStore, favorites).map(([, row]) => asPending(row))),
+    useDraftStore.save(Object.fromEntries(rowsMissingFrom(useDraftStore, drafts))),
+  ]);
+  syncFavorites();
+  return stored.every(Boolean);
 }
