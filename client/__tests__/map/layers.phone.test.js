@@ -86,6 +86,22 @@ describe('one result', () => {
     expect(screen.getByText('Centre')).toBeOnTheScreen();
   });
 
+  test('the pin gives way where it would hide the outline, unless that is a speck', async () => {
+    await show(<LandLayer result={KANSAS_SECTION} />);
+    expect(screen.getByText('Centre')).toBeOnTheScreen();
+    await lookAt(CENTER, 0.25);
+    expect(screen.queryByText('Centre')).toBeNull();
+    await lookAt(CENTER, 2);
+    expect(screen.getByText('Centre')).toBeOnTheScreen();
+  });
+
+  test('a searched point is not called an estimate', async () => {
+    const point = { lat: 39.005, lon: -97.85 };
+    await show(<LandLayer result={{ ...KANSAS_SECTION, basis: 'estimated', point }} />);
+    expect(screen.getByText('Point')).toBeOnTheScreen();
+    expect(screen.queryByText('estimated')).toBeNull();
+  });
+
   test('the pin takes the name of a new destination, long after its snapshot', async () => {
     const point = { lat: 39.005, lon: -97.85 };
     const result = { ...KANSAS_SECTION, point };

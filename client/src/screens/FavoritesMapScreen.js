@@ -39,7 +39,13 @@ function usePlaces(ids) {
   }, [favorites, ids]);
 }
 
-const frameAll = (places) => (places.length > 0 ? framePoints(places) : [...COVERAGE_BOUNDS]);
+/** Wider than the places, to leave room for the labels of the outermost. */
+function frameAll(places) {
+  if (places.length === 0) return [...COVERAGE_BOUNDS];
+  const [west, south, east, north] = framePoints(places);
+  const margin = (east - west) / 4;
+  return [west - margin, south, east + margin, north];
+}
 
 /** The favourites whose `ids` the list was showing, or all of them. */
 export default function FavoritesMapScreen() {

@@ -95,7 +95,7 @@ export const mapPinStyles = StyleSheet.create({
   },
   estimatedBubble: { borderColor: colors.notice, backgroundColor: colors.noticeGround },
   label: { ...typography.chip, flexShrink: 1, fontWeight: '700', color: colors.onPrimary },
-  caption: { fontSize: 12 },
+  caption: { fontSize: 12, color: colors.notice },
   estimatedLabel: { color: colors.notice },
   stem: { flexGrow: 1, width: 2, minHeight: 16, backgroundColor: colors.primary },
   estimatedStem: { backgroundColor: colors.notice },

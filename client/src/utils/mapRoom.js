@@ -1,5 +1,5 @@
 import { boundsOverlap, metresPerDegree } from '@land-locator/plss';
-import { holds } from './mapBounds';
+import { boundsOfLand, holds } from './mapBounds';
 
 // A scene is `{view, width}`: the bounds that a map shows, and its width in dp.
 
@@ -47,4 +47,18 @@ export function thoseWithRoom(points, scene, boxOf, obstacles = []) {
     taken.push({ point, box });
     return true;
   });
+}
+
+// Smaller than this, land has no shape to hide, and a label helps to find it.
+const SPECK_DP = 24;
+
+/** Whether a label's `box`, standing in the middle of a result, would cover some of its outline. */
+export function labelHidesLand(result, scene, [left, top, right]) {
+  if (!scene.view) return false;
+  const [west, south, east, north] = boundsOfLand(result);
+  const [x1, y1] = placer(scene)({ lat: north, lon: west }, squareBox(0));
+  const [x2, y2] = placer(scene)({ lat: south, lon: east }, squareBox(0));
+  const [width, height] = [x2 - x1, y2 - y1];
+  if (Math.max(width, height) < SPECK_DP) return false;
+  return Boolean(result.tract?.land) || width < right - left || height / 2 < -top;
 }

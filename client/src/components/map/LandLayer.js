@@ -1,8 +1,8 @@
 import { Text, useWindowDimensions, View } from 'react-native';
 import { markStyles as styles } from '../../styles/map.styles';
 import { looks } from '../../theme';
-import { destinationOf, isEstimate } from '../../utils/destination';
-import { thoseWithRoom } from '../../utils/mapRoom';
+import { destinationOf, isEstimate, searchedPointOf } from '../../utils/destination';
+import { labelHidesLand, thoseWithRoom } from '../../utils/mapRoom';
 import { landResultType, pointType } from '../../utils/propTypes';
 import LandOutline from './LandOutline';
 import { MapCircle, MapMark } from './mapKit';
@@ -19,7 +19,10 @@ export default function LandLayer({ result, destination = destinationOf(result) 
   const beginning = result.traverse?.beginning;
   const estimated = isEstimate(result);
   const pointIsApart = point && (point.lat !== destination.lat || point.lon !== destination.lon);
-  const pinBox = () => boxOfPin({ label: destination.name, estimated }, fontScale);
+  // A searched point is where it is. Only the lines around it are estimated.
+  const inDoubt = estimated && (pointIsApart || !searchedPointOf(result));
+  const pin = { label: destination.name, ...(inDoubt && { estimated, caption: 'estimated' }) };
+  const pinBox = () => boxOfPin(pin, fontScale);
   const pinHidesBeginning =
     beginning &&
     thoseWithRoom([destination], scene, pinBox, [{ point: beginning, box: BEGINNING_BOX }])
@@ -35,14 +38,14 @@ export default function LandLayer({ result, destination = destinationOf(result) 
           <Text style={styles.beginning}>POB</Text>
         </MapMark>
       )}
-      {!pinHidesBeginning && (
+      {!pinHidesBeginning && !labelHidesLand(result, scene, pinBox()) && (
         <MapMark
-          key={`${destination.name} ${estimated}`}
+          key={`${pin.label} ${pin.estimated}`}
           point={destination}
           anchor="bottom"
           level={2}
         >
-          <MapPin label={destination.name} estimated={estimated} />
+          <MapPin {...pin} />
         </MapMark>
       )}
       <MapMark point={destination} level={3}>
