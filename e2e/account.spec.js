@@ -107,3 +107,16 @@ test('changes pending at sign-out stay with their own account', async ({ page, c
   await expect(favoriteRows(page).getByLabel('Synced')).toBeVisible();
   expect((await showAccount(neighbour)).favorites).toBe(0);
 });
+
+test('with no signal, Sign out first says that there is no way back in', async ({
+  page,
+  context,
+}) => {
+  await createAccount(page);
+  await openTab(page, 'Settings');
+  await context.setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect(page.getByText(/need a signal to sign in again/)).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+});
