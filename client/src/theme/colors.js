@@ -22,7 +22,6 @@ export const colors = {
   mapGround: '#F3EFE8',
   sectionLine: '#BE9A9B',
   countyLine: '#6F6869',
-  pressed: 'rgba(31, 26, 27, 0.12)',
   shadow: 'rgba(31, 26, 27, 0.14)',
   transparent: 'rgba(0, 0, 0, 0)',
   backdrop: 'rgba(0, 0, 0, 0.5)',

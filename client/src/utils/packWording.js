@@ -11,7 +11,7 @@ const PROBLEMS = {
 const megabytes = (bytes) =>
   bytes < 9.95e6 ? Math.max(bytes / 1e6, 0.1).toFixed(1) : Math.round(bytes / 1e6);
 
-export const formatSize = (bytes) => `${megabytes(bytes)} MB`;
+const formatSize = (bytes) => `${megabytes(bytes)} MB`;
 
 function transferWords({ phase, problem, part, listed }) {
   if (phase === 'checking') return 'Checking…';

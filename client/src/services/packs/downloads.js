@@ -66,7 +66,7 @@ function startNext() {
   running = { state, controller, ended };
 }
 
-export function resumeDownloads() {
+function resumeDownloads() {
   clearTimeout(retryTimer);
   for (const state of wantedStates()) updatePack(state, { problem: undefined });
   startNext();
