@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import DoubleTapShield from './src/components/common/DoubleTapShield';
 import Toast from './src/components/common/Toast';
 import CrashBoundary from './src/components/shell/CrashBoundary';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -27,6 +28,7 @@ export default function App() {
           </CrashBoundary>
           <Toast />
         </PaperProvider>
+        <DoubleTapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

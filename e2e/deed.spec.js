@@ -1,4 +1,4 @@
-import { input, openResult, searchText, summary } from './search.helpers.js';
+import { expectAbove, input, openResult, searchText, summary } from './search.helpers.js';
 import { button, expect, openTab, test } from './support/index.js';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -53,6 +53,7 @@ test('a lease with an exception opens on one map, and is saved in one step', asy
   await expect(summary(page).getByText(/^About (59|60)\d acres$/)).toBeInViewport();
   await expect(summary(page).getByText('Text says 600 acres')).toBeInViewport();
   await expect(page.locator('.land-outline')).toHaveCount(3);
+  await expectAbove(button(page, 'Show the land'), page.locator('.land-outline').first());
 
   await page.getByRole('button', { name: /^Tract 1: / }).dblclick();
   await expect(summary(page).getByText(/^About 1[12]\d acres$/)).toBeInViewport();
@@ -65,4 +66,19 @@ test('a lease with an exception opens on one map, and is saved in one step', asy
   await button(page, 'Back').click();
   await openTab(page, 'Favourites');
   await expect(page.getByText(/^Olson lease \(\d\)$/)).toHaveCount(3);
+});
+
+test('Undo lies neither on the sheet nor on Search', async ({ page }) => {
+  await searchText(page, `${PLACE}\nSection 14: NE/4\nSection 15: S/2`);
+  await button(page, 'Save all').click();
+  // Holds the toast on the screen, however slow the machine.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (run, delay, ...rest) =>
+      setTimeout(run, delay > 5000 ? 1e6 : delay, ...rest);
+  });
+  await button(page, 'Save').click();
+  await expectAbove(button(page, 'Undo'), button(page, 'Show list'));
+  await button(page, 'Back').click();
+  await expectAbove(button(page, 'Undo'), button(page, 'Search'));
 });

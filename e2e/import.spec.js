@@ -10,8 +10,7 @@ const WELLS = wellTable(
   })),
 );
 
-/** The report's button is deaf for a moment, in case of a double tap. */
-const finish = (page) => button(page, 'Done').click({ delay: 500 });
+const finish = (page) => button(page, 'Done').click();
 
 /** Runs in the page, whose XML parser is independent of the libraries that wrote the file. */
 function readXml([text, tag]) {

@@ -1,4 +1,4 @@
-import { centerOf, choice, locate, openResult, summary } from './search.helpers.js';
+import { centerOf, choice, expectAbove, locate, openResult, summary } from './search.helpers.js';
 import { button, expect, test } from './support/index.js';
 
 const KANSAS = '6 12S 5W 14';
@@ -93,6 +93,8 @@ test('the details view copies its facts and opens neighbouring land', async ({ p
 test('a tap on the map opens that section', async ({ page }) => {
   await openResult(page, KANSAS);
   await expect(page.getByText('13', { exact: true })).toBeVisible();
+  // Waits out the shield against double taps.
+  await button(page, 'Show details').click({ trial: true });
   const { x, y, width, height } = await page.locator('.land-outline').boundingBox();
   await page.mouse.click(x + width * 1.3, y + height / 2);
   await expect(summary(page).getByText('6 12S 5W 13')).toBeInViewport();
@@ -106,13 +108,22 @@ test('on a small phone, two cautions leave the land and Navigate in view', async
       .getByText(/north of the creek/)
       .last(),
   ).toBeInViewport({ ratio: 1 });
-  const land = await page.locator('.within-outline').boundingBox();
-  const handle = await button(page, 'Show details').boundingBox();
-  expect(land.height).toBeGreaterThan(40);
-  expect(land.y + land.height).toBeLessThan(handle.y);
+  const land = page.locator('.within-outline');
+  await expectAbove(land, button(page, 'Show details'));
+  expect((await land.boundingBox()).height).toBeGreaterThan(40);
 
   await button(page, 'Show details').click();
   await expect(button(page, 'Navigate')).toBeInViewport({ ratio: 1 });
+});
+
+test('where the sheet cannot hold everything, the chips give way to the coordinates', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 470 });
+  await openResult(page, 'Part of the NE/4 of Sec 14 T12S R5W, Kansas, lying north of the creek');
+  const coordinates = summary(page).getByText(/^39\.\d+, -97/);
+  await expectAbove(coordinates, button(page, 'Navigate'));
+  await expectAbove(coordinates, summary(page).getByText(/^Up to/));
 });
 
 test('the sheet is dragged up to its details, and tapped back down', async ({ page }) => {

@@ -27,3 +27,10 @@ export async function openResult(page, text) {
   await searchText(page, text);
   await expect(button(page, 'Navigate')).toBeInViewport({ ratio: 1 });
 }
+
+/** Waits until all of `upper` lies above `lower`, since a sheet or a map may still be moving. */
+export const expectAbove = (upper, lower) =>
+  expect(async () => {
+    const [{ y, height }, below] = [await upper.boundingBox(), await lower.boundingBox()];
+    expect(y + height).toBeLessThanOrEqual(below.y);
+  }).toPass({ timeout: 15_000 });

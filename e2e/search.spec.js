@@ -1,4 +1,12 @@
-import { centerOf, choice, input, locate, startIn, summary } from './search.helpers.js';
+import {
+  centerOf,
+  choice,
+  expectAbove,
+  input,
+  locate,
+  startIn,
+  summary,
+} from './search.helpers.js';
 import { button, expect, test } from './support/index.js';
 
 async function fillKansas(page, section) {
@@ -24,10 +32,9 @@ test('check 2: a section search shows the county, centre, MTRS and polygon', asy
   await expect(summary(page).getByText(/Estimated position/)).toBeInViewport();
   await expect(page.locator('.estimate-radius')).toBeVisible();
 
-  const land = await page.locator('.land-outline').boundingBox();
-  const handle = await button(page, 'Show details').boundingBox();
-  expect(land.height).toBeGreaterThan(100);
-  expect(land.y + land.height).toBeLessThan(handle.y);
+  const land = page.locator('.land-outline');
+  await expectAbove(land, button(page, 'Show details'));
+  expect((await land.boundingBox()).height).toBeGreaterThan(100);
 });
 
 test('check 3: section 37 shows an inline error and disables Search', async ({ page }) => {

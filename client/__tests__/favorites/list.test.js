@@ -131,6 +131,14 @@ test('with a fix, rows show their distance and can be put nearest first', async 
   expect(data.map(({ label }) => label)).toEqual([PASTURE.label, WELL.label]);
 });
 
+test('a row at the user says so, and wastes none of its two lines of note', async () => {
+  gps.permission = 'granted';
+  await openFavorites([{ ...PASTURE, note: 'Gate code 4417\n\nCall first' }]);
+  await moveTo({ lat: KANSAS_SECTION.centerLat, lon: KANSAS_SECTION.centerLon });
+  expect(screen.getByText('You are here')).toBeOnTheScreen();
+  expect(screen.getByText(/Call first/).props.children).toBe('Gate code 4417\nCall first');
+});
+
 test('land that is only somewhere in its outline is marked', async () => {
   await openFavorites([{ ...PASTURE, result: { ...KANSAS_SECTION, extent: 'within' } }]);
   expect(screen.getByText('Within outline')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { distanceMetres, parseCoordinates } from '@land-locator/plss';
+import { distanceMetres, parseCoordinates, parseDescription } from '@land-locator/plss';
 import fc from 'fast-check';
 import {
   formatArea,
@@ -67,4 +67,12 @@ test('a title has the land over its township, or the whole description if there 
   const lines = ['NE¼ of Section 14', 'Township 12 South, Range 5 West, 6th P.M.'];
   expect(titleLines(KANSAS_QUARTER)).toEqual(lines);
   expect(titleLines({ description })).toEqual([description, '']);
+});
+
+test('a corner is not said to be the township’s', () => {
+  const [tract] = parseDescription('NE corner of Sec 22 T154N R97W').tracts;
+  expect(titleLines({ tract })).toEqual([
+    'Section 22',
+    'Township 154 North, Range 97 West, at the northeast corner of this land',
+  ]);
 });

@@ -6,6 +6,9 @@ import { oauthHttp } from '../../src/services/auth/oauth';
 import { createFakeServer } from './fakeServer';
 import { newPhone, phone } from './phone';
 
+// Jest's presses pass through it, and its timer would redraw outside `act`. The flows test it.
+jest.mock('../../src/components/common/DoubleTapShield', () => () => null);
+
 function connectTo(server) {
   api.defaults.adapter = server.adapter;
   oauthHttp.defaults.adapter = server.adapter;

@@ -5,6 +5,7 @@ import { choiceRequest, lookUp } from '../services/lookups';
 import { onReconnect } from '../services/network';
 import { accessStatus, useSearchAccess } from '../stores/accessStore';
 import { useSearchStore } from '../stores/searchStore';
+import { dismissToast } from '../stores/toastStore';
 import { locatedTracts } from '../utils/deed';
 import { centerOf } from '../utils/destination';
 import { describeFailure } from '../utils/lookupFailure';
@@ -71,6 +72,8 @@ export function useLookup(onFound) {
       if (controller.signal.aborted) return;
       update({ busy: false });
       rememberPlace(found);
+      // An Undo that is still showing is about other land.
+      dismissToast();
       onFound(found);
     } catch (error) {
       if (controller.signal.aborted) return;

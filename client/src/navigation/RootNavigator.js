@@ -17,12 +17,20 @@ import SubscriptionRequiredScreen from '../screens/SubscriptionRequiredScreen';
 import { launch } from '../services/account';
 import { useAccessStatus } from '../stores/accessStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { useTapShield } from '../stores/tapShieldStore';
 import { navigationTheme } from '../theme';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
 const PUSHED = { pushed: true };
+
+function Shielded({ children }) {
+  useTapShield();
+  return children;
+}
+
+const shieldScreen = ({ children }) => <Shielded>{children}</Shielded>;
 
 export default function RootNavigator() {
   const phase = useSessionStore((state) => state.phase);
@@ -43,7 +51,7 @@ export default function RootNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={shieldScreen}>
         {/* One route for both, so that an open note keeps its way back when access ends. */}
         <Stack.Screen name="Home">
           {() => (lapsed ? <SubscriptionRequiredScreen /> : <TabNavigator />)}

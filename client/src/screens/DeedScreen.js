@@ -38,6 +38,7 @@ export default function DeedScreen() {
       target={centers[0]}
       fix={fix}
       mapShare={0.42}
+      fillsMap
       land={<TractsLayer results={deed.tracts} onPress={open} />}
       mapProps={{ keepClear: centers }}
       sheetProps={{

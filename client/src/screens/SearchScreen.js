@@ -1,5 +1,7 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ActionButton from '../components/common/ActionButton';
 import Banner from '../components/common/Banner';
 import Screen from '../components/common/Screen';
@@ -13,8 +15,10 @@ import ModePicker from '../components/search/ModePicker';
 import TractFields from '../components/search/TractFields';
 import { useDevicePosition } from '../hooks/useDevicePosition';
 import { useHeaderAwayWhileTyping } from '../hooks/useHeaderAwayWhileTyping';
+import { useHeight } from '../hooks/useHeight';
 import { useLookup } from '../hooks/useLookup';
 import { useSearchForm } from '../hooks/useSearchForm';
+import { useToastClearance } from '../hooks/useToastClearance';
 import { checkAccessQuietly } from '../services/accessService';
 import { searchRequest } from '../services/searchRequests';
 import { isUnanswered } from '../services/apiError';
@@ -57,6 +61,9 @@ export default function SearchScreen() {
   const lastFoundIn = useSearchStore((search) => search.lastFoundIn);
   const focused = useIsFocused();
 
+  const [footerHeight, measureFooter] = useHeight();
+  useToastClearance(useBottomTabBarHeight() - useSafeAreaInsets().bottom + footerHeight);
+
   const footer = (
     <>
       {!canSearch && (
@@ -77,7 +84,7 @@ export default function SearchScreen() {
   );
 
   return (
-    <Screen title="Find land" footer={footer} scrollRef={scrollRef}>
+    <Screen title="Find land" footer={footer} onFooterLayout={measureFooter} scrollRef={scrollRef}>
       <ModePicker mode={mode} onChange={chooseMode} onLayout={onHeaderLayout} />
       {(mode === 'section' || mode === 'quarter') && <TractFields form={form} />}
       {mode === 'latlon' && <CoordinateFields form={form} />}

@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 
-/** `toast.under` is an earlier toast whose action can still be taken once this one has gone. */
-export const useToastStore = create(() => ({ toast: null }));
+/**
+ * `toast.under` is an earlier toast whose action can still be taken once this one has gone.
+ * `clearance` is what the screen in front has asked toasts to stay above.
+ */
+export const useToastStore = create(() => ({ toast: null, clearance: null }));
 
 let toastsShown = 0;
 

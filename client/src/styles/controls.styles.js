@@ -36,7 +36,7 @@ export const choiceRowStyles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.outline,

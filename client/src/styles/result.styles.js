@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
   colors,
   CONTENT_WIDTH,
@@ -66,7 +66,12 @@ export const resultActionsStyles = StyleSheet.create({
 });
 
 export const resultSheetStyles = StyleSheet.create({
-  container: { maxWidth: CONTENT_WIDTH, marginHorizontal: 'auto' },
+  container: {
+    maxWidth: CONTENT_WIDTH,
+    marginHorizontal: 'auto',
+    // A browser scrolls a box that only hides its overflow, which would drag the sheet off its stop.
+    ...Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } }),
+  },
   background: {
     ...softShadow,
     pointerEvents: 'none',
@@ -75,6 +80,7 @@ export const resultSheetStyles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  group: { gap: spacing.sm },
   dock: {
     position: 'absolute',
     right: 0,

@@ -82,4 +82,7 @@ export const formatCountyAndState = ({ county, state }) =>
 
 /** `['NE¼ of Section 14', 'Township 12 North, …']`. A stored result may lack its tract. */
 export const titleLines = ({ tract, description }) =>
-  tract ? [describeLand(tract), describeTownship(tract)] : [description, ''];
+  tract
+    ? // Under the township, "the corner thereof" would read as the township's.
+      [describeLand(tract), describeTownship(tract).replace(/thereof$/, 'of this land')]
+    : [description, ''];

@@ -1,15 +1,9 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTapShieldStore } from '../../stores/tapShieldStore';
 
-const SECOND_TAP_MS = 350;
-
-/** Covers a screen as it opens, to catch the second half of the double tap that opened it. */
+/** Catches the second half of a double tap, which was not meant for what has just appeared. */
 export default function DoubleTapShield() {
-  const [raised, setRaised] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setRaised(false), SECOND_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const raised = useTapShieldStore((state) => state.raised);
   return raised ? (
     <View collapsable={false} style={[StyleSheet.absoluteFill, styles.shield]} />
   ) : null;

@@ -1,11 +1,13 @@
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useTapShield } from '../../stores/tapShieldStore';
 import { pickerPanelStyles as styles } from '../../styles/controls.styles';
 import RoundButton from './RoundButton';
 
 /** A panel over the screen: within reach of a thumb or, `forTyping`, clear of the keyboard. */
 export default function PickerPanel({ title, footer, forTyping = false, onClose, children }) {
+  useTapShield();
   return (
     <Portal>
       <Modal

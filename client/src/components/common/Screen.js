@@ -13,6 +13,7 @@ export default function Screen({
   accessory,
   onBack,
   footer,
+  onFooterLayout,
   scroll = true,
   scrollRef,
   edges = ['top', 'left', 'right'],
@@ -54,7 +55,11 @@ export default function Screen({
         ) : (
           <View style={[styles.column, styles.fill]}>{content}</View>
         )}
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.column, styles.footer]} onLayout={onFooterLayout}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -65,6 +70,7 @@ Screen.propTypes = {
   accessory: PropTypes.node,
   onBack: PropTypes.func,
   footer: PropTypes.node,
+  onFooterLayout: PropTypes.func,
   scroll: PropTypes.bool,
   scrollRef: PropTypes.object,
   edges: PropTypes.arrayOf(PropTypes.string),

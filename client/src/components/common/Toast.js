@@ -5,13 +5,19 @@ import { CONTENT_WIDTH, radii, TOUCH_TARGET } from '../../theme';
 
 const READING_TIME_MS = 2500;
 const UNDO_TIME_MS = 7000;
+// The tab bar, or a page's one button. The snackbar adds the home bar itself.
+const USUAL_CLEARANCE = 84;
 
 /** Shows what `showToast` was last given. Mounted once, above the navigator. */
 export default function Toast() {
-  const toast = useToastStore((state) => state.toast);
+  const { toast, clearance } = useToastStore();
   if (!toast) return null;
   const action = toast.actionLabel
-    ? { label: toast.actionLabel, onPress: () => takeToastAction(toast), contentStyle: styles.action }
+    ? {
+        label: toast.actionLabel,
+        onPress: () => takeToastAction(toast),
+        contentStyle: styles.action,
+      }
     : undefined;
   return (
     <Snackbar
@@ -20,7 +26,7 @@ export default function Toast() {
       duration={action ? UNDO_TIME_MS : READING_TIME_MS}
       action={action}
       onDismiss={() => expireToast(toast)}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom: clearance?.height ?? USUAL_CLEARANCE }]}
       style={styles.toast}
     >
       {toast.message}
@@ -29,8 +35,7 @@ export default function Toast() {
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar and of the Result sheet's actions.
-  wrapper: { bottom: 84, alignItems: 'center' },
+  wrapper: { alignItems: 'center' },
   toast: { width: '92%', maxWidth: CONTENT_WIDTH, borderRadius: radii.control },
   action: { minHeight: TOUCH_TARGET },
 });

@@ -1,4 +1,4 @@
-import { distanceMetres, offersOf } from '@land-locator/plss';
+import { offersOf } from '@land-locator/plss';
 import PropTypes from 'prop-types';
 import { memo, useCallback, useRef } from 'react';
 import { Text, View } from 'react-native';
@@ -6,11 +6,11 @@ import { deleteWithUndo } from '../../services/favorites/edits';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { favoriteRowStyles as styles } from '../../styles/favorites.styles';
 import { colors } from '../../theme';
+import { courseTo } from '../../utils/course';
 import { destinationOf, isEstimate, isInexact } from '../../utils/destination';
 import { titleOf } from '../../utils/favoriteList';
-import { formatDistance } from '../../utils/format';
 import { formatMove } from '../../utils/favoriteWording';
-import { landResultType, pointType } from '../../utils/propTypes';
+import { fixType, landResultType } from '../../utils/propTypes';
 import FactChip from '../common/FactChip';
 import Icon from '../common/Icon';
 import RoundButton from '../common/RoundButton';
@@ -51,14 +51,14 @@ function FavoriteRow({ favorite, fix, onOpen, onDelete }) {
         <Text style={styles.description}>{result.description}</Text>
         {Boolean(note) && (
           <Text numberOfLines={2} style={styles.note}>
-            {note.slice(0, NOTE_PREVIEW_LENGTH)}
+            {note.slice(0, NOTE_PREVIEW_LENGTH).replace(/\n\s*\n/g, '\n')}
           </Text>
         )}
         <View style={styles.chips}>
           {fix && (
             <FactChip
               icon="navigate-outline"
-              label={formatDistance(distanceMetres(fix, destinationOf(result)), units)}
+              label={courseTo(destinationOf(result), fix, units).distance}
             />
           )}
           {Boolean(region) && <FactChip label={region} />}
@@ -96,7 +96,7 @@ FavoriteRow.propTypes = {
     syncState: PropTypes.oneOf(['synced', 'pending', 'failed']).isRequired,
     syncError: PropTypes.string,
   }).isRequired,
-  fix: pointType,
+  fix: fixType,
   onOpen: PropTypes.func.isRequired,
   onDelete: PropTypes.func.isRequired,
 };

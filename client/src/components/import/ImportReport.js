@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { Text } from 'react-native';
+import { useTapShield } from '../../stores/tapShieldStore';
 import { importStyles as styles } from '../../styles/import.styles';
 import { countOf, errorOf, noticesOf } from '../../utils/importWording';
 import ActionButton from '../common/ActionButton';
@@ -11,8 +12,6 @@ import FailedRow from './FailedRow';
 import ImportedRow from './ImportedRow';
 
 const PAGE = 10;
-// Done appears where Import was, and must not take the second half of a double tap.
-const DEAF_MS = 400;
 
 function RowGroup({ title, rows, renderRow }) {
   const [shown, setShown] = useState(PAGE);
@@ -39,7 +38,8 @@ RowGroup.propTypes = {
 };
 
 export default function ImportReport({ rows, added, skipped, onFix, onUndo, onDone }) {
-  const [shownAt] = useState(() => performance.now());
+  // Done appears where Import was.
+  useTapShield();
   const [failed, flagged] = useMemo(
     () => [rows.filter(errorOf), rows.filter((row) => !errorOf(row) && noticesOf(row).length > 0)],
     [rows],
@@ -47,13 +47,7 @@ export default function ImportReport({ rows, added, skipped, onFix, onUndo, onDo
   return (
     <Page
       title="Imported"
-      footer={
-        <ActionButton
-          label="Done"
-          icon="checkmark"
-          onPress={() => performance.now() - shownAt > DEAF_MS && onDone()}
-        />
-      }
+      footer={<ActionButton label="Done" icon="checkmark" onPress={() => onDone()} />}
     >
       <StorageBanner />
       <Card>

@@ -50,7 +50,7 @@ FactRow.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'flex-start' },
   divided: { borderTopWidth: 1, borderColor: colors.divider },
   words: { flex: 1, gap: 1, paddingVertical: 6 },
   label: { ...typography.detail, fontSize: 13 },

@@ -7,10 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHeight } from '../../hooks/useHeight';
 import { useSettled } from '../../hooks/useSettled';
 import { useSheetStage } from '../../hooks/useSheetStage';
+import { useToastClearance } from '../../hooks/useToastClearance';
 import { resultSheetStyles as styles } from '../../styles/result.styles';
 import SheetHandle from './SheetHandle';
 
 const GLIDE = { duration: 220 };
+
+/** The height that the summary may take before its end is cut off. */
+export const SummaryRoom = createContext(Infinity);
 
 // The sheet takes its handle as a component. A new one at each change would drop the focus.
 const HandleProps = createContext(null);
@@ -53,6 +57,7 @@ export default function ResultSheet({
   const settled = useSettled(measured) && measured;
   const wanted = measured ? handleHeight + summaryHeight + actionsHeight : 1;
   const restingHeight = Math.min(wanted, restingLimit);
+  useToastClearance((expanded ? actionsHeight : restingHeight) - bottom);
   const snapPoints = useMemo(() => [restingHeight, fullHeight], [restingHeight, fullHeight]);
 
   useEffect(() => {
@@ -93,7 +98,9 @@ export default function ResultSheet({
           contentContainerStyle={{ paddingBottom: actionsHeight }}
         >
           <View testID="summary" style={styles.content} onLayout={measureSummary}>
-            {summary}
+            <SummaryRoom value={measured ? restingLimit - handleHeight - actionsHeight : Infinity}>
+              {summary}
+            </SummaryRoom>
           </View>
           {stage !== 'resting' && <View style={styles.content}>{children}</View>}
         </BottomSheetScrollView>

@@ -5,10 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHeight } from '../../hooks/useHeight';
 import { CONTROLS_HEIGHT } from '../../styles/map.styles';
-import { colors } from '../../theme';
+import { colors, TOUCH_TARGET } from '../../theme';
 import { framePoints } from '../../utils/mapBounds';
 import { fixType, pointType } from '../../utils/propTypes';
-import DoubleTapShield from '../common/DoubleTapShield';
 import RoundButton from '../common/RoundButton';
 import LandMap from '../map/LandMap';
 import MapControls from '../map/MapControls';
@@ -23,13 +22,15 @@ function useIsBuried() {
 
 /**
  * A map of land under a sheet, which leaves it at least `mapShare` of the screen. `land` is the
- * map's layer, `frame` holds it, and `target` is a point on it.
+ * map's layer, `frame` holds it, and `target` is a point on it. Land that `fillsMap` to its
+ * corners is kept below the buttons.
  */
 export default function SheetOverMap({
   frame,
   target,
   fix,
   mapShare,
+  fillsMap = false,
   land,
   mapProps,
   sheetProps,
@@ -50,7 +51,7 @@ export default function SheetOverMap({
       {!buried && (
         <LandMap
           frame={chosen?.over === frame ? chosen.bounds : frame}
-          insets={{ top, bottom: sheetHeight }}
+          insets={{ top: fillsMap ? top + TOUCH_TARGET : top, bottom: sheetHeight }}
           satellite={satellite}
           {...mapProps}
         >
@@ -79,7 +80,6 @@ export default function SheetOverMap({
         {...sheetProps}
       />
       {children}
-      <DoubleTapShield />
     </View>
   );
 }
@@ -89,6 +89,7 @@ SheetOverMap.propTypes = {
   target: pointType.isRequired,
   fix: fixType,
   mapShare: PropTypes.number.isRequired,
+  fillsMap: PropTypes.bool,
   land: PropTypes.node.isRequired,
   mapProps: PropTypes.object,
   sheetProps: PropTypes.object.isRequired,

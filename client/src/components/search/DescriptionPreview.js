@@ -56,10 +56,11 @@ export default function DescriptionPreview({ text, reading }) {
   return (
     <Card testID="preview" style={styles.preview}>
       <Text style={styles.heading}>{heading}</Text>
+      {/* First, since a small phone shows only the top of this card. */}
+      <NoticeList notices={several ? generalNotices : notices} />
       <View aria-live="polite" style={styles.body}>
         {body}
       </View>
-      <NoticeList notices={several ? generalNotices : notices} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { ScrollView, Text } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useTapShield } from '../../stores/tapShieldStore';
 import { choiceDialogStyles as styles } from '../../styles/common.styles';
 import ActionButton from '../common/ActionButton';
 
@@ -13,6 +14,7 @@ export default function ChoiceDialog({
   onCancel,
   children,
 }) {
+  useTapShield();
   return (
     <Portal>
       <Dialog visible dismissable={!busy} onDismiss={onCancel} style={styles.dialog}>
