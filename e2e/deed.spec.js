@@ -68,7 +68,9 @@ test('a lease with an exception opens on one map, and is saved in one step', asy
   await expect(page.getByText(/^Olson lease \(\d\)$/)).toHaveCount(3);
 });
 
-test('Undo lies neither on the sheet nor on Search', async ({ page }) => {
+test('Undo lies neither on the sheet nor on Search, and ends with the next search', async ({
+  page,
+}) => {
   await searchText(page, `${PLACE}\nSection 14: NE/4\nSection 15: S/2`);
   await button(page, 'Save all').click();
   // Holds the toast on the screen, however slow the machine.
@@ -81,4 +83,6 @@ test('Undo lies neither on the sheet nor on Search', async ({ page }) => {
   await expectAbove(button(page, 'Undo'), button(page, 'Show list'));
   await button(page, 'Back').click();
   await expectAbove(button(page, 'Undo'), button(page, 'Search'));
+  await button(page, 'Search').click();
+  await expect(button(page, 'Undo')).toBeHidden();
 });
