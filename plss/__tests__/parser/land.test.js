@@ -257,6 +257,20 @@ const TEXTS = rows(String.raw`
   Fifth Principal Meridian, Minnesota⏎T. 143 N., R. 31 W.,⏎Sec. 6, lot 7 and SE\1/4\SW\1/4\.⏎The area described contains 76.42 acres, according to the official plat of the survey on file with the BLM. => 6 {SESW,L7} [76.42]
   portions of Sections 4, 5, 8 and 9 of Township 3 South, Range 64 West, and Section 33 of Township 2 South, Range 64 West, Adams County => 4 ~all + 5 ~all + 8 ~all + 9 ~all + 33 ~all
   Part of Section 4 and Section 5, and all of Section 9, T3S R64W => 4 ~all + 5 ~all + 9 all
+  The N/2 of Section 9, T12S R18W, except the E/2 NE/4 thereof => 9 (N2 - E2NE)
+  All but the north ten acres of the W/2 SE/4 of 9-12S-18W => 9 (W2SE - N10ac/W2SE)
+  Section 1. The board may sell the NW/4 of section 9, T12S R18W. Sec. 2. This act takes effect July 1. => 9 NW
+  The East Ha1f of tlie Soutliwest Quarter ot 9-12S-18W => 9 E2SW
+  SE/4 Sec 9 T16N R7W. Sale on May 3 at 5:00 p.m., GL 2310, 61 mm => 9 SE
+  SE/4 of 9-12S-18W except the south 10 acres, deeded to the Methodist Church => 9 (SE - S10ac/SE)
+  30 acres of even width off the west end of the SW/4 of 9-12S-18W => 9 W30ac/SW
+  The West 330 feet (W 330') of the NE/4 of 9-12S-18W => 9 W330ft/NE
+  the northwesterly 200 feet of the NE/4 of 9-12S-18W => 9 ~NE
+  NE/4 of 9-12S-18W, reserving all uranium, and excepting the windmill and pump => 9 NE
+  NE/4 of 9-12S-18W, except minerals and land deeded for the highway => 9 (NE - ~NE)
+  That part of the NE/4 of 9-12S-18W lying east of a line parallel with and 330 feet east of the west line thereof => 9 (NE - W330ft/NE)
+  A tract in sections 9 and 10, T12S R18W, beginning at the northeast corner of section 9; thence south 330 feet; thence west 660 feet; thence north 330 feet; thence east 660 feet to the beginning => 9 traverse/all !
+  A tract in sections 9 and 10, T12S R18W, beginning at the northwest corner of section 10; thence south 330 feet; thence west 660 feet; thence north 330 feet; thence east 660 feet to the beginning => 9 traverse/all !
 `);
 
 test.each(TEXTS)('%j is %s', (text, lands) => {

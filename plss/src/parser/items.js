@@ -25,7 +25,7 @@ const LAND_ITEMS = {
   cornerAcres: [], // "NE 10 acres". Value: {corner, acres}
   center: [],
   pin: [], // value: {lat, lon}
-  traverse: [], // value: {node, references}: its land without `within`, and the tracts it names
+  traverse: [], // value: {node, start, references}: its land without `within`, and the tracts it names
   quoted: [], // value: the words that our own legal wording could not draw
 };
 
@@ -43,7 +43,7 @@ const PROSE_ITEMS = {
   relation: [], // "along", "next to". Value 'bound' for "between" and the like, or 'line'
   region: [], // "western"
   travel: [], // "3 miles north". Value: that of a call, if under a mile
-  ground: [], // a road, a creek, a cemetery. Value: 'site' (land whatever its use) or 'way' (a right of way)
+  ground: [], // a road, a creek, a cemetery. Value: 'site' (land whatever its use) 'way' (a right of way) or 'deeded'
   rights: [], // minerals, interests, buildings. Value 'easement' for a right over land
   aside: [], // known to be harmless
   word: ['isCapitalized'], // unknown
@@ -52,7 +52,7 @@ const PROSE_ITEMS = {
   unknownCounty: [],
   townshipWord: [],
   heading: [], // "Sec-Twp-Rng". Value: what comes first
-  unread: [], // value 'unsure' for "maybe" and the like
+  unread: [], // value 'unsure' for "maybe" and the like, or 'length'
 };
 
 /** Items that mean nothing by themselves. None is left after resolve/. */

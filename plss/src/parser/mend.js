@@ -2,7 +2,8 @@ import { list } from './words/dictionary.js';
 import { VOCABULARY } from './words/vocabulary.js';
 
 const BROKEN_WORD = /\b([a-z]{2,})-(?: *\r?\n *| )([a-z]{2,})\b/gi;
-const MAY_BE_DAMAGED = /- |\n|[*%&]|\d[lIO]|[lIO][\d/]|[Sb]th|Y[24]|VV|i0n|\d[EW][IC]/;
+const MAY_BE_DAMAGED =
+  /- |\n|[*%&]|\d[lIO]|[lIO][\d/]|[Sb]th|Y[24]|1-[24] of|a1f|0f|VV|i0n|\d[EW][IC]/;
 const REPAIRS = [
   // A law report's page number.
   [/\*\d{3,4}(?=[a-z])/g, ''],
@@ -14,6 +15,10 @@ const REPAIRS = [
   [/(?<=[NS][EW] ?)(?:Y4|%)/g, '¼'],
   [/(?<=\d ?)VV\b/g, 'W'],
   [/(?<=[Ss]ecti)0(?=n)/g, 'o'],
+  [/(?<=[Hh]a)1(?=f\b)/g, 'l'],
+  [/(?<= )0(?=f )/g, 'o'],
+  // Old reports print "the north 1-2 of".
+  [/(?<=(?:\b[NSEW]\.|north|south|east|west) 1)-(?=[24] of )/g, '/'],
   // Shorthand that the vocabulary cannot tell from other words: "1980 FS&EL", "S&E Lot 1", "07WI".
   [/(?<![A-Z])F([NS])&([EW])L\b/g, 'F$1L & F$2L'],
   [/\bS&E(?= (?!of\b|OF\b))/g, 'less'],
@@ -39,13 +44,13 @@ export function mendText(text) {
 
 // These are one slip from everyday words ("worth", "ranch", "best"), so their neighbors must agree.
 const BEFORE_NUMBER = list('section, sections, range, township');
-const BESIDE_NUMBER = list('north, south, east, west');
+const BESIDE_NUMBER = list('north, south, east, west, feet');
 const ANYWHERE = list(`northeast, northwest, southeast, southwest, quarter, except, excepting,
   excluding, portion, meridian, principal`);
 const KEYWORDS = [...ANYWHERE, ...BEFORE_NUMBER, ...BESIDE_NUMBER];
 const REAL_WORDS = new Set(
   list(`ranch, orange, grange, worth, forth, mouth, youth, best, rest, last, past, fast, vast, cast,
-  test, nest, went, wet, least, ease, easy, expert, excerpt, quartet, suction, potion, median`),
+  test, nest, went, wet, least, ease, easy, expert, excerpt, quartet, suction, potion, median, meet, feed, felt, fret, beet, feat`),
 );
 
 /** Whether a word is one letter, or one swap of neighbors, away from another. */
@@ -68,7 +73,8 @@ export const nearKeyword = (word) =>
 
 /** The keyword that the misspelt word at a token must be, or undefined. */
 export function mendWord(tokens, at) {
-  const keyword = nearKeyword(tokens[at].text);
+  const { text } = tokens[at];
+  const keyword = nearKeyword(text) ?? KEYWORDS.find((each) => each === text.replace('li', 'h'));
   if (!keyword || ANYWHERE.includes(keyword)) return keyword;
   const [before, after] = [tokens[at - 1], tokens[at + 1]];
   if (BEFORE_NUMBER.includes(keyword)) {
@@ -80,6 +86,7 @@ export function mendWord(tokens, at) {
     before?.kind === 'number' ||
     before?.text === ')' ||
     after?.kind === 'fraction' ||
+    (after?.kind === 'number' && before?.text === 'the') ||
     after?.text === 'half';
   return fits ? keyword : undefined;
 }

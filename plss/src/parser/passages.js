@@ -50,7 +50,7 @@ export function findPassages(text, referenceOf) {
   const passages = quotes.map((match) => passageOf(match, 'quoted', match[1]));
   for (const { start, end, read } of findTraverses(unquoted)) {
     const node = read(referenceOf);
-    const value = { node, references: referencesOf(node, referenceOf) };
+    const value = { node, start, references: referencesOf(node, referenceOf) };
     passages.push({ kind: 'traverse', value, start, end });
   }
   if (MAY_HOLD_A_PIN.test(text)) passages.push(...[...unquoted.matchAll(PINS)].map(pinPassage));

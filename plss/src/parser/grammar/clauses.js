@@ -1,9 +1,9 @@
 import { OPPOSITE } from '../../layout.js';
-import { isPart, isSection, ofKind, readAs } from '../items.js';
+import { isPart, isProse, isSection, ofKind, readAs } from '../items.js';
 import {
   AND,
   APART,
-  BREAK,
+  SEMICOLON,
   COLON,
   COMMA,
   IN,
@@ -52,14 +52,24 @@ export function readProviso(cursor) {
 }
 
 /** Whether a bare direction bounds the land by something on the ground: "W of Hwy 286". */
-function bordersGround({ items, at }) {
+function bordersGround({ items, at, report }) {
   let next = at + 1;
   while (items[next]?.kind === 'direction' && next < at + 3) next += 1;
-  if (items[at].value !== 'bound' && (items[at].kind !== 'direction' || !linkedByOf(items[next])))
-    return false;
+  const isOpen =
+    items[at].value === 'bound' ||
+    (/^(not|outside)$/i.test(report.source(items[at])) && (items[at].link & ~COMMA) === 0);
+  if (!isOpen && (items[at].kind !== 'direction' || !linkedByOf(items[next]))) return false;
   const words = items.slice(next, next + NEAREST_GROUND);
   const end = words.findIndex((item, index) => index > 0 && linked(item, APART));
   return words.slice(0, end < 0 ? undefined : end).some(isGround);
+}
+
+/** "NE/4 east of the Saline": right after a part, a direction from a name with "the" bounds it. */
+function bordersName({ items, at, report }) {
+  const [before, item, after] = [items[at - 1], items[at], items[at + 1]];
+  if (!isPart(before) || item.kind !== 'direction' || item.link !== 0 || !linkedByOf(after))
+    return false;
+  return /the [A-Z]$/.test(report.text.slice(after.start - 4, after.start + 1));
 }
 
 /** "adjoining the NW/4", "on the south line of Section 9": other land, named to place the land in hand. */
@@ -72,7 +82,7 @@ function pointsAtLand({ items, at, carried }) {
     item.kind === 'relation' &&
     isLand &&
     !linked(after, APART | COLON | IN) &&
-    (item.value === 'line' || !((item.link | carried) & (BREAK | STOP)))
+    (item.value === 'line' || !((item.link | carried) & (SEMICOLON | STOP)))
   );
 }
 
@@ -101,14 +111,40 @@ function readRemainder(cursor) {
   return true;
 }
 
+/** "lying west of a line parallel with and 330 feet east of the west line": a strip, or the rest. */
+export function readParallel(cursor) {
+  const { items, at, report } = cursor;
+  const first = items[at];
+  const offset = items.slice(at, at + NEAREST_GROUND).findIndex((item) => !isProse(item));
+  const call = items[at + offset];
+  if (offset < 0 || call.kind !== 'call' || call.isOffset || !cursor.context.hasSubject)
+    return false;
+  const { feet, from } = call.value;
+  const isWithin = offset === 0 && linked(call, LYING) && linked(call, IN);
+  const isParallel =
+    first.kind === 'direction' && /^\w+ of a line\b/i.test(report.source(first, call));
+  const after = items[at + offset + 1];
+  const isOfSubject = after?.kind === 'thereof' ? after.value !== 'section' : !linkedByOf(after);
+  const isStrip = isWithin || (isParallel && first.value === from);
+  if (!isOfSubject || !(isStrip || (isParallel && first.value === OPPOSITE[from]))) return false;
+  const steps = [readAs(call, 'strip', { side: from, size: { feet } })];
+  const phrase = { link: first.link | LYING, start: first.start, end: call.end, steps };
+  cursor.emit(
+    isStrip ? { ...phrase, kind: 'limit' } : { ...phrase, kind: 'cut', fixesPortion: true },
+  );
+  cursor.moveTo(at + offset + (after?.kind === 'thereof' ? 2 : 1));
+  return true;
+}
+
 /** "lying north of the creek": only some of the land in hand is meant. */
 export function readLimit(cursor) {
   const item = cursor.peek();
   const isLimit =
     item.kind === 'courses' ||
-    (cursor.context.hasSubject && (linked(item, LYING) || bordersGround(cursor)));
+    (cursor.context.hasSubject &&
+      (linked(item, LYING) || bordersGround(cursor) || bordersName(cursor)));
   if (!isLimit) return pointsAtLand(cursor) ? readProviso(cursor) : cursor.passOver();
-  if (readRemainder(cursor)) return undefined;
+  if (readRemainder(cursor) || readParallel(cursor)) return undefined;
   const clause = openClause(cursor);
   const { text } = cursor.report;
   const lying = /\b(?:lying|laying)\s+(?:\w+\s+){0,2}$/i.exec(

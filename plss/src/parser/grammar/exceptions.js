@@ -33,7 +33,12 @@ const isThing = ofKind('ground', 'portion', 'plat', 'acreage', 'traverse');
 /** Whether "but", "not" or "outside" leaves land out here. */
 export function excepts(cursor) {
   const [item, after] = [cursor.peek(), cursor.peek(1)];
-  if (item.value !== 'weak') return true;
+  // "155 acres, exclusive of the road" speaks of the acreage.
+  const isNet =
+    cursor.peek(-1)?.kind === 'acreage' &&
+    cursor.context.hasTraverse &&
+    /^exclu/i.test(cursor.report.source(item));
+  if (item.value !== 'weak') return !isNet;
   const isLand = (isThing(after) || termAt(cursor.items, cursor.at + 1)) && after.kind !== 'all';
   return (
     Boolean(isLand) &&
@@ -89,7 +94,12 @@ function startsCut(cursor, item, found) {
   if (item.kind === 'acreage' || item.kind === 'portion') return linked(item, AND);
   if ((found.hasGround && !found.hasRights) || found.hasWay) return false;
   if (isProse(item) && isAnotherThing(item, cursor.report)) return true;
-  return isThing(item) && item.kind !== 'traverse' && linked(item, AND | COMMA);
+  return (
+    isThing(item) &&
+    item.kind !== 'traverse' &&
+    item.value !== 'deeded' &&
+    linked(item, AND | COMMA)
+  );
 }
 
 /** Reads one cut. `head` is its first item where the text says outright that something is left out. */
@@ -115,8 +125,11 @@ function readCut(cursor, clause, head) {
     Boolean(cut.steps),
   );
 
-  // A right of way that is reserved, and not excepted, is an easement.
-  const isEasement = found.hasWay && /^reserv/i.test(cursor.report.source(clause.opener));
+  // What is reserved, and not excepted, is a right unless it names ground. So is a right of way.
+  const isEasement =
+    (found.hasWay || !found.hasGround) &&
+    !found.traverse &&
+    /^reserv/i.test(cursor.report.source(clause.opener));
   const isOfRights = (found.hasRights || isEasement) && !found.hasSite && !found.quoted;
   cut.end = found.end;
   cut.quoted = found.quoted;

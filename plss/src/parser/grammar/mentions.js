@@ -1,4 +1,4 @@
-import { isAddress, isPlace, isSection, isTownshipRange, ofKind } from '../items.js';
+import { isAddress, isPlace, isProse, isSection, isTownshipRange, ofKind } from '../items.js';
 import {
   AND,
   APART,
@@ -117,7 +117,7 @@ export function skipMentions(cursor, clause, stopsAt, followsLand = false) {
       const lineBreak = lead.some((each) => linked(each, NEW_LINE)) ? NEW_LINE : 0;
       cursor.emit({ ...cursor.take(), link: item.link | lineBreak, isInClause: true });
     } else {
-      const term = item.kind !== 'number' && item.kind !== 'fraction' && termAt(items, cursor.at);
+      const term = !isProse(item) && termAt(items, cursor.at);
       const isLoneAll =
         item.kind === 'all' && term?.steps.length === 1 && !isSection(cursor.peek(1));
       const isLand = term && item.kind !== 'plat' && !isLoneAll;

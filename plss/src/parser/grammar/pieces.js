@@ -56,6 +56,19 @@ function repeatHead(term, { last }) {
   return { ...term, steps: [{ ...steps[0], link: AND }, ...steps.slice(1), ...term.steps] };
 }
 
+/** The steps of a term. The "all" of "all but the north 10 acres of the SE/4" is all of that quarter. */
+function allOf({ items, context }, { steps, next }) {
+  const isAllBut =
+    steps.length === 1 &&
+    steps[0].kind === 'all' &&
+    items[next]?.kind === 'exclusion' &&
+    context.lacksSection;
+  const cut = isAllBut && items[next + 1]?.kind === 'strip' && termAt(items, next + 1);
+  if (!cut || !namesLand(cut)) return steps;
+  const holder = cut.steps.slice(cut.steps.findLastIndex((step) => step.kind === 'strip') + 1);
+  return [...steps, ...holder.map((step) => ({ ...step, end: steps[0].end }))];
+}
+
 /** "NENE (Lot 1)" names one piece twice, and the lot is the surveyed one. */
 function preferLot(items, term) {
   const at = term.steps.length > 1 && term.steps.every(isPart) && aliasAt(items, term.next);
@@ -134,7 +147,7 @@ export function readPiece(cursor, findTerm = termAt) {
 
   const refersToLand = term.steps.at(-1).kind === 'thereof';
   const base = refersToLand ? context.pieces.at(-1)?.land : SECTION;
-  const piece = pieceOf(completeSaid(term.steps, context), report, base);
+  const piece = pieceOf(completeSaid(allOf(cursor, term), context), report, base);
   // A strip of nothing that is named, before any section, has lost its land.
   const isAdrift =
     !namesLand(term) && !refersToLand && context.lacksSection && !leadsToAddress(items, term);

@@ -1,6 +1,6 @@
 import { OPPOSITE } from '../../layout.js';
 import { isAddress, isProse, isSection, readAs } from '../items.js';
-import { APART, linked, linkedByOf, NEW_LINE } from '../links.js';
+import { APART, linked, linkedByOf, NEW_LINE, ON } from '../links.js';
 import { openClause, skipMentions } from './mentions.js';
 import { completeSaid } from './pieces.js';
 import { termAt } from './terms.js';
@@ -36,7 +36,10 @@ function pointAt(items, at) {
       isBetween ||
       (calls.length > 0 && !corner && ['relation', 'aside'].includes(items[next]?.kind));
     const item = items[skips ? next + 1 : next];
-    const isCenter = item?.kind === 'center' && calls.length > 0 && (skips || linkedByOf(item));
+    const isCenter =
+      item?.kind === 'center' &&
+      calls.length > 0 &&
+      (skips || linkedByOf(item) || linked(item, ON));
     if (isDistance(item) && calls.length < 2) calls.push(item);
     else if (!corner && (item?.kind === 'corner' || isCenter)) corner = item.value ?? 'C';
     else break;

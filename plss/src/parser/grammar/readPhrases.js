@@ -1,4 +1,4 @@
-import { readLimit, readProviso } from './clauses.js';
+import { readLimit, readParallel, readProviso } from './clauses.js';
 import { Cursor } from './cursor.js';
 import { excepts, readException } from './exceptions.js';
 import { readExcluded } from './excluded.js';
@@ -43,6 +43,12 @@ function readRights(cursor) {
   return readPiece(cursor, easementTerm) || passOver(cursor);
 }
 
+/** A right of way may be the land described, too. */
+function readGround(cursor) {
+  const mayBeLand = cursor.peek().value === 'way' && !cursor.context.hasSubject;
+  return (mayBeLand && readPiece(cursor, easementTerm)) || readLimit(cursor);
+}
+
 const PHRASE_READERS = {
   entry: keep,
   section: readSectionPhrase,
@@ -58,7 +64,7 @@ const PHRASE_READERS = {
   travel: (cursor) => readPoint(cursor) || passOver(cursor),
   part: readLand,
   lots: readLand,
-  call: (cursor) => readPoint(cursor) || passOver(cursor),
+  call: (cursor) => readParallel(cursor) || readPoint(cursor) || passOver(cursor),
   corner: (cursor) => readPoint(cursor) || passOver(cursor),
   traverse: readTraverse,
   exclusion: (cursor) => (excepts(cursor) ? readException(cursor) : readLimit(cursor)),
@@ -67,7 +73,7 @@ const PHRASE_READERS = {
   courses: readLimit,
   direction: readLimit,
   relation: readLimit,
-  ground: readLimit,
+  ground: readGround,
 };
 const readOther = pieceOr(passOver);
 

@@ -40,6 +40,17 @@ function landReferredTo(noun, subject) {
   return noun === 'quarter' && quarters.length === 1 ? aliquot(quarters) : subject;
 }
 
+/** "N/2, except the NE/4 thereof": a half has no quarters of its own, so that is its parent's. */
+function parentOfHalf(step, land) {
+  const [half] = land.type === 'aliquot' ? land.parts : [];
+  const isInHalf =
+    step.kind === 'part' &&
+    half?.endsWith('2') &&
+    !step.value.endsWith('2') &&
+    step.value.includes(half[0]);
+  return isInHalf ? aliquot(land.parts.slice(1)) : land;
+}
+
 /** The land that one step takes from another, or null where the words do not fix it. */
 function applyStep(step, land) {
   switch (step.kind) {
@@ -78,6 +89,7 @@ function isAllOf(steps, land) {
 export function landOfSteps(steps, base, report) {
   let land = base;
   for (let index = steps.length - 1; index >= 0; index -= 1) {
+    if (steps[index + 1]?.value === 'land') land = parentOfHalf(steps[index], land);
     const smaller = steps[index].kind !== 'following' && applyStep(steps[index], land);
     if (!smaller) {
       const rest = steps.slice(0, index + 1);

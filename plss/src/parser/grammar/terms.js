@@ -34,6 +34,7 @@ import { isPlatLot, readLotsWithAlias } from './lots.js';
  * lies within the next. These readers only look; the caller moves the cursor.
  */
 
+const isDebris = ofKind('word', 'unread', 'number', 'fraction');
 const isPlatWord = ofKind('plat', 'word', 'aside', 'number', 'lots', 'ground', 'region');
 
 /** Whether an item is the land that the words before it are "of" or "in". */
@@ -108,9 +109,8 @@ function portionTerm(items, at, depth) {
   const item = items[next];
   const isMore = ['portion', 'acreage', 'square'].includes(item.kind) && !linked(item, AND);
   const isNext = next === at + 1 && !linked(item, APART | NEW_LINE) && step.kind === 'portion';
-  const isFrom = isPartOf && next === at + 2 && !linked(item, APART);
   const isAcross = step.kind !== 'acreage' && linked(item, ON | THROUGH) && !linked(item, BREAK);
-  if (!isObject(item) && !isAcross && !isMore && !isNext && !isFrom) return null;
+  if (!isObject(item) && !isAcross && !isMore && !isNext) return null;
   if (
     step.kind === 'acreage' &&
     next > at + 1 &&
@@ -178,13 +178,17 @@ export function easementTerm(items, at) {
     : null;
 }
 
-/** "3/4 of", "the back forty of": a share that could not be read. */
+/** "3/4 of", "330 fcet of": a share or a measure that could not be read. */
 function shareTerm(items, at, depth) {
-  const item = items[at + 1];
+  if (items[at].kind === 'unread' && items[at].value !== 'length') return null;
+  let next = at + 1;
+  while (next < at + 4 && isDebris(items[next]) && !linked(items[next], APART | OF)) next += 1;
+  const item = items[next];
   if (!linkedByOf(item) || linked(item, APART) || items[at - 1]?.kind === 'rights') return null;
-  const step = readAs(items[at], 'portion', 'part');
-  if (isSection(item)) return { steps: [step], next: at + 1 };
-  return isPart(item) || item.kind === 'lots' ? join(step, termAt(items, at + 1, depth + 1)) : null;
+  if (next > at + 1 && items[at - 1]?.kind !== 'direction') return null;
+  const step = { ...readAs(items[at], 'portion', 'part'), end: items[next - 1].end };
+  if (isSection(item)) return { steps: [step], next };
+  return isPart(item) || item.kind === 'lots' ? join(step, termAt(items, next, depth + 1)) : null;
 }
 
 const TERM_READERS = {
@@ -201,6 +205,7 @@ const TERM_READERS = {
   thereof: (items, at, depth) => (depth > 0 ? { steps: [items[at]], next: at + 1 } : null),
   number: shareTerm,
   fraction: shareTerm,
+  unread: shareTerm,
 };
 
 /** The term that starts at an item, or null. */

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../limits.js';
 import { STOP } from '../links.js';
 import { COUNTIES } from '../words/counties.js';
 import { readAmount } from './numerals.js';
@@ -11,14 +12,16 @@ const STREET_ADDRESS = String.raw`\d{3,6} (?:${HEADING} )?${STREET_NAME} ${STREE
 const PHONE = String.raw`\d{3}\)?[-. ]{1,2}\d{3}[-. ]\d{4}\b(?!-)`;
 // Groups of figures, of which one is too long for a township; or a book and page.
 const RECORD = String.raw`(?=[\d.-]{0,30}\d{4})\d+(?:(?:-\d+)+|(?:[-.]\d+){2,})(?![\w-])|(?:[3-9]\d\d|\d{4})/\d+\b`;
-const NUMBERED_CODE = new RegExp(`${PHONE}|${STREET_ADDRESS}|${RECORD}`, 'iy');
+const TIME = String.raw`\d\d?:\d\d ?[ap]\.? ?m\b|(?<=day,? )\d\d? ?[ap]\.? ?m\b`;
+const NUMBERED_CODE = new RegExp(`${TIME}|${PHONE}|${STREET_ADDRESS}|${RECORD}`, 'iy');
 const LETTERED_CODE = /[A-Z]{1,4}-\d{4,}(?:-\d+)*\b|[A-Z]{2,4}\d{5,}\b|[A-Z]\d{7,}\b/y;
 
 const OF_A_LAW =
   /(?:\([a-z\d]\)){0,3} ?of (?:the |this |said )?(?!town|twp|t\W{0,2}\d)(?:(?!town|twp)[^;\d]){0,70}?\b(?:act|code|statutes?|title|chapter|article|ordinance|lease|agreement|order|deed|mortgage|contract)\b/iy;
 const LAW_BEFORE =
   /\b(?:code|statutes?|stat|laws|u\.? ?s\.? ?c|c\.? ?[fr]\.? ?[rs]|o\.s|k\.s\.a|pursuant to|paragraph \d+ and)\W{1,3}$/i;
-const TITLED_SECTION = /(?<=\.\s)SECTION \d+\. [A-Z ]{5,60}\./y;
+const TITLED_SECTION =
+  /(?<=^|\.\s+)(?:SECTION \d+\. [A-Z ]{5,60}\.|Sec(?:tion|\.) \d+\. (?:This|The|That) (?!area|land|tract|parcel|above|north|south|east|west)[a-z]{3})/y;
 const LAW_NUMBER =
   /\d+[A-Z]?(?:\.\d+[A-Z]?)+(?:\(\w+\))*(?=[,;]|\.?(?:\s+(?![tnsr]\b|t\d|twp|town|\d)|$))|\d+(?:\([a-z]\))+/iy;
 
@@ -26,7 +29,8 @@ const LAW_NUMBER =
 export function readCode(scan, at) {
   const { text } = scan.token(at);
   const following = scan.token(at + 1);
-  if (text.length < 3 && !following.glued && !following.dotted) return 0;
+  const mayBeTime = /^[ap]m?$/.test(following.text);
+  if (text.length < 3 && !following.glued && !following.dotted && !mayBeTime) return 0;
   const isZip = text.length === 5 && scan.lastItem?.kind === 'state';
   const amountEnd = readAmount(scan, at).next;
   const isPercent = scan.text(amountEnd) === '%';
@@ -57,12 +61,16 @@ export function skipSectionOfLaw(scan, at, next) {
     isOwnSentence && scan.isUnknownWord(wordAt) && !COUNTIES.match(scan.tokens, wordAt);
   const isTitled =
     scan.matchPattern(at, TITLED_SECTION) &&
-    scan.isUnknownWord(next) &&
+    (scan.isUnknownWord(next) || /^th(is|e|at)$/.test(scan.text(next))) &&
     !COUNTIES.match(scan.tokens, next);
   const isTooHigh =
     scan.token(next - 1).value > 999 && scan.token(next).kind === 'word' && !scan.token(next).glued;
   const isOfLaw = /^(of|\()$/.test(scan.text(next)) && scan.skipPattern(next, OF_A_LAW);
+  const isOfAName =
+    scan.token(next - 1).value > LIMITS.section.max &&
+    scan.text(next) === 'of' &&
+    scan.isUnknownWord(scan.skipFiller(next + 1));
   const followsLaw =
     at > 0 && LAW_BEFORE.test(scan.report.text.slice(Math.max(start - 20, 0), start));
-  return isHeading || isTitled || isTooHigh || isOfLaw || followsLaw ? next : 0;
+  return isHeading || isTitled || isTooHigh || isOfLaw || isOfAName || followsLaw ? next : 0;
 }

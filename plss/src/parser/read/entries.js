@@ -27,6 +27,10 @@ function skipLabel(scan, at) {
 /** "Tract 1:" heads an entry of a list, and any other numbered tract is a plat's. */
 export function readPortion(scan, at, term) {
   const next = /^(tract|tr|parcel)$/.test(scan.text(at)) && skipLabel(scan, term.next);
+  const isShare = scan.lastItem?.kind === 'fraction' && scan.items.at(-2)?.kind === 'rights';
+  // "An undivided third part", and a well form's "Fraction:".
+  if (isShare || (scan.text(at) === 'fraction' && scan.text(term.next) === ':'))
+    return scan.take('aside', at, term.next);
   if (!next) {
     scan.add('portion', at, term.next, term.value === 'parcel' ? 'parcel' : 'part').several =
       term.value === 'parts';
@@ -39,7 +43,8 @@ export function readPortion(scan, at, term) {
   if (after === ':' || after === '-') return addEntry(scan, at, next + 1);
   const isHeading = opensLine(scan, at) && !/^(of|in|,|located|lying|situated)$/.test(after);
   const endsLine = (scan.token(next).link & (NEW_LINE | STOP)) !== 0 || after === '(';
-  const opensRow = scan.term(next).type === 'compass' && scan.hasLines;
+  const opensRow =
+    scan.term(next).type === 'township' || (scan.term(next).type === 'compass' && scan.hasLines);
   return isHeading && (endsLine || opensRow)
     ? addEntry(scan, at, next)
     : scan.take('plat', at, next);

@@ -22,7 +22,13 @@ function mayBeOfUse(scan, from, to) {
       (scan.term(at).type === null && !COUNTIES.match(scan.tokens, at)));
   const isLed =
     isNoun(from - 1) && !MEASURES_LAND.test(scan.text(from - 1)) && scan.token(from).link === 0;
-  return isLed || (isNoun(to) && scan.token(to).link === 0 && scan.term(to).value !== 'total');
+  return (
+    isLed ||
+    (isNoun(to) &&
+      scan.token(to).link === 0 &&
+      scan.term(to).value !== 'total' &&
+      scan.text(to) !== 'only')
+  );
 }
 
 export function addAcreage(scan, from, to, acres, isUnsure = mayBeOfUse(scan, from, to)) {
@@ -84,7 +90,7 @@ export function readMeasuredPhrase(scan, at) {
   if (unit === 'fromLine' && amount <= LIMITS.section.max && linesComeFirst(scan, next)) return 0;
   return (
     readCall(scan, at, amount, next) ||
-    scan.take('unread', at, after.type === 'compass' ? after.next : next)
+    scan.take('unread', at, after.type === 'compass' ? after.next : next, 'length')
   );
 }
 
@@ -95,5 +101,6 @@ export function readAcresFirst(scan, at, term) {
   const endsAName = scan.lastItem?.kind === 'word' && scan.link === 0;
   if (!amount || endsAName || scan.text(amount.next) === '-')
     return scan.take('word', at, term.next);
+  if (term.value !== 'land') return scan.take('aside', at, amount.next);
   return addAcreage(scan, at, amount.next, amount.value, false);
 }

@@ -9,11 +9,17 @@ const isCardinal = (term) => term.type === 'compass' && term.value.length === 1;
 /** Tax rolls write "2.5A", "W 15 A" and "E 20 R": the unit of such a letter as `[unit, scale]`, or null. */
 function letterUnit(scan, amountAt, at) {
   const letter = scan.report.source(scan.token(at));
-  if ((letter !== 'A' && letter !== 'R') || scan.token(amountAt).kind !== 'number') return null;
-  const followsSide = /^[nsew]$/.test(scan.text(amountAt - 1)) && !scan.token(amountAt - 1).glued;
+  if (letter !== 'A' && letter !== 'R') return null;
+  const followsSide =
+    /^([nsew]|north|south|east|west)$/.test(scan.text(amountAt - 1)) &&
+    !scan.token(amountAt - 1).glued;
   const isOf = /^(of|in|\))$/.test(scan.text(at + 1));
   if (letter === 'A')
-    return followsSide || isOf || scan.token(at - 1).dotted ? ['acres', 'land'] : null;
+    return followsSide ||
+      (isOf && scan.token(amountAt).kind === 'number') ||
+      scan.token(at - 1).dotted
+      ? ['acres', 'land']
+      : null;
   return followsSide && (isOf || scan.term(at + 1).type === 'compass') ? ['length', 16.5] : null;
 }
 

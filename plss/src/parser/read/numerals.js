@@ -141,12 +141,13 @@ function readAmountInWords(scan, at) {
     if (lower) amount = numeral(whole.value + upper.value / lower, oneAt + 1, 0);
   }
   const figures = scan.text(amount.next) === '(' && readAmountInFigures(scan, amount.next + 1);
-  if (!figures || scan.text(figures.next) !== ')') return amount;
+  const close = figures && scan.skipMark(figures.next, "'");
+  if (!figures || scan.text(close) !== ')') return amount;
   // Words with hundredths run together ("forty one-hundredths"), so only whole ones are compared.
   if (Math.trunc(figures.value) !== Math.trunc(amount.value) && Number.isInteger(figures.value)) {
-    throw scan.report.disagreement(scan.quote(at, figures.next + 1));
+    throw scan.report.disagreement(scan.quote(at, close + 1));
   }
-  return numeral(figures.value, figures.next + 1, figures.digits);
+  return numeral(figures.value, close + 1, figures.digits);
 }
 
 /** A measured amount, in words or figures. */

@@ -90,7 +90,7 @@ export function readCompassPhrase(scan, at, term) {
       scan.text(at) === 's' && next === at + 2 && scan.text(at + 1) === '2';
     return next;
   }
-  if (sign && scan.text(next) !== 'of') {
+  if (sign && scan.text(next) !== 'of' && scan.text(next) !== ')') {
     scan.notice(
       at,
       `Read ${scan.quote(at, next)} as a strip along that side. For the quarter corner, add “corner”.`,

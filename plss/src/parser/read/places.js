@@ -5,10 +5,22 @@ import { WORDLIKE_STATE_CODES } from '../words/placeWords.js';
 
 const COUNTY_WORD = /^(county|counties|co|cos|cnty|cty)$/;
 
+/** Whether a county's name stands by itself at a token, and does not begin "Pawnee grassland". */
+function namesCounty(scan, at) {
+  const name = COUNTIES.match(scan.tokens, at);
+  return name !== null && !scan.isUnknownWord(name.next);
+}
+
 /** "Hughes County", "Mc Clain Co.", "County of Weld", "County: Weld". */
 export function readNamedCounty(scan, at) {
   const introduced = COUNTY_WORD.test(scan.text(at)) && /^(of|:)$/.test(scan.text(at + 1));
-  const name = COUNTIES.match(scan.tokens, introduced ? at + 2 : at);
+  const isLabel =
+    scan.text(at) === 'county' &&
+    !introduced &&
+    !isProse(scan.lastItem) &&
+    scan.lastItem?.kind !== 'name';
+  const name = COUNTIES.match(scan.tokens, introduced ? at + 2 : isLabel ? at + 1 : at);
+  if (name && isLabel) return scan.take('county', at, name.next, name.entry);
   if (!name || (!introduced && !COUNTY_WORD.test(scan.text(name.next)))) return 0;
   if (introduced) return scan.take('county', at, name.next, name.entry);
   if (
@@ -16,7 +28,7 @@ export function readNamedCounty(scan, at) {
     /^(rd|road|hwy|highway)$/.test(scan.text(name.next + 1)) ||
     (scan.text(name.next) === 'county' &&
       scan.text(name.next + 1) === ':' &&
-      COUNTIES.match(scan.tokens, name.next + 2))
+      namesCounty(scan, name.next + 2))
   )
     return 0;
   // "Weld CO" says Colorado whichever way it is read.

@@ -110,7 +110,16 @@ const WORD_READERS = {
   ordinal: (scan, at) => readEntryWord(scan, at) || readNumberedMeridian(scan, at),
   state: readState,
   otherState: readState,
-  meridian: asItem('meridian'),
+  // "61 mm" is no Montana Meridian.
+  meridian: (scan, at, term) =>
+    scan.take(
+      scan.report.source(scan.token(at)) === 'mm' && scan.token(at - 1).kind === 'number'
+        ? 'aside'
+        : 'meridian',
+      at,
+      term.next,
+      term.value,
+    ),
   meridianWord: readMeridianWord,
   otherMeridian: (scan, at, term) => {
     throw unknownMeridian(scan.quote(at, term.next));

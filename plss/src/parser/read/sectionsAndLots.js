@@ -33,7 +33,12 @@ export function readLot(scan, at, term) {
     const numbered = scan.token(numberAt).kind === 'number' && scan.token(numberAt).glued;
     return scan.take('plat', at, (numbered ? numberAt : letterAt) + 1);
   }
-  if (!number) return 0;
+  if (!number)
+    return scan.text(at) === 'lot' && /^(in|of|lying)$/.test(scan.text(term.next))
+      ? scan.take('portion', at, term.next, 'parcel')
+      : 0;
+  // A well's ground level.
+  if (scan.text(at) === 'gl' && number.value > 99) return scan.take('aside', at, number.next);
   scan.add('lots', at, number.next, [number.value]).government = term.value === 'government';
   return number.next;
 }

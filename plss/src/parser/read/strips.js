@@ -5,10 +5,13 @@ import { readAmount } from './numerals.js';
 
 const ENDING = /(?:rd|th)s?\b/iy;
 const SIDE = String.raw`\s+(?:the\s+)?(?:entire\s+|full\s+)?(?:north|south|east|west|[nsew])\.?\s+`;
-const OFF = String.raw`(?:,? more or less,?\s*|of land\s+)?(?:taken\s+)?(?:evenly\s+)?off(?: of)?${SIDE}(?:side|end)\b`;
-const ACRES_OFF_SIDE = new RegExp(OFF, 'iy');
+const LEAD = String.raw`(?:,?\s*(?:more or less|of land|of even width|wide|in (?:even |uniform )?width|strip|to be|taken|evenly|lying|running|immediately|(?:north|south|east|west) of and),?\s*){0,5}`;
+const ACRES_OFF_SIDE = new RegExp(
+  String.raw`${LEAD}(?:off(?: of)?|from|across|along)${SIDE}(?:side|end)\b`,
+  'iy',
+);
 const WIDTH_ALONG_SIDE = new RegExp(
-  String.raw`${OFF}|(?:wide|in (?:even |uniform )?width|strip(?: of land)?),?\s+(?:lying\s+|running\s+)?(?:along|across|on|off(?: of)?)${SIDE}(?:side|end|line|edge|boundary)\b`,
+  String.raw`${LEAD}(?:(?:off(?: of)?|on|along|across)${SIDE}(?:side|end)|(?:adjoining|next to|(?<=(?:wide|width|strip|land),? (?:\w+ )?)(?:on|along))${SIDE}(?:line|edge|boundary))\b`,
   'iy',
 );
 const USUAL_ACRES = [10, 20, 30, 40, 60, 80, 120, 160];

@@ -43,6 +43,12 @@ function spellsOut(outer, inner) {
 const echoes = (before, item) =>
   before.worded && !item.worded && before.value === item.value && (item.link & ~COMMA) === 0;
 
+/** "West 330 feet (W 330')". */
+const repeatsStrip = (before, item) =>
+  item.kind === 'strip' &&
+  linked(item, OPEN) &&
+  JSON.stringify(item.value) === JSON.stringify(before?.value);
+
 /** The bracket confirms the words, and shows that a scanned "or" between them was "of". */
 function confirmed(part, repeat, level) {
   const isOf = level > 0 && linked(part, OR) && !linked(repeat, APART);
@@ -71,7 +77,7 @@ export function dropRepeatedParts(items, report, depth = 0) {
         throw report.disagreement(report.quote(outer[0], inner.at(-1)));
       }
       index = end - 1;
-    } else if (!followsPart || !echoes(before, item)) {
+    } else if (!(followsPart && echoes(before, item)) && !repeatsStrip(before, item)) {
       kept.push(item);
     }
   }

@@ -79,6 +79,15 @@ export class Acreages {
     if (acreage.isUnsure && isUsual && misfit(acreage.value, acres) > UNSURE_MISFIT) return;
     const isSecond = drafts.length === 1 && first.statedAcres;
     if (isSecond && isUsual && !acresAgree(acreage.value, acres)) return;
+    // An acreage near that of the land around a traverse is that land's.
+    if (
+      drafts.length === 1 &&
+      first.traverse &&
+      acreage.start < first.traverse.start &&
+      acresAgree(acreage.value, acres)
+    )
+      return;
+    if (drafts.length === 1 && acreage.isTotal) first.statedAcres = acreage.value;
     this.lastStart = acreage.start;
     if (isUsual && !acresAgree(acreage.value, acres)) {
       if (drafts.length === 1 && acreage.value < acres) first.doubts.push(acreage);

@@ -8,8 +8,8 @@ import { isPart } from '../items.js';
 import { AND, COMMA, linked, SAID, SEMICOLON } from '../links.js';
 import { holdsAll, isWhole, mayOverlap } from '../sketch.js';
 import { standing } from './drafts.js';
-import { drawnLand, wordsOf } from './draftLand.js';
-import { mergeDrafts } from './limits.js';
+import { drawnLand, startsOnPlat, wordsOf } from './draftLand.js';
+import { besideTraverse, mergeDrafts } from './limits.js';
 
 function addCut(draft, land) {
   if (draft.cuts.length >= LIMITS.exceptions) {
@@ -24,21 +24,15 @@ function addCut(draft, land) {
 function unplaced(cut, holder, report) {
   if (!cut.traverse) return within(holder, cut.quoted ?? wordsOf([cut], report));
   const statedAcres = acresOfSteps(cut.steps);
-  const land = hasPlat(cut.steps)
-    ? within(holder, wordsOf([{ start: cut.start, end: cut.steps.at(-1).end }], report))
-    : holder;
+  const isPlatted = (hasPlat(cut.steps) || cut.quoted) && startsOnPlat(cut.traverse.value);
+  const words = () =>
+    cut.quoted ?? wordsOf([{ start: cut.start, end: cut.steps.at(-1).end }], report);
+  const land = isPlatted ? within(holder, words()) : holder;
   return { ...cut.traverse.value.node, within: land, ...(statedAcres && { statedAcres }) };
 }
 
-/** Of the drafts that a traverse may be cut from, those in the section where it starts, or in the last. */
-function besideStart({ value }, drafts) {
-  const section = value.references.find((each) => each.section)?.section;
-  const host = drafts.findLast((draft) => draft.address.section === section) ?? drafts.at(-1);
-  return drafts.filter((draft) => draft.isBeside(host));
-}
-
 function cutSomewhere(cut, drafts, report) {
-  const targets = cut.traverse ? [mergeDrafts(besideStart(cut.traverse, drafts))] : drafts;
+  const targets = cut.traverse ? [mergeDrafts(besideTraverse(cut.traverse, drafts))] : drafts;
   for (const draft of targets) addCut(draft, unplaced(cut, draft.core, report));
   return targets;
 }
@@ -139,7 +133,7 @@ function cutFromSection(cut, scope, own, allDrafts, report) {
   const { land, isVague } = landOfSteps(cut.steps, SECTION, report);
   const candidates = candidatesFor(cut, land, scope, allDrafts);
   const under = draftsUnder(land, candidates, own);
-  const targets = cut.traverse && under.length > 0 ? besideStart(cut.traverse, under) : under;
+  const targets = cut.traverse && under.length > 0 ? besideTraverse(cut.traverse, under) : under;
   const isOfOneSection = cut.section || targets.every((draft) => draft.isBeside(targets[0]));
   const isFixed = !isVague && !cut.isLimited && !cut.traverse && isOfOneSection;
   const isGone = (draft) => targets.includes(draft) && holdsAll(land, draft.core);

@@ -19,12 +19,19 @@ export function wordsOf(spans, report) {
 const somewhereIn = (draft, report) =>
   within(draft.core, draft.quoted ?? wordsOf(draft.doubts, report));
 
-/** The outline that "thereof" measures on. The corners of a plat's lot are unknown to its traverse. */
+/** Whether a traverse starts from its own lot or tract, whose corners are unknown if that is a plat's. */
+export function startsOnPlat({ node }) {
+  const of = node.start?.of;
+  return !of || of.said === 'land' || of.said === 'lot' || of.lots?.length > 0;
+}
+
+/** The outline that "thereof" measures on. */
 export function drawnLand(draft, report) {
   if (!draft.traverse) return draft.core;
   return {
     ...draft.traverse.node,
-    within: draft.isPlatted ? somewhereIn(draft, report) : draft.core,
+    within:
+      draft.isPlatted && startsOnPlat(draft.traverse) ? somewhereIn(draft, report) : draft.core,
   };
 }
 

@@ -1,8 +1,8 @@
 import { membersOf, union } from '../../land.js';
 import { joinWithAnd } from '../../wording.js';
 import { acresOfSteps, landOfSteps } from '../grammar/termLand.js';
-import { COLON, linked, NAMELY } from '../links.js';
-import { mayOverlap } from '../sketch.js';
+import { COLON, linked, LYING, NAMELY } from '../links.js';
+import { mayOverlap, sketchAcres, staysInSection } from '../sketch.js';
 import { standing } from './drafts.js';
 
 // In characters.
@@ -35,7 +35,8 @@ export function mergeDrafts([first, ...others]) {
 
 /** Narrows a draft to the land of a limit's steps, and says whether they fix it. */
 function narrow(draft, limit, report) {
-  const isSpelledOut = linked(limit, NAMELY | COLON) && draft.isOnlyAPortion && !draft.isPlatted;
+  const isSpelledOut =
+    linked(limit, NAMELY | COLON | LYING) && draft.isOnlyAPortion && !draft.isPlatted;
   if (draft.cuts.length > 0 || draft.traverse || (draft.isVague && !isSpelledOut)) return false;
   const { land, isVague } = landOfSteps(limit.steps, draft.core, report);
   draft.core = land;
@@ -84,14 +85,25 @@ export function applyQuoted(quoted, scope) {
   return [draft];
 }
 
-/** A traverse is one tract, in the last section that it is said to lie in. */
+/** Of the drafts that a traverse is said to lie in, those in the section that holds most of it. */
+export function besideTraverse({ value }, drafts) {
+  const first = value.references.find((each) => each.section)?.section;
+  const stays = staysInSection(value.node);
+  const host =
+    drafts.findLast((draft) => (draft.address.section === first) === stays) ?? drafts.at(-1);
+  return drafts.filter((draft) => draft.isBeside(host));
+}
+
+/** A traverse is one tract, in one section. */
 export function applyTraverse(traverse, scope) {
   const drafts = limited(standing(scope.own).filter((draft) => !draft.traverse));
   if (drafts.length === 0) return [];
-  const here = drafts.filter((draft) => draft.isBeside(drafts.at(-1)));
+  const here = besideTraverse(traverse, drafts);
   const elsewhere = drafts.filter((draft) => !here.includes(draft));
   const draft = mergeDrafts(here);
   draft.traverse = traverse.value;
+  // "Out of the 80-acre farm in the N/2 NE/4" gives the acreage of the land around it.
+  if (draft.statedAcres >= sketchAcres(draft.core)) draft.statedAcres = null;
   // The courses already go round whatever was left out in words.
   draft.cuts = draft.cuts.filter((cut) => cut.type !== 'within');
   for (const other of elsewhere) other.replacement = draft;

@@ -4,7 +4,7 @@ import { partBox } from '../../layout.js';
 import { describeParts } from '../../wording.js';
 import { landOfSteps } from '../grammar/termLand.js';
 import { namesLand } from '../grammar/terms.js';
-import { boxOf, MILE } from '../sketch.js';
+import { boxOf, cornerOfBox, MILE } from '../sketch.js';
 import { standing } from './drafts.js';
 import { gatherLots } from './repeats.js';
 
@@ -38,15 +38,8 @@ function offsetPoint(corner, of, calls) {
   const along = (isNorth) =>
     inward(calls.find((call) => isNorthSouth(call) === isNorth) ?? { feet: 0, from: 'S' });
   const offset = { east: along(false), north: along(true) };
-  const box = boxOf(of) ?? partBox([]);
-  const place = (low, high, feet) =>
-    (corner.includes(low)
-      ? box[SIDES[low]]
-      : corner.includes(high)
-        ? box[SIDES[high]]
-        : (box[SIDES[low]] + box[SIDES[high]]) / 2) +
-    feet / MILE;
-  const [x, y] = [place('W', 'E', offset.east), place('S', 'N', offset.north)];
+  const [cornerX, cornerY] = cornerOfBox(corner, boxOf(of) ?? partBox([]));
+  const [x, y] = [cornerX + offset.east / MILE, cornerY + offset.north / MILE];
   const isIn = ({ west, east, south, north }) => x >= west && x <= east && y >= south && y <= north;
   return { point: { corner, of, offset }, isIn };
 }

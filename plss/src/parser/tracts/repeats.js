@@ -49,12 +49,7 @@ function noteOverlap(before, draft, report) {
     before.piece && linked(draft.piece ?? undefined, GAP) && !linked(draft.piece, NAMELY);
   if (!isInProse || before.replacement || draft.replacement || !isPlain(before) || !isPlain(draft))
     return;
-  if (
-    draft.section === before.section ||
-    !draft.isBeside(before) ||
-    !mayOverlap(before.core, draft.core)
-  )
-    return;
+  if (!draft.isBeside(before) || !mayOverlap(before.core, draft.core)) return;
   draft.notices.push(
     `${report.quote(draft.piece)} overlaps ${report.quote(before.piece)}; showing both.`,
   );

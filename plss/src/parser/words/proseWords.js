@@ -4,7 +4,7 @@ export const SKIPPED_WORDS = `
   more or less, m or l, m o l, m l, about, approximately, approx, app, apx, located, situated, situate,
   no, nos, number, numbers, numbered, num, aliquot, aliq, state of, of land, of ground, entire, whole,
   therefrom, however, hereby, expressly, specifically, wholly, entirely, not more than, not to exceed,
-  not exceeding, but not limited to, sic, bears,
+  not exceeding, but not limited to, sic, tbe, thc, tlie, lhe, tne, bears,
   less than, not less than, no less than`;
 
 export const NAMELY_WORDS = `
@@ -25,7 +25,7 @@ export const HARMLESS_WORDS = `
   take, thank, thanks, there, these, this, type, unit, united states, u s, u s a, usgs, was, we, well,
   wells, what, where, which, with, you, your, unto, grantor, grantors, grantee, lessor, lessee, herein,
   hereto, hereof, therein, thereon, thereto, first part, second part, part hereof, any, only, further,
-  national forest, national grassland, acres not shown, from, state park,
+  national forest, national grassland, acres not shown, state park,
   after exceptions, no exceptions, every part thereof, any part thereof, partly unsurveyed,
   partially surveyed, partly surveyed, distance, cropland, irrigated, dryland, tillable, crp`;
 
@@ -41,7 +41,7 @@ export const REGION_WORDS = `
 
 /** Words that say the land is only some of what is named. */
 export const PART_WORDS =
-  'part, pt, fp, prt, portion, por, ptn, partial, partly, fraction, so much, as much';
+  'part, pt, fp, prt, portion, por, ptn, partial, partly, unplatted, fraction, so much, as much';
 export const PARTS_WORDS = 'parts, pts, portions';
 
 /** The same, but only before "of" or "in": a "tract" by itself is just the land. */
@@ -51,14 +51,16 @@ export const PARCEL_WORDS = `
 
 export const EXCLUSION_WORDS = `
   except, excepting, xc, ls, l e, exception, exceptions, exc, ex, exct, excpt, excl, exclude, excludes,
-  excluding, exclusive of, less, saving, minus, other than, reserving, apart from, aside from, omitting, keeps, keeping, retains, retaining,
+  excluding, exclusive of, less, saving, minus, other than, reserving, apart from, aside from, omitting,
+  leaving out, taking out, does not convey, does not include,
   not including, but not including, but not, l and e, excet`;
 
 /** These may also follow the land that they leave out. */
 export const EXCLUDED_WORDS = 'excepted, excluded, omitted, not included, not conveyed, not sold';
 
 /** Everyday words, which leave land out only when they stand right before it. */
-export const WEAK_EXCLUSION_WORDS = 'save, but, not, without, w o, outside, expect, accept';
+export const WEAK_EXCLUSION_WORDS = `
+  save, but, not, without, w o, outside, expect, accept, keeps, keeping, retains, retaining`;
 
 /** What follows these is only mentioned. */
 export const BURDEN_WORDS = `
@@ -78,7 +80,9 @@ export const RIGHTS_WORDS = `
   interest, interests, int, undivided, und, undiv, rights, right title, right to, life estate, restrictions,
   reservations, covenants, appurtenances, improvements, building, buildings, bldgs, bins, fences,
   fixtures, crops, taxes, liens, mortgage, mortgages, encumbrances, warranty, wellbore, formation,
-  formations, depths, surface only, personal property`;
+  formations, depths, surface only, personal property, windmill, pump, equipment, machinery,
+  growing, crop, hay, grain, wheat, uranium, water rights, water and ditch rights, ditch rights,
+  as hereinafter, as herein, as otherwise, as provided, as noted, as stated`;
 export const EASEMENT_WORDS = 'easement, easements, esmt, esmts, ease, ingress, egress';
 
 /** Things on the ground that may bound land, or be left out of it. */
@@ -87,11 +91,11 @@ export const GROUND_WORDS = `
   ave, lane, trail, railroad, railway, rr, r r, ry, rwy,
   tracks, river, creek, crk, stream, ditch, canal, lateral, slough, lake, reservoir, shore, bank,
   centerline, center line, fence, levee, dike, bluff, ravine, draw, coulee, channel, city, springs,
-  national, reservation, hills, cemetery, cem, church, school,
-  conveyed, sold, deeded, taken, condemned, dedicated`;
+  national, reservation, hills, cemetery, cem, church, school`;
+export const DEEDED_WORDS = 'conveyed, sold, deeded, taken, condemned, dedicated';
 export const WAY_WORDS = 'right of way, rights of way, row, r o w, r w';
 export const SITE_WORDS =
-  'site, sites, pit, station, plant, farmstead, homestead, farmyard, mineral survey, m s, h e s, mining claim, lode, placer';
+  'site, sites, pit, station, plant, farmstead, homestead, farmyard, mineral survey, m s, h e s, mining claim, lode, placer, in fee, grounds, land deeded, land conveyed, land taken, land sold';
 
 /** Words that put the land somewhere other than what is named. */
 export const RELATION_WORDS = `

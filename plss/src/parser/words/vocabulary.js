@@ -35,6 +35,7 @@ define('proviso', prose.ALIAS_WORDS, 'alias');
 define('rights', prose.RIGHTS_WORDS);
 define('rights', prose.EASEMENT_WORDS, 'easement');
 define('ground', prose.GROUND_WORDS);
+define('ground', prose.DEEDED_WORDS, 'deeded');
 define('ground', prose.WAY_WORDS, 'way');
 define('ground', prose.SITE_WORDS, 'site');
 define('relation', prose.RELATION_WORDS);
@@ -50,7 +51,7 @@ define('reference', prose.REFERENCE_WORDS);
 define('link', 'and, plus, as well as', AND);
 define('link', 'also, together with, along with, but including', AND | ALSO);
 define('link', 'or, either', AND | OR);
-define('link', 'of, out of, off of, off the', OF);
+define('link', 'of, ot, ol, out of, off of, off the', OF);
 define('link', 'in, within, inside, all in, all being in, all lying in, all within', IN | OF);
 define(
   'link',
@@ -58,7 +59,7 @@ define(
   IN | OF,
 );
 define('link', 'through, thru, to', THROUGH);
-define('link', 'on, upon, over, across, under, underlying, crossing, by', ON);
+define('link', 'on, upon, over, across, under, underlying, crossing, by, from', ON);
 const PREPOSITIONS = list('in, on, upon, over, across, under, through, to');
 for (const first of PREPOSITIONS) {
   for (const second of PREPOSITIONS)
@@ -140,7 +141,7 @@ define('acres', 'acres, acre, ac, acs, gross acres, surface acres, deeded acres'
 define('acres', 'tillable acres, crop acres, cropland acres, irrigated acres, base acres', 'share');
 define('acres', 'square acre, square acres', 'square');
 define('acres', 'acre interest, acres interest, acre mineral interest', 'share');
-define('acres', 'square feet, sq ft, square rods', 'share');
+define('acres', 'acre feet, acre ft, square feet, sq ft, square rods', 'share');
 define('acres', 'net acres, net mineral acres, mineral acres, nma, royalty acres', 'share');
 
 defineEach('state', places.STATE_WORDS);
