@@ -109,3 +109,10 @@ test('any figure, in any notation, is drawn where its courses lead', () => {
   });
   fc.assert(property, { seed: 10, numRuns: 200 });
 });
+
+test('words that only look like "thence" start no traverse', () => {
+  const text =
+    'The NE/4 of Section 14 less the south 330 feet thereof, and hence the fence thereon';
+  expect(drawText(text).traverse).toBeUndefined();
+  expect(measure(drawText(text).polygons).acres).toBeCloseTo(140, 0);
+});

@@ -1,15 +1,17 @@
+import { lookalike } from './damage.js';
 import { readTraverse } from './readTraverse.js';
 
 const LONGEST_COURSE = 700;
 
 const HEADING = String.raw`(?:[nsew]|north|south|east|west)`;
-// A letter that a scanner could not read.
-const damaged = (word) => word.replace(/./g, '[$&\ufffd]');
 // Scanners damage "thence" in many ways, and tax rolls cut it to "TH".
-const THENCE = String.raw`(?<![a-z])(?:t[nb]ence|(?:fi|t-|\ufffd)hence|${damaged('thence')}|th(?:enc\w|en[se]e|[a-z\d]{2,3}(?<!ri)ce)(?![a-z])|thence|(?<!\d)(?:th|thn|thnc|then)\b\.?(?= ?(?:go |run )?(?:due )?(?:[nsew]\.?[ \d]|[ns][ew]?ly|[ew]ly|north|south|east|west|\d)))`;
-const OPENER = String.raw`(?<![a-z])(?<!(?:of|to|to the|true|actual|for a|thence)[\s-]{0,4})(?:beg[il1]nn?[il1]ng|${damaged('beginning')}|${damaged('commencing')}|begin|beg|commencing|commence|comm?|starting|start|referring|taking(?= the \w+ corner))(?![a-z])(?!\s+of\b)`;
+const THENCE = String.raw`(?<![a-z])(?:(?:fi|t-|\ufffd)hence|${lookalike('thence')}(?![a-z])|th(?:enc\w|en[se]e|[a-z\d]{2,3}(?<!ri)ce)(?![a-z])|thence|(?<!\d)(?:th|thn|thnc|then)\b\.?(?= ?(?:go |run )?(?:due )?(?:[nsew]\.?[ \d]|[ns][ew]?ly|[ew]ly|north|south|east|west|\d)))`;
+const OPENER = String.raw`(?<![a-z])(?<!(?:of|to|to the|true|actual|for a|thence)[\s-]{0,4})(?:begining|${lookalike('beginning')}|${lookalike('commencing')}|begin|beg|commencing|commence|comm?|starting|start|referring|taking(?= the \w+ corner))(?![a-z])(?!\s+of\b)`;
 const SIGNS = new RegExp(`(${THENCE})|${OPENER}`, 'gi');
-const MAY_HOLD_ONE = /t[hnb][^\s]{2,3}[cse]e|henc|\ufffd|\b(?:beg|com|start|th\b|thn)/i;
+const MAY_HOLD_ONE = new RegExp(
+  String.raw`${lookalike('hen')}[ce]|th\S{2,3}[cse]e|\b(?:beg|com|start|th\b|thn)`,
+  'i',
+);
 
 const RETURN =
   /(?:(?:p\w\wnt|place|pt|pl)\.?[\s-]*of[\s-]*(?:\w+ )?(?:be\S{0,3} ?\S{0,2}n+[il1]n\w|begi \S+|beg\b|commencement|start\w*|origin|terminus|termination|ending)|where (?:\w+ ){1,2}beg[aiu]ns?|to (?:the )?(?:beginning|beg\b|start(?:ing point)?)|\bt?p\.? ?o\.? ?b\b)/gi;

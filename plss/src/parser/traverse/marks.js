@@ -20,6 +20,9 @@ const MOVE = new RegExp(
   'g',
 );
 const SIGHTING = /\b(?:from which|whence)\b/;
+// A disputed number, a number with no known unit, or a lost letter in the name of the land.
+const DAMAGE =
+  /\?|(?<!(?:township|range|sec\w*|lot) )\b\d+ [a-z\d\ufffd]{3,6} [nsew] (?:and|of)\b|\ufffd\S? ?(?:1?\/[24]|quarter)|\d[ -][a-z\ufffd]+ \d+, township/;
 const AWAY_FROM =
   /\b(?:[nsew]{1,2}(?:ly)? of|\w \w+ from|opposite|where|between|beyond|toward\w*)\b/;
 const RENAMING =
@@ -113,7 +116,7 @@ export function createMarkReader(referenceOf) {
     if (moves.length === 0) moves.push(...movesAlong(lines, spot, text));
     // A length that is not used, or a point only said to be near a corner, fixes nothing.
     const lengths = text.split('#').length >> 1;
-    if (moves.length !== lengths || text.includes('?')) return null;
+    if (moves.length !== lengths || DAMAGE.test(text)) return null;
     if (match && moves.length === 0 && AWAY_FROM.test(before)) return null;
     if (/\b(?:about|approx\w*|near)\b/.test(before)) return null;
     return { ...spot, moves };

@@ -1,7 +1,7 @@
 // Gives a passage one spelling for each word that the course grammar needs.
 import { mendDamage } from './damage.js';
 
-const MILE_PARTS = { half: 2, quarter: 4, eighth: 8 };
+const MILE_PARTS = { half: 2, quarter: 4, fourth: 4, eighth: 8 };
 const COMPASS = { north: 'n', south: 's', east: 'e', west: 'w' };
 
 const REWRITES = [
@@ -44,7 +44,7 @@ const SYNONYMS = [
   [/\b(?:ln|li)\b/g, 'line'],
   [/\b(bearing|course|direction) of\b/g, '$1'],
   [
-    /\b(?:an? |one[ -])?(half|quarter|eighth)[ -](?:of )?(?:a )?mile\b/g,
+    /\b(?:an? |one[ -])?(half|quarter|fourth|eighth)[ -](?:of )?(?:a )?mile\b/g,
     (_, part) => `1/${MILE_PARTS[part]} mile`,
   ],
   [/\bbelow\b/g, 's of'],
