@@ -129,6 +129,7 @@ test('signing out offline revokes the token on reconnecting', async () => {
   await setOnline(server, false);
   await press('Settings');
   await press('Sign out');
+  await press('Sign out anyway');
   expect(server.openSignIns(EMAIL)).toHaveLength(1);
 
   await setOnline(server, true);
