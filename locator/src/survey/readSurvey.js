@@ -53,11 +53,6 @@ function indexesOf(tables, states) {
   return { keysIn, fortyAt };
 }
 
-// V8 learns from where an array is made whether it will last. If lasting shapes came straight from
-// the decoder, it would put every later section in old space, and slow every lookup.
-const lastingCopy = (polygons) =>
-  polygons.map((rings) => rings.map((ring) => ring.map(([lon, lat]) => [lon, lat])));
-
 /** A county's `{state, name, bounds}`, with `polygons` that are decoded on first use. */
 export function fineCounty({ state, name, bounds }, readShape) {
   let polygons;
@@ -66,7 +61,7 @@ export function fineCounty({ state, name, bounds }, readShape) {
     name,
     bounds,
     get polygons() {
-      return (polygons ??= lastingCopy(decodeShape(readShape())));
+      return (polygons ??= decodeShape(readShape()));
     },
   };
 }
