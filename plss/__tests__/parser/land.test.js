@@ -271,6 +271,13 @@ const TEXTS = rows(String.raw`
   That part of the NE/4 of 9-12S-18W lying east of a line parallel with and 330 feet east of the west line thereof => 9 (NE - W330ft/NE)
   A tract in sections 9 and 10, T12S R18W, beginning at the northeast corner of section 9; thence south 330 feet; thence west 660 feet; thence north 330 feet; thence east 660 feet to the beginning => 9 traverse/all !
   A tract in sections 9 and 10, T12S R18W, beginning at the northwest corner of section 10; thence south 330 feet; thence west 660 feet; thence north 330 feet; thence east 660 feet to the beginning => 9 traverse/all !
+  The East 2 acres of this parcel in Brown County - So much of the SE/4 of Section 24, T118N R34W, as is bounded thus: Beginning at the SE corner of Section 24; thence north 400 feet; thence west 500 feet; thence south 400 feet; thence east 500 feet to the beginning => 24 E2ac/traverse/SE
+  T4N R46W Sec 8: The W2 of section 8, less the NW4 NW4, being the parcel excepted at Book 4 => 8 (W2 - NWNW)
+  The SW/4 of 9-12S-18W; saving the rights of any tenant upon any portion of the same => 9 SW
+  In township 7 south, range 52 west, the NE/4 of section 1; and in township 7 south, range 53 west, the SE/4 of section 2 => 1 NE + 2 SE
+  The North 1S0' of the Northwest Quarter (N\~~W~) of Se<:tion 21, Township 136 Worth, Range 60 West => 21 N150ft/NW
+  N� SE� of 9-12S-18W, under Section 23-2-230 of the County Code => 9 N2SE
+  W/2 SE/4 of 14-84N-24W. There is excepted from this conveyance the south ten acres of the above described land. => 14 (W2SE - S10ac/W2SE)
 `);
 
 test.each(TEXTS)('%j is %s', (text, lands) => {

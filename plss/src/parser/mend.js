@@ -3,7 +3,8 @@ import { VOCABULARY } from './words/vocabulary.js';
 
 const BROKEN_WORD = /\b([a-z]{2,})-(?: *\r?\n *| )([a-z]{2,})\b/gi;
 const MAY_BE_DAMAGED =
-  /- |\n|[*%&]|\d[lIO]|[lIO][\d/]|[Sb]th|Y[24]|1-[24] of|a1f|0f|VV|i0n|\d[EW][IC]/;
+  /- |\n|[*%&\ufffd]|[a-z][;!<:~^|][:']?[a-z]|\dS\d|\d[lIO]|[lIO][\d/]|[Sb]th|Y[24]|1-[24] of|a1f|0f|VV|i0n|\d[EW][IC]/;
+const STRAY_IN_WORD = /\b([A-Za-z]{1,12})[;!<:~^|'\ufffd]{1,2}([a-z]{1,12})\b/g;
 const REPAIRS = [
   // A law report's page number.
   [/\*\d{3,4}(?=[a-z])/g, ''],
@@ -19,6 +20,12 @@ const REPAIRS = [
   [/(?<= )0(?=f )/g, 'o'],
   // Old reports print "the north 1-2 of".
   [/(?<=(?:\b[NSEW]\.|north|south|east|west) 1)-(?=[24] of )/g, '/'],
+  [/(?<=\b\d{1,2})S(?=\d{1,2}(?:'| feet))/g, '5'],
+  // A character that the scanner could not tell.
+  [/(?<=[NSEW] ?1)\ufffd(?=[24])/g, '/'],
+  [/(?<=(?<![a-z])[NS][EW] ?)\ufffd(?![a-z])/g, '¼'],
+  [/(?<=\b[NSEW] ?)\ufffd(?![a-z])/g, '½'],
+  [STRAY_IN_WORD, dropStray],
   // Shorthand that the vocabulary cannot tell from other words: "1980 FS&EL", "S&E Lot 1", "07WI".
   [/(?<![A-Z])F([NS])&([EW])L\b/g, 'F$1L & F$2L'],
   [/\bS&E(?= (?!of\b|OF\b))/g, 'less'],
@@ -26,6 +33,13 @@ const REPAIRS = [
   [/\bSth(?= P\.? ?M| Principal)/g, '5th'],
   [/\bbth(?= P\.? ?M| Principal)/g, '6th'],
 ];
+
+/** "Se<:tion", "No;th": a mark that stands for a letter of a keyword. */
+function dropStray(whole, head, tail) {
+  const word = (head + tail).toLowerCase();
+  const isTwoWords = (VOCABULARY.has(tail) && tail.length > 1) || whole.endsWith("'s");
+  return (!isTwoWords && (KEYWORDS.includes(word) ? word : nearKeyword(word))) || whole;
+}
 
 function joinBrokenWord(whole, head, tail) {
   const isKnown = (word) => VOCABULARY.has(word.toLowerCase());
@@ -46,11 +60,11 @@ export function mendText(text) {
 const BEFORE_NUMBER = list('section, sections, range, township');
 const BESIDE_NUMBER = list('north, south, east, west, feet');
 const ANYWHERE = list(`northeast, northwest, southeast, southwest, quarter, except, excepting,
-  excluding, portion, meridian, principal`);
+  excluding, portion, meridian, principal, described, following`);
 const KEYWORDS = [...ANYWHERE, ...BEFORE_NUMBER, ...BESIDE_NUMBER];
 const REAL_WORDS = new Set(
   list(`ranch, orange, grange, worth, forth, mouth, youth, best, rest, last, past, fast, vast, cast,
-  test, nest, went, wet, least, ease, easy, expert, excerpt, quartet, suction, potion, median, meet, feed, felt, fret, beet, feat`),
+  test, nest, went, wet, least, ease, easy, expert, excerpt, quartet, suction, potion, describe, describes, median, meet, feed, felt, fret, beet, feat`),
 );
 
 /** Whether a word is one letter, or one swap of neighbors, away from another. */
@@ -74,6 +88,14 @@ export const nearKeyword = (word) =>
 /** The keyword that the misspelt word at a token must be, or undefined. */
 export function mendWord(tokens, at) {
   const { text } = tokens[at];
+  // After "Township 121", even "Worth" is a direction.
+  const followsAxis =
+    tokens[at - 1]?.kind === 'number' && /^(township|range)$/.test(tokens[at - 2]?.text);
+  const direction =
+    followsAxis &&
+    tokens[at + 1]?.text !== 'county' &&
+    BESIDE_NUMBER.find((each) => isOneSlipFrom(each, text));
+  if (direction) return direction;
   const keyword = nearKeyword(text) ?? KEYWORDS.find((each) => each === text.replace('li', 'h'));
   if (!keyword || ANYWHERE.includes(keyword)) return keyword;
   const [before, after] = [tokens[at - 1], tokens[at + 1]];

@@ -10,9 +10,7 @@ const angle = (label, letters) =>
   String.raw`(?:${label}\w*\.?:? ?)?(?:[${letters}] ?(?:${DECIMAL}°?|${SEXAGESIMAL})|-?(?:${DECIMAL}°?|${SEXAGESIMAL})(?: ?[${letters}]\b)?)`;
 const COORDINATES = String.raw`(?<![\w.])${angle('lat', 'N')}[,;/ ]{1,3}${angle('lon', 'W')}`;
 
-const ADDRESS =
-  /\b(?:(?:township|twp|section|sec)\b|t\W{0,2}\d|\d\d?-\d+[ns]?-\d)(?:(?!thence|\bth\b|\brunning\b)[^;]){0,160}/gi;
-const MOST_ADDRESSES = 2;
+const TOWNSHIP = /\b(?:township\b|twp\b|t\W{0,2}\d)(?:(?!thence|\bth\b|\brunning\b)[^;]){0,160}/i;
 
 const QUOTED = new RegExp(`${QUOTE_LEAD} "([^"]+)"`, 'g');
 const PINS = new RegExp(`(${LINK.source})|${COORDINATES}`, 'gi');
@@ -34,8 +32,10 @@ function pinPassage(match) {
 
 /** The tracts that a traverse refers to, which may be all that places it. Its start comes first. */
 function referencesOf({ start, mentions, words }, referenceOf) {
-  const addresses = words.match(ADDRESS)?.slice(0, MOST_ADDRESSES) ?? [];
-  return [start?.of, ...mentions, ...addresses.map(referenceOf)].filter(Boolean);
+  const known = [start?.of, ...mentions].filter(Boolean);
+  const township = !known.some((each) => each.township) && TOWNSHIP.exec(words);
+  const named = township && referenceOf(township[0]);
+  return named ? [...known, named] : known;
 }
 
 const blank = (words) => ' '.repeat(words.length);

@@ -14,7 +14,7 @@ import {
   startsAfresh,
   THROUGH,
 } from '../links.js';
-import { termAt } from './terms.js';
+import { leadsToAddress, termAt } from './terms.js';
 
 const LONGEST_BRACKET = 2000;
 
@@ -121,7 +121,12 @@ export function skipMentions(cursor, clause, stopsAt, followsLand = false) {
       const isLoneAll =
         item.kind === 'all' && term?.steps.length === 1 && !isSection(cursor.peek(1));
       const isLand = term && item.kind !== 'plat' && !isLoneAll;
-      if (isLand && !(context.hasSubject && (isMentioned(cursor) || isFirst))) break;
+      const isOfRights =
+        isLand &&
+        found.hasRights &&
+        !linked(item, APART | COLON | NEW_LINE) &&
+        !leadsToAddress(items, term);
+      if (isLand && !(context.hasSubject && (isFirst || isOfRights || isMentioned(cursor)))) break;
       const next = term ? term.next : cursor.at + 1;
       for (const each of items.slice(cursor.at, next)) noteWord(found, each);
       found.hasMention ||= Boolean(isLand);

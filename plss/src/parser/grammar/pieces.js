@@ -150,8 +150,16 @@ export function readPiece(cursor, findTerm = termAt) {
   const piece = pieceOf(completeSaid(allOf(cursor, term), context), report, base);
   // A strip of nothing that is named, before any section, has lost its land.
   const isAdrift =
-    !namesLand(term) && !refersToLand && context.lacksSection && !leadsToAddress(items, term);
-  if (isAdrift) Object.assign(piece, { land: SECTION, isVague: true });
+    !namesLand(term) &&
+    !(refersToLand && base) &&
+    context.lacksSection &&
+    !leadsToAddress(items, term);
+  if (isAdrift)
+    Object.assign(piece, {
+      land: SECTION,
+      isVague: true,
+      isAdrift: term.steps[0].kind === 'strip' && piece.outer.length === 0,
+    });
   if (piece.isVague) piece.start = startOfWords(cursor);
   piece.portion = piece.isVague ? null : portionReaching(piece, context, cursor.carried);
   piece.mayContinue =

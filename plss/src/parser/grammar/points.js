@@ -66,6 +66,9 @@ export function readPoint(cursor) {
     cursor.moveTo(next);
     return true;
   }
+  // "150 m east of the road" only tells where something is.
+  const isOfThing = linkedByOf(object) && isProse(object);
+  if (!corner && calls.length === 1 && calls[0].isOffset && isOfThing) return false;
   // "the NE corner marker" is no destination.
   if (calls.length === 0 && isProse(object) && object.link === 0) return false;
   const isOf =

@@ -17,7 +17,8 @@ import { readTraverse } from './traverses.js';
  * a traverse are their own items. The others are:
  *
  *   piece   `steps` and their `land`, `isVague` and `outer` (termLand.js); the earlier `portion`
- *           that reaches it; its `traverse`; `mayContinue` if only a line break or a space parts it
+ *           that reaches it; its `traverse`; `isAdrift` if it is a strip of no known land;
+ *           `mayContinue` if only a line break or a space parts it
  *           from the piece before
  *   cut     `steps`, or null for mere words; its own `section`, `township`, `traverse` and `quoted`
  *           words; `isLimited` by further words; `isHarmless`; `isSetOff` by a comma;

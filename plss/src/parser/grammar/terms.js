@@ -43,15 +43,29 @@ const isObject = (item) => linked(item, OF) && !linked(item, BREAK);
 const join = (step, inner, next) =>
   inner ? { steps: [step, ...inner.steps], next: inner.next } : { steps: [step], next };
 
+/** "…of a tract in Brown County: that part of the SE/4", "…of this parcel: Beginning": as "the following". */
+function announcedTerm(items, at, depth) {
+  const item = items[at];
+  if (item.value !== 'parcel' && !(item.kind === 'thereof' && item.value === 'land')) return null;
+  const next = linked(items[at + 1], APART) ? 0 : skipProse(items, at, SEMICOLON | STOP | AND);
+  const step = readAs(item, 'following');
+  if (next > 0 && items[next].kind === 'traverse' && item.kind === 'portion')
+    return { steps: [step], next };
+  const isAnnounced =
+    next > 0 &&
+    (items[next].value === 'part' ||
+      (item.kind === 'portion' && linked(items[next], COLON | NAMELY)));
+  const inner = isAnnounced && termAt(items, next, depth + 1);
+  return inner ? join(step, inner) : null;
+}
+
 /** The term that a part or a strip at `at` is cut from, or null. */
 function innerTerm(items, at, depth) {
   const next = skipAside(items, at);
   const item = items[next];
   if (!item) return null;
-  // "the west half of a tract described as: Beginning…"
-  if (linkedByOf(item) && item.value === 'parcel' && items[next + 1]?.kind === 'traverse') {
-    return { steps: [readAs(item, 'following')], next: next + 1 };
-  }
+  const following = linkedByOf(item) && announcedTerm(items, next, depth);
+  if (following) return following;
   if (isObject(item)) return termAt(items, next, depth + 1);
   return followsDirectly(items, next) ? termAt(items, next, depth + 1) : null;
 }

@@ -11,13 +11,14 @@ const STREET_NAME = String.raw`(?:\d{1,4}(?:st|nd|rd|th)?|(?!ex|less|ac|feet|ft)
 const STREET_ADDRESS = String.raw`\d{3,6} (?:${HEADING} )?${STREET_NAME} ${STREET}(?:\.? [ns][ew]\b(?=,|$))?`;
 const PHONE = String.raw`\d{3}\)?[-. ]{1,2}\d{3}[-. ]\d{4}\b(?!-)`;
 // Groups of figures, of which one is too long for a township; or a book and page.
-const RECORD = String.raw`(?=[\d.-]{0,30}\d{4})\d+(?:(?:-\d+)+|(?:[-.]\d+){2,})(?![\w-])|(?:[3-9]\d\d|\d{4})/\d+\b`;
+const RECORD = String.raw`(?=[\d.-]{0,30}\d{4})\d+(?:(?:-\d+){1,12}|(?:[-.]\d+){2,12})(?![\w-])|(?:[3-9]\d\d|\d{4})/\d+\b`;
 const TIME = String.raw`\d\d?:\d\d ?[ap]\.? ?m\b|(?<=day,? )\d\d? ?[ap]\.? ?m\b`;
 const NUMBERED_CODE = new RegExp(`${TIME}|${PHONE}|${STREET_ADDRESS}|${RECORD}`, 'iy');
-const LETTERED_CODE = /[A-Z]{1,4}-\d{4,}(?:-\d+)*\b|[A-Z]{2,4}\d{5,}\b|[A-Z]\d{7,}\b/y;
+const LETTERED_CODE = /[A-Z]{1,4}-\d{4,}(?:-\d+){0,12}\b|[A-Z]{2,4}\d{5,}\b|[A-Z]\d{7,}\b/y;
 
 const OF_A_LAW =
   /(?:\([a-z\d]\)){0,3} ?of (?:the |this |said )?(?!town|twp|t\W{0,2}\d)(?:(?!town|twp)[^;\d]){0,70}?\b(?:act|code|statutes?|title|chapter|article|ordinance|lease|agreement|order|deed|mortgage|contract)\b/iy;
+const DASHED_NUMBER = /(?:-\d+){1,4}/y;
 const LAW_BEFORE =
   /\b(?:code|statutes?|stat|laws|u\.? ?s\.? ?c|c\.? ?[fr]\.? ?[rs]|o\.s|k\.s\.a|pursuant to|paragraph \d+ and)\W{1,3}$/i;
 const TITLED_SECTION =
@@ -61,10 +62,13 @@ export function skipSectionOfLaw(scan, at, next) {
     isOwnSentence && scan.isUnknownWord(wordAt) && !COUNTIES.match(scan.tokens, wordAt);
   const isTitled =
     scan.matchPattern(at, TITLED_SECTION) &&
-    (scan.isUnknownWord(next) || /^th(is|e|at)$/.test(scan.text(next))) &&
+    [null, 'harmless', 'skipped'].includes(scan.term(next).type) &&
     !COUNTIES.match(scan.tokens, next);
   const isTooHigh =
     scan.token(next - 1).value > 999 && scan.token(next).kind === 'word' && !scan.token(next).glued;
+  const dashedEnd = scan.text(next) === '-' && scan.skipPattern(next, DASHED_NUMBER);
+  if (dashedEnd && scan.text(dashedEnd) === 'of' && scan.skipPattern(dashedEnd, OF_A_LAW))
+    return dashedEnd;
   const isOfLaw = /^(of|\()$/.test(scan.text(next)) && scan.skipPattern(next, OF_A_LAW);
   const isOfAName =
     scan.token(next - 1).value > LIMITS.section.max &&

@@ -84,7 +84,13 @@ const WORD_READERS = {
   line: (scan, at, term) => scan.take('relation', at, term.next, 'line'),
   portion: readPortion,
   plat: readPlat,
-  exclusion: asItem('exclusion'),
+  // "the parcel excepted in Book 12" only tells of an earlier exception.
+  exclusion: (scan, at, term) =>
+    term.value === 'past' &&
+    /^(at|in|by|under)$/.test(scan.text(term.next)) &&
+    scan.lastItem?.kind === 'portion'
+      ? scan.take('ground', at, term.next, 'deeded')
+      : scan.take('exclusion', at, term.next, term.value),
   proviso: asItem('proviso'),
   unsure: (scan, at, term) => scan.take('unread', at, term.next, 'unsure'),
   courses: asItem('courses'),

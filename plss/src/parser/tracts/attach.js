@@ -1,4 +1,16 @@
-import { ALSO, APART, BREAK, COLON, GAP, NEW_LINE, OF, separation, STOP } from '../links.js';
+import {
+  ALSO,
+  AND,
+  APART,
+  BREAK,
+  COLON,
+  GAP,
+  linked,
+  NEW_LINE,
+  OF,
+  separation,
+  STOP,
+} from '../links.js';
 
 // What the link of another phrase in between says about a child and its parent.
 const PARTING = APART | ALSO | NEW_LINE;
@@ -11,13 +23,16 @@ function findCut(links, earlier, later) {
   const last = links.length - 1;
   if (links[0] & BREAK)
     return { cut: 0, sure: !(links[last] & BREAK) || Boolean(links[last] & OF) };
-  const closesApart = links[last] & BREAK && !(links[last] & OF);
+  // "…; and in township 7" heads a list, where "…; all in township 7" closes one.
+  const closesApart =
+    links[last] & BREAK && (!(links[last] & OF) || (later.opens && !earlier.hasChildrenBefore));
   if (closesApart || later.introduces) return { cut: last, sure: true };
   if (earlier.hasChildrenBefore) return { cut: 0, sure: true };
   const opensLine = links[0] & (NEW_LINE | STOP) && !(links[0] & COLON) && !(links[last] & PARTING);
   if (later.hasChildrenAfter && !(links[last] & OF) && !opensLine) return { cut: last, sure: true };
   const separations = links.map(separation);
   const widest = Math.max(...separations);
+  if (widest === 0 && links[last] & OF) return { cut: 0, sure: true };
   const cut = separations.lastIndexOf(widest);
   return { cut, sure: separations.indexOf(widest) === cut };
 }
@@ -68,6 +83,7 @@ export function attach(items, isChild, isParent, onDoubt) {
       { hasChildrenBefore: family.children.length > 0 },
       {
         hasChildrenAfter,
+        opens: hasChildrenAfter && linked(families[index + 1].parent, AND),
         introduces: hasChildrenAfter && (next.links[0] & (COLON | GAP)) === COLON,
       },
     );

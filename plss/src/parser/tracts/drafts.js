@@ -55,6 +55,7 @@ class Draft {
 
   /** Whether nothing but the words of its piece ("a tract in") leaves it open. */
   get isOnlyAPortion() {
+    if (this.piece?.isAdrift) return false;
     return (
       this.isVague && this.doubts.every((span) => span === this.piece || span === this.section)
     );

@@ -96,7 +96,9 @@ export function besideTraverse({ value }, drafts) {
 
 /** A traverse is one tract, in one section. */
 export function applyTraverse(traverse, scope) {
-  const drafts = limited(standing(scope.own).filter((draft) => !draft.traverse));
+  const drafts = limited(
+    standing(scope.own).filter((draft) => !draft.traverse && !draft.piece?.isAdrift),
+  );
   if (drafts.length === 0) return [];
   const here = besideTraverse(traverse, drafts);
   const elsewhere = drafts.filter((draft) => !here.includes(draft));

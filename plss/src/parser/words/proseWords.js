@@ -23,7 +23,7 @@ export const HARMLESS_WORDS = `
   particularly, pasture, pedon, plat, please, plss, premises, property, qq, qtr qtr, quadrangle, ranch,
   real, record, recorded, records, shl, spacing, spot, state, surface, survey,
   take, thank, thanks, there, these, this, type, unit, united states, u s, u s a, usgs, was, we, well,
-  wells, what, where, which, with, you, your, unto, grantor, grantors, grantee, lessor, lessee, herein,
+  wells, what, where, which, with, you, your, conveyance, sale, unto, grantor, grantors, grantee, lessor, lessee, herein,
   hereto, hereof, therein, thereon, thereto, first part, second part, part hereof, any, only, further,
   national forest, national grassland, acres not shown, state park,
   after exceptions, no exceptions, every part thereof, any part thereof, partly unsurveyed,

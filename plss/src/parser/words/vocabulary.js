@@ -137,7 +137,7 @@ define('length', 'links, link, lks', 0.66);
 define('length', 'inches, inch', 1 / 12);
 define('length', 'meters, metres, meter, metre, m', 1 / 0.3048);
 define('miles', 'miles, mile, mi, km, kilometers, kilometres');
-define('acres', 'acres, acre, ac, acs, gross acres, surface acres, deeded acres', 'land');
+define('acres', 'acres, acre, ac, acs, gross, gross acres, surface acres, deeded acres', 'land');
 define('acres', 'tillable acres, crop acres, cropland acres, irrigated acres, base acres', 'share');
 define('acres', 'square acre, square acres', 'square');
 define('acres', 'acre interest, acres interest, acre mineral interest', 'share');
