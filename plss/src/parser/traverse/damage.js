@@ -13,7 +13,7 @@ const NOT_DAMAGE = new Set(
   lien fine lime five wine live angel`.split(/\s+/),
 );
 // What a scanner takes each letter for.
-const MISREADINGS = { a: 'o|e', c: 'e|o', e: 'c|o', f: 't|p', g: 'q', h: 'b|n|li', i: 'l|1', l: '1|i', m: 'rn', n: 'u|r|ri', o: '0|a|c', r: 'n|i', s: 'a|5', t: 'f|l|fi', u: 'n' }; // prettier-ignore
+const MISREADINGS = { a: 'o|e|2', c: 'e|o', e: 'c|o|8', f: 't|p', g: 'q', h: 'b|n|li', i: 'l|1', l: '1|i', m: 'rn', n: 'u|r|ri', o: '0|a|c', r: 'n|i', s: 'a|5', t: 'f|l|fi', u: 'n' }; // prettier-ignore
 
 /** A pattern for a word with any of its letters misread or lost. */
 export const lookalike = (word) =>
