@@ -10,13 +10,13 @@ const OWNER = /\b(section|quarter|forty|lot|half)(?: (\d+))?'?s $/;
 const SAID = /\b(?:(quarter[ -]quarter|forty)|(quarter|qtr|1\/4|¼)|(lot)|(half)|(sec))/;
 const SAID_NAMES = ['forty', 'quarter', 'lot', 'land', 'section'];
 const INSIDE_SAID =
-  / of (?:said|that|such|the) (?:(forty|quarter[ -]quarter)|(quarter)|(?!sec)\w+)(?: section)?$/;
+  / of (?:said|that|such|the) (?:(forty|quarter[ -]quarter)|(quarter)|(?!sec|[nsew]{1,2}(?![a-z]))\w+)(?: section)?$/;
 const NAMES_LAND =
   /\b[ns][ew](?!c)|\b[nsew] ?(?:half|one|1\/2|½|2|\/2)|\d-\d+[ns]?-\d|\b(?:lot|sec\w*|s)[ .]*(?:no\W*)?\d/;
 
 function referenceIn(phrase, referenceOf) {
   if (NAMES_LAND.test(phrase)) {
-    const tract = referenceOf(phrase.replace(/^of /, ''));
+    const tract = referenceOf(phrase.replace(INSIDE_SAID, '').replace(/^of /, ''));
     if (!tract || tract.land?.type === 'within') return null;
     const { text: _text, notices: _notices, ...reference } = tract;
     const inside = INSIDE_SAID.exec(phrase);
