@@ -278,6 +278,10 @@ const TEXTS = rows(String.raw`
   The North 1S0' of the Northwest Quarter (N\~~W~) of Se<:tion 21, Township 136 Worth, Range 60 West => 21 N150ft/NW
   N� SE� of 9-12S-18W, under Section 23-2-230 of the County Code => 9 N2SE
   W/2 SE/4 of 14-84N-24W. There is excepted from this conveyance the south ten acres of the above described land. => 14 (W2SE - S10ac/W2SE)
+  The NE/4 of Section 21, T137N R76W, l�ss a tract described as: Beginning at the NE corner of Section 21; thence West 600 feet; thence South 400 feet; thence East 600 feet; thence North 400 feet to the beginning => 21 (NE - traverse/NE)
+  N/2 NW/4 of 23-9N-3W, less the North 200 feet or the East 500 feet thereof => 23 (N2NW - N200ft/E500ft/N2NW)
+  T1S R58W Sec 16: The N2 and SE4 of section 16, less the land patented at Book 3, which is to say the NE4 of the NW4 => 16 (N2 - NENW) + 16 SE
+  The NW/4 of 9-11S-49W; but nothing herein shall impair any reservoir filing, in addition to the ditch => 9 NW
 `);
 
 test.each(TEXTS)('%j is %s', (text, lands) => {

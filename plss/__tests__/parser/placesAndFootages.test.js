@@ -9,6 +9,7 @@ const PLACES = rows(`
   Kingfisher County NE 14-15N-5W => 15N 5W 14 NE @Kingfisher
   Sec 14 T12S R25W in NW Kansas => KS 12S 25W 14
   the North One-half (N1/2) of Section No. 8, Township No. 84 North, Range No. 23 West of the 5th P.M., Story Co., IA => IA 5 84N 23W 8 N2 @Story
+  Beginning at the NE corner of section nine, Township 12 North, Range 9 West, Hall County, Nebraska, thence west 80 rods, thence south 40 rods => NE 12N 9W 9 @Hall
   KS060070S0290W0SN01 => KS 6 7S 29W 1
   CO060010N0700W0SN300ASWSE => CO 6 1N 70W 30 SWSE
   NE 06 0010N 0200W 004 => NE 6 1N 20W 4

@@ -1,6 +1,9 @@
 import { readingOf, rows } from './readings.js';
 
 const SEVERAL = rows(`
+  Sec 9 T42N R25W; Sec 15, same township and range; Sec 33 T43N R25W => 42N 25W 9 + 42N 25W 15 + 43N 25W 33
+  Sec 9 T10S R49W; Sec 8 in township 11 south, of the same range => 10S 49W 9 + 11S 49W 8
+  Sec 9, Township 10 South, Range S6 West and Sec 8 of said township => 10S 56W 9 + 10S 56W 8
   S1 and S2 T35N R21W => 35N 21W 1 + 35N 21W 2
   S2 T35N R21W and S14 T35N R22W => 35N 21W 2 + 35N 22W 14
   S14 T35N R22W, S2 T35N R21W => 35N 22W 14 + 35N 21W 2

@@ -3,8 +3,9 @@ import { VOCABULARY } from './words/vocabulary.js';
 
 const BROKEN_WORD = /\b([a-z]{2,})-(?: *\r?\n *| )([a-z]{2,})\b/gi;
 const MAY_BE_DAMAGED =
-  /- |\n|[*%&\ufffd]|[a-z][;!<:~^|][:']?[a-z]|\dS\d|\d[lIO]|[lIO][\d/]|[Sb]th|Y[24]|1-[24] of|a1f|0f|VV|i0n|\d[EW][IC]/;
+  /- |\n|[*%&\ufffd]|[a-z][;!<:~^|][:']?[a-z]|\dS\d|\d[lIO]|[lIO][\d/]|[Sb]th|Y[24]|1-[24] of|a1f|1and|e S\d|0f|VV|i0n|\d[EW][IC]/;
 const STRAY_IN_WORD = /\b([A-Za-z]{1,12})[;!<:~^|'\ufffd]{1,2}([a-z]{1,12})\b/g;
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const REPAIRS = [
   // A law report's page number.
   [/\*\d{3,4}(?=[a-z])/g, ''],
@@ -26,6 +27,8 @@ const REPAIRS = [
   [/(?<=(?<![a-z])[NS][EW] ?)\ufffd(?![a-z])/g, '¼'],
   [/(?<=\b[NSEW] ?)\ufffd(?![a-z])/g, '½'],
   [STRAY_IN_WORD, dropStray],
+  [/(?<=\b(?:Township|Range) )S(?=\d)/g, '5'],
+  [/(?<=of )1(?=and\b)/g, 'l'],
   // Shorthand that the vocabulary cannot tell from other words: "1980 FS&EL", "S&E Lot 1", "07WI".
   [/(?<![A-Z])F([NS])&([EW])L\b/g, 'F$1L & F$2L'],
   [/\bS&E(?= (?!of\b|OF\b))/g, 'less'],
@@ -36,6 +39,12 @@ const REPAIRS = [
 
 /** "Se<:tion", "No;th": a mark that stands for a letter of a keyword. */
 function dropStray(whole, head, tail) {
+  if (whole.includes('\ufffd')) {
+    const fits = [...ALPHABET]
+      .map((letter) => head + letter + tail)
+      .filter((each) => VOCABULARY.has(each.toLowerCase()));
+    if (fits.length === 1) return fits[0];
+  }
   const word = (head + tail).toLowerCase();
   const isTwoWords = (VOCABULARY.has(tail) && tail.length > 1) || whole.endsWith("'s");
   return (!isTwoWords && (KEYWORDS.includes(word) ? word : nearKeyword(word))) || whole;

@@ -10,7 +10,9 @@ const angle = (label, letters) =>
   String.raw`(?:${label}\w*\.?:? ?)?(?:[${letters}] ?(?:${DECIMAL}°?|${SEXAGESIMAL})|-?(?:${DECIMAL}°?|${SEXAGESIMAL})(?: ?[${letters}]\b)?)`;
 const COORDINATES = String.raw`(?<![\w.])${angle('lat', 'N')}[,;/ ]{1,3}${angle('lon', 'W')}`;
 
-const TOWNSHIP = /\b(?:township\b|twp\b|t\W{0,2}\d)(?:(?!thence|\bth\b|\brunning\b)[^;]){0,160}/i;
+// An address that opens with a section in words, or with its township.
+const ADDRESS =
+  /\b(?:section (?!line)[a-z]|township\b|twp\b|t\W{0,2}\d)(?:(?!thence|\bth\b|\brunning\b)[^;]){0,160}/i;
 
 const QUOTED = new RegExp(`${QUOTE_LEAD} "([^"]+)"`, 'g');
 const PINS = new RegExp(`(${LINK.source})|${COORDINATES}`, 'gi');
@@ -33,8 +35,9 @@ function pinPassage(match) {
 /** The tracts that a traverse refers to, which may be all that places it. Its start comes first. */
 function referencesOf({ start, mentions, words }, referenceOf) {
   const known = [start?.of, ...mentions].filter(Boolean);
-  const township = !known.some((each) => each.township) && TOWNSHIP.exec(words);
-  const named = township && referenceOf(township[0]);
+  const address = ADDRESS.exec(words)?.[0];
+  const mayAdd = address && (/^sec/i.test(address) || !known.some((each) => each.township));
+  const named = mayAdd && referenceOf(address);
   return named ? [...known, named] : known;
 }
 

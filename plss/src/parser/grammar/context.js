@@ -61,7 +61,9 @@ export class Context {
       // "Sec 14: N/2, and the SW/4 of Sec 15": the last pieces go with the section after them.
       const takesLast = this.last?.kind === 'piece' && linked(section, OF);
       const from = this.pieces.findLastIndex((piece) => linked(piece, APART | NEW_LINE));
-      const taken = takesLast ? this.pieces.splice(Math.max(from, 0)) : [];
+      const taken = takesLast
+        ? this.pieces.splice(this.isCurrent(section) ? 0 : Math.max(from, 0))
+        : [];
       this.replacePieces(taken);
       this.piecesFirst = takesLast;
       if (!takesLast) this.forgetSubject();

@@ -24,7 +24,7 @@ import {
 } from './places.js';
 import { Scanner } from './scanner.js';
 import { readDuplicateCode, readLot, readSection } from './sectionsAndLots.js';
-import { readHeading, readLabelledDivision } from './townshipRange.js';
+import { readHeading, readLabelledDivision, readSameDivision } from './townshipRange.js';
 import { readWellLogCode } from './wellLogs.js';
 
 const asItem = (kind) => (scan, at, term) => scan.take(kind, at, term.next, term.value);
@@ -107,6 +107,7 @@ const WORD_READERS = {
     readHeading(scan, at) || readSection(scan, at, term) || readLoneSection(scan, at, term),
   township: readDivision,
   range: readDivision,
+  same: readSameDivision,
   duplicate: readDuplicateCode,
   lot: readLot,
   compass: (scan, at, term) => readHeading(scan, at) || readCompassPhrase(scan, at, term),

@@ -25,6 +25,7 @@ export class Scanner {
     this.items = [];
     this.link = 0;
     this.entries = 0;
+    this.lastDivisions = { township: undefined, range: undefined };
     this.hasLines = report.text.includes('\n');
   }
 

@@ -52,6 +52,7 @@ function addDivision(scan, axis, from, to, number, direction) {
   const item = scan.add(axis, from, to, number.value);
   item.direction = direction;
   item.digits = number.digits;
+  scan.lastDivisions[axis] = item;
   return to;
 }
 
@@ -138,4 +139,16 @@ export function readHeading(scan, at) {
   }
   if (!names.includes('township') || !names.includes('range')) return 0;
   return scan.take('heading', at, next, names[0]);
+}
+
+/** "same township and range", "of the same range": the last that were named, again. */
+export function readSameDivision(scan, at, { value, next }) {
+  const isNumbered = readLabelledNumber(scan, next, true) !== null;
+  const hasOwnRange = scan.term(scan.skipMark(next, ',')).type === 'range';
+  const axes = value === 'range' || hasOwnRange ? [value] : ['township', 'range'];
+  const earlier = axes.map((axis) => scan.lastDivisions[axis]);
+  if (isNumbered || earlier.includes(undefined)) return scan.passOver(at, at + 1);
+  for (const division of earlier)
+    addDivision(scan, division.kind, at, next, division, division.direction);
+  return next;
 }

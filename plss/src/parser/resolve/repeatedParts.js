@@ -78,7 +78,8 @@ export function dropRepeatedParts(items, report, depth = 0) {
       }
       index = end - 1;
     } else if (!(followsPart && echoes(before, item)) && !repeatsStrip(before, item)) {
-      kept.push(item);
+      // No deed offers a choice of strips, so that "or" is a scanned "of".
+      kept.push(before?.kind === 'strip' && linked(item, OR) ? { ...item, link: OF } : item);
     }
   }
   return kept;

@@ -93,7 +93,10 @@ function draftsNamedBy({ section, township }, drafts) {
 /** The drafts in which a cut's land may lie: those of its own section, or those in hand. */
 function candidatesFor(cut, land, scope, allDrafts) {
   if (cut.section) return draftsNamedBy(cut, standing(allDrafts));
-  const inHand = standing(scope.wide);
+  const wide = standing(scope.wide);
+  const isNamedBefore = (draft) =>
+    draft.piece && draft.start < cut.start && draft.isBeside(wide.at(-1));
+  const inHand = [...new Set([...standing(allDrafts).filter(isNamedBefore), ...wide])];
   const isSaid =
     cut.steps.some((step) => linked(step, SAID)) &&
     !inHand.some((draft) => mayOverlap(draft.core, land));

@@ -9,7 +9,8 @@ export const SKIPPED_WORDS = `
 
 export const NAMELY_WORDS = `
   being, namely, to wit, viz, described as, desc as, described as follows, as follows, consisting of,
-  comprised of, composed of, that is, in other words, or in other words`;
+  comprised of, composed of, that is, that is to say, which is to say, i e,
+  in other words, or in other words`;
 
 /** Words of deeds, records and messages that never change which land is meant. */
 export const HARMLESS_WORDS = `

@@ -89,6 +89,10 @@ define('section', 'sections, secs, sects', 'several');
 define('township', 'township, townships, town ship, twp, twps, twn, twnshp, twnsp, twsp, tshp');
 define('township', 't, tp, tps, tsp, tw, town, townshp, twonship');
 define('range', 'range, ranges, r, rs, rng, rge, rg, rnge, ran, rang');
+for (const which of list('same, said, of the same, of same')) {
+  define('same', `${which} township, ${which} twp, ${which} township and range`, 'township');
+  define('same', `${which} range`, 'range');
+}
 define('order', 's t r, sec t r', 'section');
 define('order', 't r s', 'township');
 define('duplicate', 'tdup', 'townshipDup');
