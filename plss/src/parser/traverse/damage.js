@@ -75,6 +75,8 @@ const mendBearing = (_, from, degrees, minutes, seconds = 0, toward) =>
 export const mendDamage = (text) =>
   text
     .replace(/\bcomer\b/g, 'corner')
+    .replace(/\b(of|true|the|a)(?=beginning|s\d|sec|said|point|distance)/g, '$1 ')
+    .replace(/(?<=east|west|quarter)(?=corner)/g, ' ')
     .replace(DAMAGED_OF, 'of')
     .replace(/\b(?:fi|[^w\s])-?hence/g, 'thence')
     .replace(/(?<![\d.])1\ufffd([24])\b(?! ?f)/g, '1/$1')
