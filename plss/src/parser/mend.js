@@ -3,7 +3,7 @@ import { VOCABULARY } from './words/vocabulary.js';
 
 const BROKEN_WORD = /\b([a-z]{2,})-(?: *\r?\n *| )([a-z]{2,})\b/gi;
 const MAY_BE_DAMAGED =
-  /- |\n|[*%&\ufffd]|[a-z][;!<:~^|][:']?[a-z]|\dS\d|\d[lIO]|[lIO][\d/]|[Sb]th|Y[24]|1-[24] of|a1f|1and|e S\d|0f|VV|i0n|\d[EW][IC]/;
+  /- |\n|[*%&\ufffd]|[a-z][;!<:~^|][:']?[a-z]|\dS\d|\d[lIO]|[lIO][\d/]|[Sb]th|Y[24]|1-[24] of|a1f|1and|e S\d|0f|VV|p2|i0n|\d[EW][IC]/;
 const STRAY_IN_WORD = /\b([A-Za-z]{1,12})[;!<:~^|'\ufffd]{1,2}([a-z]{1,12})\b/g;
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const REPAIRS = [
@@ -29,6 +29,7 @@ const REPAIRS = [
   [STRAY_IN_WORD, dropStray],
   [/(?<=\b(?:Township|Range) )S(?=\d)/g, '5'],
   [/(?<=of )1(?=and\b)/g, 'l'],
+  [/(?<=Princip)2[1l]/g, 'al'],
   // Shorthand that the vocabulary cannot tell from other words: "1980 FS&EL", "S&E Lot 1", "07WI".
   [/(?<![A-Z])F([NS])&([EW])L\b/g, 'F$1L & F$2L'],
   [/\bS&E(?= (?!of\b|OF\b))/g, 'less'],

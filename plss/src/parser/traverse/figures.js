@@ -115,7 +115,7 @@ const markAngle = (match, degrees, minutes, seconds) =>
 
 // Tax rolls and plats leave out "feet".
 const UNITLESS =
-  /(?<=(?:@|thence [nsew]|distance of)[ ,]*|\b(?:[nsew]|beg|com) ?(?=\d\d))(\d+(?:\.\d+)?)(?= ?(?:[,;]|to |along |thence|[nsew] (?:of |[ns][ew] )|[nsew] ?(?:\d\d|to )|$))/g;
+  /(?<=(?:@|thence [nsew]|distance of)[ ,]*|(?<!of )\b(?:[nsew]|beg|com) ?(?=\d\d))(\d+(?:\.\d+)?)(?= ?(?:[,;]|to |along |thence|[nsew] (?:of |[ns][ew] )|[nsew] ?(?:\d\d|to )|$))/g;
 
 const agreeing = (_, number, repeat) => (Math.abs(number - repeat) < 0.011 ? number : '?');
 
