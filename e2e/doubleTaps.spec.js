@@ -1,4 +1,4 @@
-import { input, openResult, searchText, summary } from './search.helpers.js';
+import { input, openResult, searchText, summary, tapsAreHeard } from './search.helpers.js';
 import { button, expect, test } from './support/index.js';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -8,7 +8,7 @@ const DEED = 'T12S R5W, Ottawa County, Kansas: Section 14, all; Section 15, all'
 /** Resolves once the second tap has had time to act, and taps are heard again. */
 async function tapTwice(page, target, position) {
   await target.dblclick({ position });
-  await button(page, 'Back').click({ trial: true });
+  await tapsAreHeard(page);
 }
 
 test('Save on a note does not also press Navigate, which lies beneath it', async ({

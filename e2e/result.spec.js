@@ -93,8 +93,6 @@ test('the details view copies its facts and opens neighbouring land', async ({ p
 test('a tap on the map opens that section', async ({ page }) => {
   await openResult(page, KANSAS);
   await expect(page.getByText('13', { exact: true })).toBeVisible();
-  // Waits out the shield against double taps.
-  await button(page, 'Show details').click({ trial: true });
   const { x, y, width, height } = await page.locator('.land-outline').boundingBox();
   await page.mouse.click(x + width * 1.3, y + height / 2);
   await expect(summary(page).getByText('6 12S 5W 13')).toBeInViewport();

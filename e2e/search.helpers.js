@@ -23,9 +23,13 @@ export async function searchText(page, text) {
   await button(page, 'Search').click();
 }
 
+/** Waits out the shield against double taps. The mouse's own moves and clicks do not. */
+export const tapsAreHeard = (page) => expect(page.getByTestId('tap-shield')).toHaveCount(0);
+
 export async function openResult(page, text) {
   await searchText(page, text);
   await expect(button(page, 'Navigate')).toBeInViewport({ ratio: 1 });
+  await tapsAreHeard(page);
 }
 
 /** Waits until all of `upper` lies above `lower`, since a sheet or a map may still be moving. */

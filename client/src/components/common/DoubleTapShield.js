@@ -5,7 +5,11 @@ import { useTapShieldStore } from '../../stores/tapShieldStore';
 export default function DoubleTapShield() {
   const raised = useTapShieldStore((state) => state.raised);
   return raised ? (
-    <View collapsable={false} style={[StyleSheet.absoluteFill, styles.shield]} />
+    <View
+      testID="tap-shield"
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, styles.shield]}
+    />
   ) : null;
 }
 
